@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const SIGN_IN_METHODS = ['email', 'google', 'apple', 'phone'];
+
+export const configSchema = z.object({
+  signInMethods: z.array(z.string()),
+  nearbyRegions: z.array(z.string()),
+  faceAnalysisRegions: z.array(z.string()),
+  pointsActive: z.boolean(),
+  adTitle: z.string(),
+  adText: z.string(),
+  adLink: z.string(),
+});
+
+/** What holds until the operator says otherwise, and on a phone that has not yet seen the config. */
+export const DEFAULT_CONFIG = {
+  signInMethods: ['email'],
+  nearbyRegions: [],
+  faceAnalysisRegions: [],
+  pointsActive: false,
+  adTitle: '',
+  adText: '',
+  adLink: '',
+};
