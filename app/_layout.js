@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import AppServices from '../components/app/AppServices';
+import ErrorBoundary from '../components/ErrorBoundary';
+import Onboarding from '../components/onboarding/Onboarding';
+import Toast from '../components/Toast';
+import { useAppFonts } from '../hooks/useAppFonts';
+import { usePreferences } from '../stores/preferences';
+import { colors } from '../utils/theme';
+
+SplashScreen.preventAutoHideAsync();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  contentStyle: { backgroundColor: colors.page },
+};
+
+export default function RootLayout() {
+  const areFontsReady = useAppFonts();
+  return (
+    <ErrorBoundary onError={SplashScreen.hide}>
+      <StatusBar style="dark" />
+      <AppServices>{areFontsReady && <Screens />}</AppServices>
+      <Toast />
+    </ErrorBoundary>
+  );
+}
+
+// Onboarding stands in for the navigator instead of redirecting, so a link still lands where it pointed.
+function Screens() {
+  const disclaimerAck = usePreferences((preferences) => preferences.disclaimerAck);
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+  return disclaimerAck ? <Stack screenOptions={SCREEN_OPTIONS} /> : <Onboarding />;
+}

@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useScreenPadding } from '../hooks/useClearance';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { t } from '../i18n';
+import { colors, space } from '../utils/theme';
+import LoadError from './LoadError';
+import QueryView from './QueryView';
+import StaleNotice from './StaleNotice';
+
+/**
+ * A virtualised list over an infinite query whose pages are `{ items, nextCursor }`, for a Screen with
+ * `layout="list"`. `items` replaces the query's rows, for a list that layers unsent writes over them.
+ */
+export default function PagedList({
+  query,
+  items,
+  renderItem,
+  keyOf = (item) => item.id,
+  header,
+  footer,
+  skeleton,
+  empty,
+  columns = 1,
+  onRefresh = query.refetch,
+  ...list
+}) {
+  const padding = useScreenPadding();
+  const refresh = usePullToRefresh(onRefresh);
+  const pages = query.data?.pages;
+  const loaded = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  // A row that moved between two fetches can be on both pages.
+  const rows = [...new Map((items ?? loaded).map((item) => [keyOf(item), item])).values()];
+  const cell = columns > 1 ? [styles.cell, styles.column, { width: `${100 / columns}%` }] : styles.cell;
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      key={columns}
+      data={rows}
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? styles.columns : undefined}
+      keyExtractor={(item) => String(keyOf(item))}
+      renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      ListHeaderComponent={
+        <View style={[styles.stack, header && styles.cell]}>
+          {header}
+          <StaleNotice query={query} style={!header && styles.cell} />
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton} showStale={false}>
+          {() => empty}
+        </QueryView>
+      }
+      ListFooterComponent={
+        <View style={styles.stack}>
+          <NextPage query={query} />
+          {footer}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={<RefreshControl {...refresh} progressViewOffset={padding?.paddingTop} />}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padding}
+      {...list}
+    />
+  );
+}
+
+function NextPage({ query }) {
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={styles.spinner} />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <LoadError compact title={t('common.loadError.more')} error={query.error} onRetry={query.fetchNextPage} />
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  cell: { paddingBottom: space.md },
+  columns: { marginHorizontal: -space.md / 2 },
+  column: { paddingHorizontal: space.md / 2 },
+  spinner: { padding: space.lg },
+});

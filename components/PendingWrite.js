@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useOnline } from '../hooks/useOnline';
+import { discardWrite, retryWrite } from '../hooks/useOutbox';
+import { describeError, t } from '../i18n';
+import ConfirmSheet from './ConfirmSheet';
+import Notice from './Notice';
+
+function describe(entry, isOnline) {
+  if (entry.state === 'failed') {
+    return { tone: 'failed', title: t('common.pending.failed'), message: describeError(entry.error) };
+  }
+  if (entry.state === 'stale') {
+    return {
+      tone: 'waiting',
+      title: t('common.pending.confirm'),
+      message: t('common.pending.confirmMessage'),
+    };
+  }
+  if (entry.state === 'sending') {
+    const { uploaded = 0, photoCount } = entry;
+    const message = photoCount > 0 && t('common.pending.photos', { uploaded, count: photoCount });
+    return { tone: 'progress', icon: 'cloud-upload-outline', title: t('common.pending.sending'), message };
+  }
+  const message = t(isOnline ? 'common.pending.waitingOnline' : 'common.pending.waitingOffline');
+  return { tone: 'waiting', title: t('common.pending.waiting'), message };
+}
+
+/** Where an outbox entry stands, with what can be done about it. Nothing once it is sent, or with no entry. */
+export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
+  const isOnline = useOnline();
+  const [isAsking, setIsAsking] = useState(false);
+  if (!entry || entry.state === 'sent') return null;
+
+  async function discard() {
+    await discardWrite(entry.id);
+    onDiscarded?.();
+  }
+
+  const canRetry = entry.state !== 'waiting' || (isOnline && entry.error);
+  const actions = [
+    canRetry && {
+      title: t(entry.state === 'stale' ? 'common.pending.send' : 'common.retry'),
+      onPress: () => retryWrite(entry.id),
+    },
+    onEdit && { title: t('common.edit'), onPress: onEdit },
+    { title: t('common.discard'), onPress: () => setIsAsking(true) },
+  ];
+
+  return (
+    <>
+      <Notice
+        {...describe(entry, isOnline)}
+        actions={entry.state === 'sending' ? [] : actions}
+        style={style}
+      />
+      <ConfirmSheet
+        visible={isAsking}
+        destructive
+        title={t('common.pending.discardTitle')}
+        message={t('common.pending.discardMessage')}
+        confirmTitle={t('common.discard')}
+        onConfirm={discard}
+        onClose={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

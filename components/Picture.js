@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMediaSource } from '../hooks/useMediaSource';
+import { colors } from '../utils/theme';
+import Icon from './Icon';
+
+/**
+ * A picture from the API (`url`) or from the device (`source`), sized by `style` or `size`.
+ * Without a `label` it is decoration. A glyph stands in when there is no picture or it cannot be loaded.
+ */
+export default function Picture({
+  url,
+  source,
+  thumbnail = false,
+  isPrivate = false,
+  label,
+  size,
+  radius = 0,
+  fit = 'cover',
+  fallbackIcon = 'image-outline',
+  fallback,
+  style,
+}) {
+  const remoteSource = useMediaSource(url, { thumbnail, isPrivate });
+  const shown = source ?? remoteSource;
+  const [failedUri, setFailedUri] = useState(null);
+  const isMissing = (!url && !source) || (shown?.uri && shown.uri === failedUri);
+
+  return (
+    <View
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      style={[styles.frame, size && { width: size, height: size }, { borderRadius: radius }, style]}
+    >
+      {isMissing && (fallback ?? <Icon name={fallbackIcon} size={size < 64 ? 20 : 32} color="chevron" />)}
+      {!isMissing && shown && (
+        <Image
+          source={shown}
+          alt=""
+          accessibilityLabel=""
+          contentFit={fit}
+          transition={200}
+          recyclingKey={shown.uri}
+          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          onError={() => setFailedUri(shown.uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.inset,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../utils/theme';
+import Pill from './Pill';
+import Rail from './Rail';
+
+const ROLES = {
+  single: { group: 'radiogroup', pill: 'radio' },
+  multiple: { group: 'group', pill: 'checkbox' },
+  tabs: { group: 'tablist', pill: 'tab' },
+};
+
+/** Pills for `options` of `{ value, label, icon?, count? }`. In `multiple` mode `value` is an array. */
+export default function PillBar({ label, options, value, onChange, mode = 'single', wrap = false }) {
+  const isChosen = (option) => (mode === 'multiple' ? value.includes(option) : value === option);
+
+  function choose(option) {
+    if (mode !== 'multiple') onChange(option);
+    else onChange(isChosen(option) ? value.filter((other) => other !== option) : [...value, option]);
+  }
+
+  const pills = (
+    <View role={ROLES[mode].group} aria-label={label} style={[styles.pills, wrap && styles.wrap]}>
+      {options.map(({ value: option, ...pill }) => (
+        <Pill
+          key={String(option)}
+          role={ROLES[mode].pill}
+          selected={isChosen(option)}
+          onPress={() => choose(option)}
+          {...pill}
+        />
+      ))}
+    </View>
+  );
+  return wrap ? pills : <Rail>{pills}</Rail>;
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap' },
+});

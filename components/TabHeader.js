@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../hooks/useSession';
+import { useUnreadRequestCount } from '../hooks/useUnreadRequestCount';
+import { useUnreadTicketCount } from '../hooks/useUnreadTicketCount';
+import { t } from '../i18n';
+import { radii, sizes, space, surfaces } from '../utils/theme';
+import Avatar from './Avatar';
+import CountBadge from './CountBadge';
+import IconButton from './IconButton';
+import Logo from './Logo';
+import Pressable from './Pressable';
+
+/** The header of a tab: the logo, Favorites, and the way to Profile. */
+export default function TabHeader() {
+  const { user } = useSession();
+  const count = useUnreadRequestCount() + useUnreadTicketCount();
+  return (
+    <View style={styles.bar}>
+      <Logo />
+      <IconButton
+        icon="heart-outline"
+        label={t('common.favorites')}
+        href="/favorites"
+        style={styles.favorites}
+      />
+      <Pressable
+        label={t(count ? 'common.profileUnread' : 'common.profile', { count })}
+        href="/profile"
+        style={styles.profile}
+      >
+        <Avatar name={user?.displayName} url={user?.avatarUrl} />
+        <CountBadge dot count={count} style={styles.unread} />
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...surfaces.bar,
+    height: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.sm,
+    paddingRight: 1,
+  },
+  favorites: { marginLeft: 'auto' },
+  profile: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  unread: { position: 'absolute', top: space.xs, right: space.xs },
+});

@@ -1,0 +1,105 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { t } from '../../i18n';
+import { colors, radii, sizes, space } from '../../utils/theme';
+import IconButton from '../IconButton';
+import Text from '../Text';
+
+const HEIGHT_SHARE = 0.86;
+const BACKDROP_PROPS = { 'aria-hidden': true, accessible: false, tabIndex: -1 };
+
+export default function SheetSurface({ visible, onClose, onHidden, eyebrow, title, footer, children }) {
+  const sheet = useRef(null);
+  const { width, height } = useWindowDimensions();
+  const [hideCount, setHideCount] = useState(0);
+
+  // The library keeps the callbacks of its first render, so they reach the current ones through a ref and state.
+  const latestOnClose = useRef(onClose);
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  });
+  const requestClose = useCallback(() => {
+    latestOnClose.current();
+    return false;
+  }, []);
+
+  const isShown = useRef(false);
+  const reportHidden = useEffectEvent(onHidden);
+  useEffect(() => {
+    if (visible) {
+      isShown.current = true;
+      sheet.current.show();
+    } else if (isShown.current) sheet.current.hide();
+    else reportHidden();
+  }, [visible, hideCount]);
+
+  function finishHiding() {
+    isShown.current = false;
+    setHideCount((count) => count + 1);
+  }
+
+  // The library passes no label to its modal, and a browser's dialog needs one.
+  const nameDialog = (node) => node?.closest?.('[aria-modal]')?.setAttribute('aria-label', title);
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      drawUnderStatusBar={false}
+      overdrawEnabled={false}
+      overlayColor={colors.ink}
+      defaultOverlayOpacity={0.45}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={[styles.sheet, { width: Math.min(width, sizes.content) }]}
+      indicatorStyle={styles.handle}
+      onRequestClose={requestClose}
+      onClose={finishHiding}
+    >
+      <View
+        ref={(node) => void nameDialog(node)}
+        onAccessibilityEscape={requestClose}
+        style={[styles.frame, { maxHeight: height * HEIGHT_SHARE }]}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            {Boolean(eyebrow) && <Text variant="eyebrow">{eyebrow}</Text>}
+            <Text variant="serifTitle" heading={2}>
+              {title}
+            </Text>
+          </View>
+          <IconButton icon="close" variant="inset" label={t('common.close')} onPress={requestClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: { width: 40, height: 4, marginTop: space.sm, backgroundColor: colors.outline },
+  frame: { flexShrink: 1, paddingBottom: space.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingTop: space.xs,
+  },
+  titles: { flex: 1, gap: space.xxs },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  body: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.md },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.md },
+});

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to `fallback` when a link opened this screen and there is nothing behind it. */
+export function goBack(fallback = '/') {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
