@@ -31,7 +31,11 @@ export const id = z.string().regex(/^[\w-]{1,64}$/);
 export const idParams = z.strictObject({ id });
 export const timestamp = z.string().meta({ format: 'date-time' });
 export const version = z.int32().min(1);
-export const region = z.string().trim().toUpperCase().regex(/^[A-Z]{2}$/);
+export const region = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/);
 export const symbology = z.enum(SYMBOLOGIES);
 export const searchText = text({ min: 0, max: 100 });
 

@@ -17,7 +17,12 @@ export const productFields = {
   tags: tagList,
 };
 
-export const categorySchema = z.object({ id: z.string(), name: z.string(), kind: z.string(), order: z.number() });
+export const categorySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.string(),
+  order: z.number(),
+});
 
 export const productSchema = z.object({
   id: z.string(),

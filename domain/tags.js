@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 export const SKIN_TYPES = ['dry', 'oily', 'combination', 'normal'];
-export const CONCERNS = ['acne', 'dryness', 'redness', 'dark-spots', 'fine-lines', 'pores', 'dullness', 'sun-care'];
+export const CONCERNS = [
+  'acne',
+  'dryness',
+  'redness',
+  'dark-spots',
+  'fine-lines',
+  'pores',
+  'dullness',
+  'sun-care',
+];
 
 /** The vocabulary of products, articles, videos and profiles. Stored masks depend on its order: only append. */
 export const TAGS = [...SKIN_TYPES, ...CONCERNS];

@@ -1,0 +1,62 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../errors.js';
+import * as accounts from './migrations/001-accounts.js';
+import * as service from './migrations/002-service.js';
+import * as products from './migrations/003-products.js';
+import * as signIn from './migrations/004-sign-in.js';
+import * as requests from './migrations/005-requests.js';
+import * as reviews from './migrations/006-reviews.js';
+import * as favorites from './migrations/007-favorites.js';
+import * as sellers from './migrations/008-sellers.js';
+import * as learn from './migrations/009-learn.js';
+import * as skin from './migrations/010-skin.js';
+import * as tickets from './migrations/011-tickets.js';
+import * as samples from './migrations/012-samples.js';
+
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-service': service,
+  '003-products': products,
+  '004-sign-in': signIn,
+  '005-requests': requests,
+  '006-reviews': reviews,
+  '007-favorites': favorites,
+  '008-sellers': sellers,
+  '009-learn': learn,
+  '010-skin': skin,
+  '011-tickets': tickets,
+  '012-samples': samples,
+};
+
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+/** Refuses data that a later release wrote, given the names of the migrations behind it. */
+export function assertKnownMigrations(names) {
+  const unknown = names.find((name) => !MIGRATION_NAMES.includes(name));
+  if (unknown) {
+    throw new OperatorError(
+      `This data was written by a newer release (it has migration "${unknown}"). Upgrade skincare-verify to open it.`,
+    );
+  }
+}
+
+async function appliedMigrations(db) {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some((table) => table.name === 'kysely_migration')) return [];
+  const rows = await db.selectFrom('kysely_migration').select('name').execute();
+  return rows.map((row) => row.name);
+}
+
+/** Brings the database up to date, or up to the migration named `target`. */
+export async function migrate({ db, engine }, target = MIGRATION_NAMES.at(-1)) {
+  const applied = await appliedMigrations(db);
+  assertKnownMigrations(applied);
+  if (applied.includes(target)) return;
+
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, { up }]) => [name, { up: (trx) => up(trx, engine.types) }]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateTo(target);
+  if (error) throw error;
+}

@@ -1,0 +1,16 @@
+import { runScript } from '../script.js';
+
+export const up = (db, { key, clustered }) =>
+  runScript(
+    db,
+    `
+    create table favorites (
+      user_id ${key} not null references users (id),
+      target_type ${key} not null,
+      target_id ${key} not null,
+      created_at ${key} not null,
+      primary key (user_id, target_type, target_id)
+    ) ${clustered};
+    create index favorites_by_age on favorites (user_id, target_type, created_at, target_id);
+    `,
+  );
