@@ -1,0 +1,104 @@
+/** An EAN-13 or UPC-A symbol is 95 modules wide. The model also covers a little paper on each side. */
+export const SYMBOL_MODULES = 95;
+export const QUIET_MODULES = 4;
+export const SAMPLES_PER_MODULE = 2;
+export const MODEL_SAMPLES = (SYMBOL_MODULES + 2 * QUIET_MODULES) * SAMPLES_PER_MODULE;
+
+const ODD_DIGITS = [
+  '0001101',
+  '0011001',
+  '0010011',
+  '0111101',
+  '0100011',
+  '0110001',
+  '0101111',
+  '0111011',
+  '0110111',
+  '0001011',
+];
+const RIGHT_DIGITS = ODD_DIGITS.map((modules) => modules.replace(/./g, (bit) => 1 - bit));
+const EVEN_DIGITS = RIGHT_DIGITS.map((modules) => [...modules].reverse().join(''));
+const QUIET = '0'.repeat(QUIET_MODULES);
+
+// What each stretch of the symbol may hold, from left to right. Neither parity nor the check digit narrows the
+// choice, so both remain independent tests of the result.
+const SLOTS = [
+  [`${QUIET}101`],
+  ...Array(6).fill([...ODD_DIGITS, ...EVEN_DIGITS]),
+  ['01010'],
+  ...Array(6).fill(RIGHT_DIGITS),
+  [`101${QUIET}`],
+];
+
+// The logistic curve stands in for the integral of a Gaussian.
+const blurredEdge = (distance, blur) => 1 / (1 + Math.exp((-1.702 * distance) / blur));
+
+/** The ink that `modules` casts on `count` samples, starting `from` modules after its left edge. */
+function castInk(modules, { from, count, blur, spread }) {
+  const ink = new Float32Array(count);
+  for (const { index, 0: bar } of modules.matchAll(/1+/g)) {
+    for (let sample = 0; sample < count; sample++) {
+      const at = from + (sample + 0.5) / SAMPLES_PER_MODULE - index;
+      ink[sample] += blurredEdge(at + spread, blur) - blurredEdge(at - bar.length - spread, blur);
+    }
+  }
+  return ink;
+}
+
+/**
+ * Draws every choice as the lens would see it. A joint runs from the middle of one slot to the middle of the next,
+ * so its ink depends on those two choices alone.
+ */
+export function drawJoints({ blur, spread }) {
+  return SLOTS.slice(1).map((choices, joint) => {
+    const earlier = SLOTS[joint];
+    const before = joint === 0 ? earlier[0].length : earlier[0].length / 2;
+    const after = joint === SLOTS.length - 2 ? choices[0].length : choices[0].length / 2;
+    const lens = { count: (before + after) * SAMPLES_PER_MODULE, blur, spread };
+    return {
+      count: lens.count,
+      tails: earlier.map((modules) => castInk(modules, { ...lens, from: modules.length - before })),
+      heads: choices.map((modules) => castInk(modules, { ...lens, from: -before })),
+    };
+  });
+}
+
+/** The sequence of choices whose drawing is nearest to the ink seen (Viterbi): its modules and that drawing. */
+export function matchPattern(ink, joints) {
+  let errors = [0];
+  let offset = 0;
+  const origins = joints.map(({ count, tails, heads }) => {
+    const next = heads.map(() => Infinity);
+    const origin = heads.map(() => 0);
+    for (let head = 0; head < heads.length; head++) {
+      for (let tail = 0; tail < tails.length; tail++) {
+        const [tailInk, headInk] = [tails[tail], heads[head]];
+        let error = errors[tail];
+        for (let sample = 0; sample < count && error < next[head]; sample++) {
+          const miss = ink[offset + sample] - tailInk[sample] - headInk[sample];
+          error += miss * miss;
+        }
+        if (error < next[head]) {
+          next[head] = error;
+          origin[head] = tail;
+        }
+      }
+    }
+    errors = next;
+    offset += count;
+    return origin;
+  });
+
+  const drawing = new Float32Array(MODEL_SAMPLES);
+  let modules = SLOTS.at(-1)[0];
+  for (let joint = joints.length - 1, head = 0; joint >= 0; joint--) {
+    const { count, tails, heads } = joints[joint];
+    const tail = origins[joint][head];
+    offset -= count;
+    for (let sample = 0; sample < count; sample++)
+      drawing[offset + sample] = tails[tail][sample] + heads[head][sample];
+    modules = SLOTS[joint][tail] + modules;
+    head = tail;
+  }
+  return { modules, drawing };
+}
