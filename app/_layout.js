@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import AppServices from '../components/app/AppServices';
 import ErrorBoundary from '../components/ErrorBoundary';
+import { warmUp } from '../components/frame/warmUp';
 import Onboarding from '../components/onboarding/Onboarding';
 import Toast from '../components/Toast';
 import { useAppFonts } from '../hooks/useAppFonts';
@@ -34,6 +35,7 @@ function Screens() {
   const disclaimerAck = usePreferences((preferences) => preferences.disclaimerAck);
   useEffect(() => {
     SplashScreen.hide();
+    warmUp();
   }, []);
   return disclaimerAck ? <Stack screenOptions={SCREEN_OPTIONS} /> : <Onboarding />;
 }

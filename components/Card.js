@@ -4,7 +4,8 @@ import Pressable from './Pressable';
 
 /** A white panel, or a tinted one with `tone`. With `onPress` or `href` it is a button and needs a `label`. */
 export default function Card({ tone, padded = true, row = false, style, ...props }) {
-  const Surface = props.onPress || props.href ? Pressable : View;
+  const isButton = Boolean(props.onPress || props.href);
+  const Surface = isButton ? Pressable : View;
   const tint = tone && {
     backgroundColor: tones[tone].wash,
     borderColor: tones[tone].edge,
@@ -13,6 +14,7 @@ export default function Card({ tone, padded = true, row = false, style, ...props
   return (
     <Surface
       style={[styles.card, padded ? styles.padded : styles.flush, row && styles.row, tint, style]}
+      {...(isButton && { namedByContent: true })}
       {...props}
     />
   );

@@ -9,6 +9,7 @@ export default function Checkbox({ label, hint, checked = false, onChange, ...pr
     <Pressable
       role="checkbox"
       label={label}
+      namedByContent
       accessibilityHint={hint}
       checked={checked}
       haptic="tick"

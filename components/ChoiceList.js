@@ -29,6 +29,7 @@ function Choice({ option: { label, hint, icon }, isChosen, onPress }) {
     <Pressable
       role="radio"
       label={label}
+      namedByContent
       accessibilityHint={hint}
       checked={isChosen}
       haptic="tick"

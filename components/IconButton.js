@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { colors, radii, sizes } from '../utils/theme';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
@@ -16,6 +17,7 @@ const VARIANTS = {
 /** `size` is the disc's. The target around it is never smaller than a thumb. */
 export default function IconButton({
   icon,
+  label,
   variant = 'plain',
   size = 40,
   color,
@@ -26,7 +28,12 @@ export default function IconButton({
 }) {
   const { content, fill } = VARIANTS[variant];
   return (
-    <Pressable busy={busy} style={[styles.target, style]} {...props}>
+    <Pressable
+      label={count ? t('common.withCount', { label, count }) : label}
+      busy={busy}
+      style={[styles.target, style]}
+      {...props}
+    >
       <View style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
         {busy ? (
           <ActivityIndicator aria-hidden size="small" color={content} />

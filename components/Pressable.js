@@ -2,9 +2,13 @@ import { router } from 'expo-router';
 import { Pressable as NativePressable, Platform, StyleSheet } from 'react-native';
 import { haptics } from '../utils/haptics';
 
-/** Everything that can be tapped is built on this. `label` is required; `href` opens a screen. */
+/**
+ * Everything that can be tapped is built on this. `label` is required; `href` opens a screen.
+ * In a browser a name must hold all of the control's visible text, so one with several lines is `namedByContent`.
+ */
 export default function Pressable({
   label,
+  namedByContent = false,
   role = 'button',
   href,
   onPress,
@@ -15,6 +19,7 @@ export default function Pressable({
   selected,
   expanded,
   style,
+  pressedStyle,
   ...props
 }) {
   if (__DEV__ && !label) throw new Error('A Pressable needs a label');
@@ -36,7 +41,7 @@ export default function Pressable({
   return (
     <NativePressable
       role={role}
-      aria-label={label}
+      aria-label={namedByContent && Platform.OS === 'web' ? undefined : label}
       aria-busy={busy}
       aria-checked={checked}
       aria-selected={selected}
@@ -44,7 +49,7 @@ export default function Pressable({
       disabled={isInert}
       onPress={press}
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && [styles.pressed, pressedStyle], disabled && styles.disabled]}
       {...props}
     />
   );

@@ -41,7 +41,12 @@ export default function Row({
   const spoken = [title, subtitle, value].filter(Boolean).join(', ');
   const counted = count ? t('common.withCount', { label: spoken, count }) : spoken;
   return (
-    <Pressable label={label ?? counted} style={styles.row} {...props}>
+    <Pressable
+      label={label ?? counted}
+      namedByContent={Boolean(label || leading || trailing)}
+      style={styles.row}
+      {...props}
+    >
       {content}
       <Icon name="chevron-forward" size={18} color="chevron" />
     </Pressable>

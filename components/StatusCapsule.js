@@ -7,20 +7,22 @@ import Text from './Text';
 export default function StatusCapsule({ label, tone = 'neutral', icon, plain = false, style }) {
   const { text, wash } = tones[tone];
   return (
-    <View style={[styles.capsule, { backgroundColor: wash }, style]}>
-      {icon && <Icon name={icon} size={14} color={text} />}
-      {!icon && !plain && <View style={[styles.dot, { backgroundColor: text }]} />}
-      <Text variant="badge" color={text} style={styles.label}>
-        {label}
-      </Text>
+    <View style={[styles.hug, style]}>
+      <View style={[styles.capsule, { backgroundColor: wash }]}>
+        {icon && <Icon name={icon} size={14} color={text} />}
+        {!icon && !plain && <View style={[styles.dot, { backgroundColor: text }]} />}
+        <Text variant="badge" color={text} style={styles.label}>
+          {label}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hug: { flexDirection: 'row', alignItems: 'flex-start', maxWidth: '100%' },
   capsule: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -3,7 +3,7 @@ import { useSession } from '../hooks/useSession';
 import { useUnreadRequestCount } from '../hooks/useUnreadRequestCount';
 import { useUnreadTicketCount } from '../hooks/useUnreadTicketCount';
 import { t } from '../i18n';
-import { radii, sizes, space, surfaces } from '../utils/theme';
+import { colors, radii, sizes, space, surfaces } from '../utils/theme';
 import Avatar from './Avatar';
 import CountBadge from './CountBadge';
 import IconButton from './IconButton';
@@ -23,14 +23,17 @@ export default function TabHeader() {
         href="/favorites"
         style={styles.favorites}
       />
-      <Pressable
-        label={t(count ? 'common.profileUnread' : 'common.profile', { count })}
-        href="/profile"
-        style={styles.profile}
-      >
+      <View style={styles.profile}>
         <Avatar name={user?.displayName} url={user?.avatarUrl} />
         <CountBadge dot count={count} style={styles.unread} />
-      </Pressable>
+        {/* Laid over the avatar, whose initials are no part of the button's name. */}
+        <Pressable
+          label={t(count ? 'common.profileUnread' : 'common.profile', { count })}
+          href="/profile"
+          pressedStyle={styles.pressed}
+          style={styles.target}
+        />
+      </View>
     </View>
   );
 }
@@ -50,7 +53,8 @@ const styles = StyleSheet.create({
     height: sizes.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
   },
+  target: { position: 'absolute', inset: 0, borderRadius: radii.pill },
+  pressed: { backgroundColor: colors.card },
   unread: { position: 'absolute', top: space.xs, right: space.xs },
 });

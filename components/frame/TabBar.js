@@ -57,7 +57,13 @@ function Tab({ name, isCurrent, onPress }) {
       ) : (
         <Icon name={icon} size={22} color={color} />
       )}
-      <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={LABEL_SCALE}>
+      <Text
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LABEL_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>
@@ -80,6 +86,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm + 1,
     borderRadius: radii.lg,
   },
+  label: { flexShrink: 0 },
   scan: {
     width: 48,
     height: 48,

@@ -1,0 +1,12 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+/** Fails on any serious or critical finding of axe in what the page shows now. */
+export async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary}\n${html}`));
+  expect(findings).toEqual([]);
+}
