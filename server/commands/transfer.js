@@ -1,0 +1,85 @@
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { Option } from 'commander';
+import { OperatorError } from '../errors.js';
+import { withContext } from './withContext.js';
+
+const KIND_HELP = 'products, categories, sellers, offers, articles or videos';
+const PROGRESS_INTERVAL_MS = 2000;
+
+const total = (counts) => Object.values(counts).reduce((sum, count) => sum + count);
+
+async function findKind(typed) {
+  const { KINDS } = await import('../transfer/kinds/index.js');
+  const known = Object.entries(KINDS).find(([name, { singular }]) =>
+    [name, singular].includes(typed.toLowerCase()),
+  );
+  if (!known) throw new OperatorError(`There is no kind "${typed}". Use ${KIND_HELP}.`);
+  return known;
+}
+
+function progressPrinter() {
+  let printedAt = Date.now();
+  return (counts) => {
+    if (Date.now() - printedAt < PROGRESS_INTERVAL_MS) return;
+    printedAt = Date.now();
+    console.error(`${total(counts).toLocaleString('en')} rows so far`);
+  };
+}
+
+async function importFile(context, typedKind, file, options) {
+  const [kindName, kind] = await findKind(typedKind);
+  const [{ readTable }, { importRows }, { describeImport }] = await Promise.all([
+    import('../transfer/readTable.js'),
+    import('../transfer/importRows.js'),
+    import('../transfer/report.js'),
+  ]);
+  const table = await readTable(file === '-' ? process.stdin : createReadStream(file), kind).catch(
+    (error) => {
+      if (!error.syscall) throw error;
+      const causes = { ENOENT: 'there is no such file', EISDIR: 'it is a folder' };
+      throw new OperatorError(`Cannot read ${file}: ${causes[error.code] ?? error.message}.`);
+    },
+  );
+  const result = await importRows(context, table, {
+    ...options,
+    kind,
+    folder: path.dirname(file),
+    onProblem: ({ line, message }) => console.log(`Line ${line}: ${message}`),
+    onProgress: progressPrinter(),
+  });
+  console.log(describeImport(result, { ...options, kindName, ignored: table.ignored }).join('\n'));
+
+  const { counts, isComplete } = result;
+  if (!isComplete) throw new OperatorError('The file was not read to its end.');
+  if (counts.bad > 0 && counts.bad === total(counts)) throw new OperatorError('No row could be used.');
+}
+
+async function exportKind({ db }, typedKind) {
+  const [, kind] = await findKind(typedKind);
+  const { exportRecords } = await import('../transfer/exportRecords.js');
+  await pipeline(exportRecords(db, kind), process.stdout).catch((error) => {
+    // A reader such as `head` has all that it wants.
+    if (error.code !== 'EPIPE') throw error;
+  });
+}
+
+export function addTransferCommands(program) {
+  program
+    .command('import')
+    .description('add or update records from a CSV or TSV file')
+    .argument('<kind>', KIND_HELP)
+    .argument('<file>', 'the file, or - for standard input')
+    .option('--dry-run', 'report what would happen and write nothing')
+    .option('--overwrite', 'also change verified products, and those that staff withdrew')
+    .addOption(
+      new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(['dmy', 'mdy']),
+    )
+    .action(withContext(importFile));
+  program
+    .command('export')
+    .description('print records as CSV')
+    .argument('<kind>', KIND_HELP)
+    .action(withContext(exportKind));
+}

@@ -1,0 +1,29 @@
+import { shown } from './problems.js';
+
+const NAMES_SHOWN = 30;
+
+const UNVERIFIED_ADVICE = {
+  products: 'They scan as "Unverified" until staff or a verified column say otherwise.',
+  sellers: 'The app lists a seller only when its verified column says yes.',
+};
+
+function listNames(names) {
+  const more = names.length - NAMES_SHOWN;
+  return names.slice(0, NAMES_SHOWN).map(shown).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
+/** The lines that close an import, the counts last. */
+export function describeImport({ counts, notes }, { kindName, ignored, dryRun }) {
+  const newCategories = [...notes.newCategories.values()];
+  const tally = Object.entries(counts).map(([outcome, count]) => `${count} ${outcome}`);
+  return [
+    ignored.length > 0 && `Columns not used: ${listNames(ignored)}.`,
+    newCategories.length > 0 &&
+      `${dryRun ? 'Categories to create' : 'Categories created'}, of kind "other": ${listNames(newCategories)}.`,
+    notes.unverified > 0 &&
+      `New ${kindName} that are not verified: ${notes.unverified}. ${UNVERIFIED_ADVICE[kindName]}`,
+    notes.missingMedia > 0 &&
+      `Media addresses that this server does not hold: ${notes.missingMedia}. To move media between servers, use backup and restore.`,
+    `${dryRun ? 'Dry run of' : 'Imported'} ${kindName}: ${tally.join(', ')}.${dryRun ? ' Nothing was written.' : ''}`,
+  ].filter(Boolean);
+}
