@@ -27,13 +27,14 @@ async function registerFonts() {
 const savePicture = (drawing, file) =>
   sharp(Buffer.from(drawing)).webp({ quality: 88, smartSubsample: true }).toFile(join(MEDIA_DIR, file));
 
-async function saveVideo({ slides, secondsPerSlide, file }) {
+async function saveVideo({ slides, secondsPerSlide, file, coverFile }) {
   const folder = await mkdtemp(join(tmpdir(), 'sample-video-'));
   const inputs = [];
   for (const [index, slide] of slides.entries()) {
     const product = SAMPLE_PRODUCTS.find(({ barcode }) => barcode === slide.barcode);
     const still = join(folder, `${index}.png`);
     await sharp(Buffer.from(videoSlide(slide, product))).toFile(still);
+    if (index === 0) await savePicture(videoSlide(slide, product), coverFile);
     inputs.push('-loop', '1', '-i', still);
   }
   const fades = slides.slice(1).map((_, index) => {

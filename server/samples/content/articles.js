@@ -150,6 +150,7 @@ export const SAMPLE_ARTICLE_NOTE =
 
 export const SAMPLE_VIDEO = {
   file: 'three-steps.mp4',
+  coverFile: 'video-cover.webp',
   title: 'A morning routine in three steps (sample)',
   description:
     'A short sample video with no sound. First cleanse with lukewarm water, then moisturize while skin is damp, and finish with sunscreen.',
