@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
 import fc from 'fast-check';
 import jpeg from 'jpeg-js';
@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { decodeHalfFloats } from '../../services/face/halfFloats.js';
 import { estimateHints } from '../../services/face/skinHints.js';
 import { locateRegions } from '../../services/face/skinRegions.js';
+import { sharedPath, withoutSharedData } from '../support/sharedData.js';
 
 // Hermes has neither a DOM nor process.versions.node, so TensorFlow.js finds no platform there.
 // It is loaded under the same conditions here, and every test below runs that way.
@@ -142,14 +143,12 @@ describe('a drawn face', () => {
   });
 });
 
-const FACES = new URL('../../../shared/data/faces/', import.meta.url);
-
-describe('real photos', { skip: !existsSync(FACES) && 'the shared photos are absent' }, () => {
+describe('real photos', { skip: withoutSharedData }, () => {
   const photos = [];
   const portraits = () => photos.filter(({ name }) => name.startsWith('face-'));
   before(async () => {
-    for (const name of readdirSync(FACES).filter((file) => file.endsWith('.jpg'))) {
-      const pixels = decodePhoto(readFileSync(new URL(name, FACES)));
+    for (const name of readdirSync(sharedPath('faces')).filter((file) => file.endsWith('.jpg'))) {
+      const pixels = decodePhoto(readFileSync(sharedPath('faces', name)));
       photos.push({ name, pixels, face: await findFace(pixels) });
     }
   });
