@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { barcodeText, id, text, timestamp, version } from './fields.js';
+import { productFields, productSchema } from './product.js';
+import {
+  NOTE_LIMIT,
+  OPEN_STATUSES,
+  REQUEST_PHOTO_LIMIT,
+  changeSchema,
+  eventSchema,
+  optionalNote,
+  requestSchema,
+  sharesKey,
+} from './request.js';
+
+export const SAVED_REASON_LIMIT = 30;
+export const PRODUCT_BARCODE_LIMIT = 50;
+
+const imageUrl = z.string().max(2000);
+export const requiredNote = text({ max: NOTE_LIMIT });
+
+export const noteDecisionSchema = z.strictObject({ version, note: requiredNote });
+
+export const approvalSchema = z.strictObject({
+  version,
+  note: optionalNote,
+  productId: id
+    .nullish()
+    .describe('Links this product. Null insists on a new one. Left out, the barcode decides.'),
+  barcode: barcodeText.optional().describe('The key to keep, when the request has two.'),
+  product: z
+    .strictObject({
+      ...productFields,
+      imageUrls: z.array(imageUrl).max(REQUEST_PHOTO_LIMIT).describe("The request's photos to publish."),
+    })
+    .partial()
+    .optional(),
+});
+
+export const decisionSchema = requestSchema
+  .pick({ id: true, status: true, version: true, moderatorNote: true, productId: true, updatedAt: true })
+  .extend({ decidedCount: z.number().describe('With the other requests that an approval settled.') });
+
+export const queueFilterFields = {
+  status: z.enum(OPEN_STATUSES).default('pending'),
+  categoryId: id.optional(),
+  shared: z.stringbool().default(false).describe('Only barcodes that several people asked about.'),
+};
+
+export const queueItemSchema = requestSchema.omit({ unread: true }).extend({ peopleCount: z.number() });
+
+const tally = z.object({ barcodes: z.number(), requests: z.number() });
+export const queueCountsSchema = z.object({ pending: tally, needs_info: tally });
+
+export const staffRequestSchema = queueItemSchema.extend({
+  events: z.array(eventSchema),
+  others: z.array(requestSchema.omit({ unread: true })).describe('The oldest other requests of its group.'),
+  listings: z.array(productSchema).describe('What its keys find now, each under the key that found it.'),
+  nextId: z.string().nullable().describe('The request after its group, in the filtered queue.'),
+});
+
+export const photoCheckSchema = z.object({
+  photos: z.array(
+    z.object({
+      url: z.string(),
+      barcodes: z.array(z.string()).nullable().describe('Null when the photo could not be checked.'),
+    }),
+  ),
+});
+
+/**
+ * What the barcodes read from a request's photos say about its keys: `confirmed` or `mismatch`, each with the
+ * photo's `number` and the `barcode` read, else `unchecked` or `unreadable`.
+ */
+export function judgePhotos(photos, keys) {
+  const readings = photos.flatMap(({ barcodes }, index) =>
+    (barcodes ?? []).map((barcode) => ({ number: index + 1, barcode })),
+  );
+  const match = readings.find(({ barcode }) => sharesKey([barcode], keys));
+  if (match) return { verdict: 'confirmed', ...match };
+  if (photos.some(({ barcodes }) => barcodes === null)) return { verdict: 'unchecked' };
+  return readings.length > 0 ? { verdict: 'mismatch', ...readings[0] } : { verdict: 'unreadable' };
+}
+
+export const reasonInputSchema = z.strictObject({ decision: z.enum(['reject', 'ask']), text: requiredNote });
+export const reasonSchema = z.object({ id: z.string(), decision: z.string(), text: z.string() });
+
+export const staffProductSchema = productSchema.extend({
+  version: z.number(),
+  barcodes: z.array(z.string()),
+  badgeWithdrawnAt: timestamp.nullable(),
+});
+
+export const productEditSchema = z
+  .strictObject({
+    ...productFields,
+    barcodes: z.array(barcodeText).min(1).max(PRODUCT_BARCODE_LIMIT),
+    imageUrls: z.array(imageUrl).describe('Those of its pictures to keep, in order.'),
+    verified: z.boolean(),
+    withdrawn: z.boolean(),
+  })
+  .partial()
+  .extend({ version, note: optionalNote });
+
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  action: z.string(),
+  moderatorName: z.string(),
+  note: z.string().nullable(),
+  changes: z.array(changeSchema),
+  createdAt: timestamp,
+});

@@ -1,0 +1,19 @@
+import { lockQueue, regroup } from './groups.js';
+
+/** Removes a user's requests and timelines. Other people's requests for the same barcodes keep their turn. */
+export async function eraseRequestsOf(trx, { userId }) {
+  await lockQueue(trx);
+  // Closing them first takes them out of their groups, which refer to them.
+  const closed = await trx
+    .updateTable('requests')
+    .set({ status: 'rejected', isOpen: 0 })
+    .where('userId', '=', userId)
+    .where('isOpen', '=', 1)
+    .returning('barcode')
+    .execute();
+  await regroup(
+    trx,
+    closed.map((request) => request.barcode),
+  );
+  await trx.deleteFrom('requests').where('userId', '=', userId).execute();
+}

@@ -1,0 +1,78 @@
+import { barcodeKeys } from '../../domain/barcode.js';
+import { keysOfRequest, listChanges } from '../../domain/request.js';
+import { recordAudit } from '../audit.js';
+import { assertCategoryExists } from '../catalog/categories.js';
+import { Refusal, found } from '../errors.js';
+import { publishMedia } from '../media/store.js';
+import { findByBarcodes, findProduct } from '../products/store.js';
+import { insertProducts, lockCatalog, updateProduct } from '../products/writer.js';
+import { EDITED_FIELDS, presentForStaff } from '../staffProducts/store.js';
+
+function keptKeys(request, chosenBarcode) {
+  const keys = keysOfRequest(request);
+  const kept = chosenBarcode ? keys.filter((key) => barcodeKeys(chosenBarcode).includes(key)) : keys;
+  if (kept.length === 0) throw new Refusal('invalid_input', { message: "barcode: not this request's" });
+  return kept;
+}
+
+function chosenPhotos(request, imageUrls = []) {
+  if (!imageUrls.every((url) => request.photoUrls.includes(url))) {
+    throw new Refusal('invalid_input', { message: "product.imageUrls: choose among the request's photos" });
+  }
+  return [...new Set(imageUrls)];
+}
+
+// The row of the product to link, if any, and those of the keys that no other product holds.
+async function findTarget(trx, { keys, productId }) {
+  const holders = await findByBarcodes(trx, keys);
+  if (productId === null && holders.length > 0) throw new Refusal('stale_version');
+  const target = productId ? found(await findProduct(trx, productId)) : holders[0];
+  if (target?.hiddenAt) throw new Refusal('product_withdrawn');
+
+  const taken = holders.filter((holder) => holder.id !== target.id).map((holder) => holder.matchedBarcode);
+  const freeKeys = keys.filter((key) => !taken.includes(key));
+  if (freeKeys.length === 0) throw new Refusal('barcode_taken');
+  return { target, freeKeys };
+}
+
+async function createProduct(trx, { request, corrections, keys, photos, now }) {
+  const { name, brand, categoryId } = request;
+  const fields = { name, brand, categoryId, ...corrections, imageUrls: photos, barcodes: keys };
+  const [id] = await insertProducts(trx, [{ ...fields, verified: true }], now);
+  return { id, action: 'product.create', changes: [] };
+}
+
+async function linkProduct(trx, { request, target, corrections, keys, photos, now }) {
+  const before = await presentForStaff(trx, target);
+  const wrongReadings = keysOfRequest(request).filter((key) => !keys.includes(key));
+  const fields = {
+    ...corrections,
+    imageUrls: [...new Set([...before.imageUrls, ...photos])],
+    barcodes: [...new Set([...before.barcodes, ...keys])].filter((key) => !wrongReadings.includes(key)),
+  };
+  await updateProduct(trx, { id: target.id, changes: { ...fields, verified: true }, now });
+  return { id: target.id, action: 'product.verify', changes: listChanges(before, fields, EDITED_FIELDS) };
+}
+
+/**
+ * Makes an approved request's barcode find a verified product: a new one, the one that already holds the
+ * barcode, or the one that the moderator chose. Returns its id and the keys that now find it.
+ */
+export async function listProduct(trx, { request, approval, moderatorId, now }) {
+  const { imageUrls, ...corrections } = approval.product ?? {};
+  const photos = chosenPhotos(request, imageUrls);
+  if (corrections.categoryId) await assertCategoryExists(trx, corrections.categoryId);
+
+  await lockCatalog(trx);
+  const { target, freeKeys: keys } = await findTarget(trx, {
+    keys: keptKeys(request, approval.barcode),
+    productId: approval.productId,
+  });
+  const save = target ? linkProduct : createProduct;
+  const { id, action, changes } = await save(trx, { request, target, corrections, keys, photos, now });
+
+  await publishMedia(trx, { urls: photos });
+  const details = { requestId: request.id, changes, publishedUrls: photos };
+  await recordAudit(trx, { moderatorId, action, targetType: 'product', targetId: id, details, now });
+  return { productId: id, keys };
+}

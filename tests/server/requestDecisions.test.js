@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { TWO_WAY, refusalOf, requestDesk } from '../support/requests.js';
+
+const pointsOf = async (person) => (await person.get('/me')).body.points;
+const scan = async (person, query) => (await person.get(`/products?barcode=${query}`)).body.items;
+
+test('acceptance check 4: approval lists the product and awards 20 points', async (t) => {
+  const { ana, staff, decide, open, reread, seed } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const request = await open(ana);
+  const product = { brand: 'Fern Leaf', ingredients: 'Aqua', tags: ['dry'], imageUrls: request.photoUrls };
+  const decision = await decide(staff, request, 'approve', { product });
+
+  const [listed] = await scan(ana, request.barcode);
+  assert.deepEqual(listed, { ...listed, ...product, name: 'Calm Cream', verified: true });
+  assert.ok(listed.verifiedAt);
+  const { status, productId, events } = await reread(ana, request);
+  assert.deepEqual([status, productId, events.at(-1).points], ['approved', listed.id, 20]);
+  assert.equal(await pointsOf(ana), 20);
+  assert.doesNotMatch(JSON.stringify(decision.body), /Calm Cream/);
+});
+
+test("no points are given while the program is off, or for a moderator's own request", async (t) => {
+  const { ana, staff, decide, open, seed } = await requestDesk(t);
+  await decide(staff, await open(ana), 'approve');
+  await seed.config({ pointsActive: true });
+  assert.equal((await decide(staff, await open(staff), 'approve')).status, 200);
+  assert.deepEqual([await pointsOf(ana), await pointsOf(staff)], [0, 0]);
+});
+
+test('approval settles the other pending requests, and tells those that need information', async (t) => {
+  const { ana, ben, staff, decide, open, reread, seed, signIn } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const cleo = await signIn();
+  const first = await open(ana);
+  const { barcode } = first;
+  const [second, asked] = [await open(ben, { barcode }), await open(cleo, { barcode })];
+  await decide(staff, asked, 'ask', { note: 'Blurred' });
+  const { productId, decidedCount } = (await decide(staff, first, 'approve', { note: 'For Ana' })).body;
+
+  const settled = await reread(ben, second);
+  assert.deepEqual([settled.status, settled.productId, settled.moderatorNote], ['approved', productId, null]);
+  const told = await reread(cleo, asked);
+  const { type, productId: linkedId } = told.events.at(-1);
+  assert.deepEqual(
+    [told.status, told.version, type, linkedId],
+    ['needs_info', 2, 'product_listed', productId],
+  );
+  assert.deepEqual([decidedCount, await pointsOf(ben), await pointsOf(cleo)], [2, 20, 0]);
+
+  const answered = (await cleo.patch(`/requests/${asked.id}`, { barcode, reply: 'Here' })).body;
+  assert.equal((await decide(staff, answered, 'approve')).body.productId, productId);
+});
+
+test('moderators deciding at once make one decision, one product and one award each', async (t) => {
+  const { ana, ben, staff, decide, open, reread, seed, signIn } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const colleague = await signIn({ isModerator: true });
+  const first = await open(ana);
+  const second = await open(ben, { barcode: first.barcode });
+  const replies = await Promise.all([
+    decide(staff, first, 'approve'),
+    decide(colleague, first, 'approve'),
+    decide(colleague, second, 'approve'),
+  ]);
+
+  const stale = [409, 'stale_version'];
+  assert.deepEqual(replies.map(refusalOf).sort(), [[200, undefined], stale, stale]);
+  assert.equal((await reread(ana, first)).events.length, 2);
+  assert.equal((await ana.get('/products')).body.items.length, 1);
+  assert.deepEqual([await pointsOf(ana), await pointsOf(ben)], [20, 20]);
+});
+
+test('rejecting and asking need a note, touch one request, and only a pending one', async (t) => {
+  const { ana, ben, staff, decide, open, reread } = await requestDesk(t);
+  for (const action of ['reject', 'ask']) {
+    const request = await open(ana);
+    const other = await open(ben, { barcode: request.barcode });
+    assert.equal((await decide(staff, request, action)).status, 400);
+    assert.equal((await decide(staff, request, action, { note: ' ' })).status, 400);
+
+    const decided = (await decide(staff, request, action, { note: 'Blurred' })).body;
+    assert.equal((await reread(ana, request)).moderatorNote, 'Blurred');
+    assert.equal((await reread(ben, other)).status, 'pending');
+    assert.deepEqual(refusalOf(await decide(staff, decided, 'approve')), [409, 'invalid_transition']);
+  }
+});
+
+test('approval verifies the record that holds the barcode, keeping what was not corrected', async (t) => {
+  const { ana, staff, decide, open, seed } = await requestDesk(t);
+  const record = await seed.product({ verified: false, name: 'Imported', imageUrls: ['/a.jpg'] });
+  const request = await open(ana, { barcode: record.barcode });
+  const asNew = await decide(staff, request, 'approve', { productId: null, product: { name: 'Late' } });
+  assert.deepEqual(refusalOf(asNew), [409, 'stale_version']);
+
+  await decide(staff, request, 'approve', { product: { brand: 'Fixed', imageUrls: request.photoUrls } });
+  const [{ id, name, brand, verified, imageUrls }] = await scan(ana, record.barcode);
+  assert.deepEqual([id, name, brand, verified], [record.id, 'Imported', 'Fixed', true]);
+  assert.deepEqual(imageUrls, ['/a.jpg', ...request.photoUrls]);
+});
+
+test('linking to a product under another barcode makes both barcodes find it', async (t) => {
+  const { ana, staff, decide, open, seed } = await requestDesk(t);
+  const product = await seed.product();
+  const request = await open(ana);
+  await decide(staff, request, 'approve', { productId: product.id });
+  for (const barcode of [product.barcode, request.barcode]) {
+    assert.equal((await scan(ana, barcode))[0].id, product.id);
+  }
+});
+
+test('a refused approval changes nothing', async (t) => {
+  const { ana, ben, context, staff, decide, open, reread, seed, upload } = await requestDesk(t);
+  const [holder, other, hidden] = await Promise.all([1, 2, 3].map(() => seed.product({ verified: false })));
+  await seed.changeProduct(hidden.id, { hiddenAt: context.now() });
+  const request = await open(ana, { barcode: holder.barcode });
+  for (const [body, refusal] of [
+    [{ productId: other.id }, [409, 'barcode_taken']],
+    [{ productId: hidden.id }, [409, 'product_withdrawn']],
+    [{ productId: 'nothing' }, [404, 'not_found']],
+    [{ barcode: other.barcode }, [400, 'invalid_input']],
+    [{ product: { categoryId: 'nothing' } }, [400, 'unknown_category']],
+    [{ product: { imageUrls: [await upload(ben)] } }, [400, 'invalid_input']],
+  ]) {
+    assert.deepEqual(refusalOf(await decide(staff, request, 'approve', body)), refusal);
+  }
+  assert.deepEqual(await reread(ana, request), request);
+  assert.deepEqual(await context.db.selectFrom('auditEntries').selectAll().execute(), []);
+});
+
+test('of digits valid both ways, only the reading that the moderator keeps is listed', async (t) => {
+  const { ana, ben, staff, decide, open, reread, signIn } = await requestDesk(t);
+  const cleo = await signIn();
+  const typed = await open(ana, { barcode: TWO_WAY.digits });
+  const asUpcE = await open(ben, { barcode: TWO_WAY.digits, symbology: 'upc_e' });
+  const asEan8 = await open(cleo, { barcode: TWO_WAY.digits, symbology: 'ean8' });
+  await decide(staff, typed, 'approve', { barcode: TWO_WAY.upcE });
+
+  assert.deepEqual([(await scan(ana, TWO_WAY.upcE)).length, await scan(ana, TWO_WAY.ean8)], [1, []]);
+  const { barcode, otherBarcode } = await reread(ana, typed);
+  assert.deepEqual([barcode, otherBarcode], [TWO_WAY.upcE, null]);
+  assert.equal((await reread(ben, asUpcE)).status, 'approved');
+  assert.equal((await reread(cleo, asEan8)).status, 'pending');
+});
