@@ -1,0 +1,66 @@
+import { UNREACHABLE } from '../domain/errors.js';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** A failed call. `code` is one of the API's, or `unreachable` when the answer was not our API's. */
+export class ApiError extends Error {
+  constructor({ code, message = code, status, details = {} }) {
+    super(message);
+    Object.assign(this, { code, status, details });
+  }
+}
+
+function withQuery(url, query = {}) {
+  const given = Object.entries(query).filter(
+    ([, value]) => value !== undefined && value !== null && value !== '',
+  );
+  return given.length > 0 ? `${url}?${new URLSearchParams(given)}` : url;
+}
+
+async function readReply(response, schema) {
+  if (response.status === 204) return null;
+  const json = await response.json();
+  if (response.ok) return schema ? schema.parse(json) : json;
+  const { error, ...details } = json;
+  throw new ApiError({
+    code: error.code ?? UNREACHABLE,
+    message: error.message,
+    status: response.status,
+    details,
+  });
+}
+
+/**
+ * One HTTP call, with a time limit that covers the whole reply. Anything that is not our API's own
+ * answer (no network, a timeout, a captive portal's page, a proxy's error page) is `unreachable`.
+ */
+export async function apiCall(
+  url,
+  { method, query, body, schema, token, idempotencyKey, signal, timeoutMs },
+) {
+  const isForm = body instanceof FormData;
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, timeoutMs ?? (isForm ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS));
+  signal?.addEventListener('abort', abort);
+
+  try {
+    const response = await fetch(withQuery(url, query), {
+      method: method ?? 'GET',
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
+        ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
+      },
+      body: isForm ? body : JSON.stringify(body),
+      signal: controller.signal,
+    });
+    return await readReply(response, schema);
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError({ code: UNREACHABLE, message: error.message });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}

@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { apiUrl } from './api';
+
+/** Tells react-query when our API is reachable and when the app is in front. Returns a function that stops. */
+export function watchConnection() {
+  // Left alone, NetInfo pings Google on iOS and trusts the system's guess on Android.
+  NetInfo.configure({ reachabilityUrl: apiUrl('/health'), useNativeReachability: false });
+
+  let isOnline = true;
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Reachability is null while a probe is under way.
+    isOnline = isConnected !== false && (isInternetReachable ?? isOnline);
+    onlineManager.setOnline(isOnline);
+  });
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+
+  return () => {
+    stopNetInfo();
+    appState?.remove();
+  };
+}

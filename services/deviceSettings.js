@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+export const canOpenDeviceSettings = true;
+
+export const openDeviceSettings = () => openSettings();

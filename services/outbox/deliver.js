@@ -1,0 +1,45 @@
+import { PHOTO_LOST, isTransient } from '../../domain/errors.js';
+import { uploadSchema } from '../../domain/media.js';
+import { ApiError } from '../apiCall.js';
+
+async function uploadPhotos({ entry, token, callApi, photos, update }) {
+  for (const name of entry.photoNames) {
+    if (entry.record.uploads[name]) continue;
+    const body = await photos.form(name);
+    if (!body) throw new ApiError({ code: PHOTO_LOST });
+    const { url } = await callApi('/media', { method: 'POST', body, token, schema: uploadSchema });
+    await update({ uploads: { ...entry.record.uploads, [name]: url } });
+    if (entry.isRemoved) return;
+  }
+}
+
+function verdictOn(error, command) {
+  if (!(error instanceof ApiError) || isTransient(error)) return 'waiting';
+  if (['unauthorized', 'upload_missing'].includes(error.code)) return 'waiting';
+  return command.settledBy?.includes(error.code) ? 'settled' : 'failed';
+}
+
+/**
+ * One try at sending an entry: the photos that are not yet on the server, then the write itself under the
+ * entry's id. Ends 'sent', 'settled' (refused in a way that ends it), 'failed' or 'waiting' (try again).
+ */
+export async function deliver({ entry, command, token, callApi, photos, update }) {
+  try {
+    await uploadPhotos({ entry, token, callApi, photos, update });
+    if (entry.isRemoved) return { status: 'waiting' };
+
+    const { id, payload, uploads } = entry.record;
+    const photoUrls = entry.photoNames.map((name) => uploads[name]);
+    const { path, ...request } = command.request(payload, photoUrls);
+    return { status: 'sent', reply: await callApi(path, { ...request, token, idempotencyKey: id }) };
+  } catch (error) {
+    if (error.code === 'upload_missing') {
+      const uploads = Object.entries(entry.record.uploads);
+      await update({
+        uploads: Object.fromEntries(uploads.filter(([, url]) => !error.details.missingUrls.includes(url))),
+      });
+    }
+    const { code = 'storage_failed', message, details } = error;
+    return { status: verdictOn(error, command), error: { code, message, details } };
+  }
+}

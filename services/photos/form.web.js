@@ -1,0 +1,5 @@
+export function bytesForm(bytes) {
+  const form = new FormData();
+  form.append('file', new File([bytes], 'photo.jpg', { type: 'image/jpeg' }));
+  return form;
+}

@@ -1,0 +1,50 @@
+import { Buffer } from 'node:buffer';
+import { disk, writeTemporary } from './fileSystem';
+import { onReset } from './reset';
+
+/** Set `assets` to the bytes of what the user picks next, and `pending` to what Android recovers after a restart. */
+export const picker = {};
+onReset(() => Object.assign(picker, { assets: [], pending: [], isCameraAllowed: true }));
+
+function take(list) {
+  const assets = picker[list].map((bytes) => ({ uri: writeTemporary(bytes) }));
+  picker[list] = [];
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+export const pickerModule = {
+  requestCameraPermissionsAsync: async () => ({ granted: picker.isCameraAllowed }),
+  launchCameraAsync: jest.fn(async () => take('assets')),
+  launchImageLibraryAsync: jest.fn(async () => take('assets')),
+  getPendingResultAsync: async () => take('pending'),
+};
+
+function manipulate(uri) {
+  let size;
+  const context = {
+    resize(newSize) {
+      size = newSize;
+      return context;
+    },
+    async renderAsync() {
+      const { default: sharp } = await global.host.importModule('sharp');
+      const upright = sharp(Buffer.from(disk.get(uri))).autoOrient();
+      const { data, info } = await upright
+        .resize(size?.width, size?.height)
+        .jpeg()
+        .toBuffer({ resolveWithObject: true });
+      const { width, height } = info;
+      const saveAsync = async ({ base64 } = {}) => ({
+        uri: writeTemporary(data),
+        width,
+        height,
+        base64: base64 ? data.toString('base64') : undefined,
+      });
+      return { width, height, saveAsync, release() {} };
+    },
+    release() {},
+  };
+  return context;
+}
+
+export const manipulatorModule = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
