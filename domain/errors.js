@@ -27,6 +27,8 @@ export const ERROR_STATUSES = {
   product_withdrawn: 409,
   already_reported: 409,
   ticket_closed: 409,
+  ticket_full: 409,
+  too_many_favorites: 409,
   idempotency_key_reused: 409,
   body_too_large: 413,
   photo_too_large: 413,

@@ -13,6 +13,7 @@ import { logRequests } from './http/requestLog.js';
 import { webApp } from './http/web.js';
 import { authRoutes } from './auth/routes.js';
 import { barcodeRoutes } from './barcodes/routes.js';
+import { catalogRoutes } from './catalog/routes.js';
 import { catalogCopyRoutes } from './catalogCopy/routes.js';
 import { configRoutes } from './config/routes.js';
 import { favoriteRoutes } from './favorites/routes.js';
@@ -31,6 +32,7 @@ import { ticketRoutes } from './tickets/routes.js';
 const FEATURES = [
   authRoutes,
   barcodeRoutes,
+  catalogRoutes,
   catalogCopyRoutes,
   configRoutes,
   favoriteRoutes,

@@ -1,20 +1,11 @@
 import { z } from 'zod';
 import { SIGN_IN_METHODS } from '../../domain/config.js';
-import { region, text } from '../../domain/fields.js';
+import { text } from '../../domain/fields.js';
 import { offeredMethods } from '../auth/methods.js';
+import { country } from '../config/country.js';
 import { readConfig, saveConfig } from '../config/store.js';
 import { OperatorError } from '../errors.js';
 import { withContext } from './withContext.js';
-
-const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-
-// Intl also knows retired and informal codes such as UK, which no device reports.
-const country = region.pipe(
-  z
-    .string()
-    .transform((code) => new Intl.Locale('und', { region: code }).maximize().region)
-    .refine((code) => regionNames.of(code)),
-);
 
 const listOf = (item) =>
   z

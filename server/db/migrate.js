@@ -12,6 +12,7 @@ import * as learn from './migrations/009-learn.js';
 import * as skin from './migrations/010-skin.js';
 import * as tickets from './migrations/011-tickets.js';
 import * as samples from './migrations/012-samples.js';
+import * as reports from './migrations/013-reports.js';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '010-skin': skin,
   '011-tickets': tickets,
   '012-samples': samples,
+  '013-reports': reports,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -1,0 +1,5 @@
+import { removeFavorites } from './store.js';
+
+export function eraseFavoritesOf(trx, { userId }) {
+  return removeFavorites(trx, { userId });
+}
