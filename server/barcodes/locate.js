@@ -104,13 +104,15 @@ function describePatch({ grid, stripes, patch, scale }) {
   const across = extent(centres.map(({ x, y }) => x * cos + y * sin));
   const along = extent(centres.map(({ x, y }) => y * cos - x * sin));
   const fill = Math.min(1, (patch.length * CELL_PX ** 2) / (across.size * along.size));
+  // Size counts for more than contrast, or crisp words such as "fill" would outrank a faint barcode.
+  const area = across.size * Math.min(along.size, across.size);
   return {
     x: (across.middle * cos - along.middle * sin) * scale,
     y: (across.middle * sin + along.middle * cos) * scale,
     angle,
     length: across.size * scale,
     height: along.size * scale,
-    score: (total(stripes.strengths) / patch.length) * fill * across.size * Math.sqrt(scale),
+    score: fill * Math.sqrt((total(stripes.strengths) / patch.length) * area * scale),
   };
 }
 
