@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { adjustCamera, featuresOf, openCamera, readFrames } from '../../services/scanner/webCamera';
+import { createLogger } from '../../utils/logger';
+
+const log = createLogger('camera');
+
+// expo-camera's web view looks at a frame every 300 ms, hides decoder failures, and leaves the camera on when it
+// is unmounted while starting. This twin plays the stream itself and decodes frames as they arrive.
+export default function BarcodeCamera({ isActive, ...props }) {
+  return isActive ? <LiveCamera {...props} /> : null;
+}
+
+function LiveCamera({ isTorchOn, isZoomed, onRead, onStatus }) {
+  const video = useRef(null);
+  const [track, setTrack] = useState(null);
+  const reportRead = useEffectEvent(onRead);
+
+  // A layout effect asks for the camera a frame sooner.
+  useLayoutEffect(() => {
+    const closing = new AbortController();
+    const { signal } = closing;
+
+    async function run(element) {
+      const opened = await openCamera(element, signal);
+      opened.addEventListener('ended', () => onStatus({ state: 'unavailable' }), { signal });
+      setTrack(opened);
+      onStatus({ state: 'ready', ...featuresOf(opened) });
+      await readFrames(element, { onRead: (read) => reportRead(read), signal });
+    }
+
+    run(video.current).catch((error) => {
+      if (signal.aborted) return;
+      closing.abort();
+      onStatus({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' });
+    });
+    return () => closing.abort();
+  }, [onStatus]);
+
+  useEffect(() => {
+    if (track) adjustCamera(track, { isTorchOn, isZoomed }).catch(log.warn);
+  }, [track, isTorchOn, isZoomed]);
+
+  return <video ref={video} autoPlay muted playsInline aria-hidden style={videoStyle} />;
+}
+
+const videoStyle = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };

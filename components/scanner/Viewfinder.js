@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { t } from '../../i18n';
+import { colors, radii, space } from '../../utils/theme';
+import Button from '../Button';
+import Text from '../Text';
+
+const STRUGGLE_MS = 5000;
+const CORNER_WIDTH = 4;
+
+function useIsStruggling(isLooking) {
+  const [isStruggling, setIsStruggling] = useState(false);
+  useEffect(() => {
+    if (!isLooking) return undefined;
+    const timer = setTimeout(() => setIsStruggling(true), STRUGGLE_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsStruggling(false);
+    };
+  }, [isLooking]);
+  return isStruggling;
+}
+
+/** The guide frame and its hint. Many cameras cannot focus up close, so a long wait brings advice to move back. */
+export default function Viewfinder({ isLooking, repeated, onRepeat }) {
+  const advice = useIsStruggling(isLooking) ? 'moveBack' : 'aim';
+  const hint = t(`scan.hints.${repeated ? 'repeated' : advice}`);
+  useAnnouncement(isLooking ? hint : null);
+
+  return (
+    <View style={styles.viewfinder}>
+      <View style={styles.guide}>
+        {CORNERS.map((corner) => (
+          <View key={corner} style={[styles.corner, styles[corner]]} />
+        ))}
+        {repeated && (
+          <Button
+            compact
+            variant="secondary"
+            title={t('scan.showAgain')}
+            onPress={() => onRepeat(repeated)}
+          />
+        )}
+      </View>
+      <View role="status" style={styles.hint}>
+        <Text variant="label" color="onDark" align="center">
+          {hint}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
+const top = { top: 0, borderTopWidth: CORNER_WIDTH };
+const bottom = { bottom: 0, borderBottomWidth: CORNER_WIDTH };
+const left = { left: 0, borderLeftWidth: CORNER_WIDTH };
+const right = { right: 0, borderRightWidth: CORNER_WIDTH };
+
+const styles = StyleSheet.create({
+  viewfinder: { alignItems: 'center', gap: space.xl },
+  guide: {
+    width: '86%',
+    maxWidth: 360,
+    aspectRatio: 1.6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+    boxShadow: `0 0 0 1px ${colors.scrim}`,
+  },
+  corner: { position: 'absolute', width: 40, height: 40, borderColor: colors.onDark },
+  topLeft: { ...top, ...left, borderTopLeftRadius: radii.lg },
+  topRight: { ...top, ...right, borderTopRightRadius: radii.lg },
+  bottomLeft: { ...bottom, ...left, borderBottomLeftRadius: radii.lg },
+  bottomRight: { ...bottom, ...right, borderBottomRightRadius: radii.lg },
+  hint: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.scrim,
+  },
+});

@@ -1,0 +1,94 @@
+import { router, useFocusEffect, usePathname } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { t } from '../i18n';
+import { endScan } from '../services/scanner/currentScan';
+import { recordScan } from '../services/scanner/history';
+import { productHref } from '../services/scanner/links';
+import { useCurrentScan } from '../stores/scan';
+import { haptics } from '../utils/haptics';
+import { useAnnouncement } from './useAnnouncement';
+import { useScanResult } from './useScanResult';
+
+/** Records, buzzes and speaks a scan's result. The server's answer after a saved one is not buzzed again. */
+function useFeedback(scan, result) {
+  const outcome = result?.outcome === 'loading' ? undefined : result?.outcome;
+  const name = result?.listings.length === 1 && result.listings[0].name;
+  useAnnouncement(outcome && [t(`scan.outcomes.${outcome}`), name].filter(Boolean).join(': '));
+
+  const buzzedCode = useRef(null);
+  const report = useEffectEvent(() => {
+    recordScan(scan, result);
+    if (buzzedCode.current === scan.code) return;
+    buzzedCode.current = scan.code;
+    haptics[outcome === 'verified' ? 'success' : 'warning']();
+  });
+  useEffect(() => {
+    if (outcome) report();
+  }, [scan, outcome]);
+}
+
+/**
+ * Takes the current scan to its one screen: Product Detail when there is a product to open, else the sheet.
+ * `sheet` holds the result sheet's props. `hasOpenedProduct()` says whether the Scanner was left for a result.
+ */
+export function useScanFlow() {
+  const scan = useCurrentScan((state) => state.scan);
+  const result = useScanResult(scan);
+  const pathname = usePathname();
+  useFeedback(scan, result);
+
+  const productId = result?.listings.length === 1 ? result.listings[0].productId : undefined;
+  const href = productId && productHref(productId);
+  const needsSheet = Boolean(scan) && !href && !scan.isChecking && result.outcome !== 'loading';
+
+  // Once open, the sheet stays through retries and corrections, and must have left before a screen opens.
+  const [sheet, setSheet] = useState('closed');
+  if (sheet === 'closed' && needsSheet && pathname === '/scan') setSheet('open');
+  if (sheet === 'open' && (href || !scan)) setSheet('givingWay');
+  const afterDismissal = useRef(null);
+
+  function dismiss(next) {
+    afterDismissal.current = next;
+    setSheet('dismissing');
+  }
+
+  function finishClosing() {
+    setSheet('closed');
+    if (sheet !== 'dismissing') return;
+    endScan();
+    afterDismissal.current?.();
+  }
+
+  // The server can contradict a product that was opened from the cache, if the shopper is still looking at it.
+  const openedHref = useRef(null);
+  const follow = useEffectEvent(() => {
+    if (href === openedHref.current) return;
+    if (!openedHref.current) {
+      if (href) router.push(href);
+    } else if (pathname !== openedHref.current) return;
+    else if (href) router.replace(href);
+    else router.back();
+    openedHref.current = href ?? null;
+  });
+  useLayoutEffect(() => {
+    if (sheet === 'closed' && (href || needsSheet)) follow();
+  }, [href, needsSheet, sheet]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (openedHref.current) endScan();
+      openedHref.current = null;
+      return () => {
+        if (!openedHref.current) endScan();
+      };
+    }, []),
+  );
+
+  return {
+    scan,
+    result,
+    isWaiting: Boolean(scan) && sheet === 'closed' && !href,
+    hasOpenedProduct: useCallback(() => openedHref.current !== null, []),
+    sheet: { visible: sheet === 'open', onDismiss: dismiss, onClosed: finishClosing },
+  };
+}

@@ -1,0 +1,70 @@
+import { prepareZXingModule, purgeZXingModule, readBarcodes } from 'zxing-wasm/reader';
+
+const TYPES = { EAN13: 'ean13', EAN8: 'ean8', UPCA: 'upc_a', UPCE: 'upc_e' };
+const LONGEST_SIDE_PIXELS = 1280;
+
+// By default the library fetches its WebAssembly from a public CDN.
+const OVERRIDES = { locateFile: (file) => `/${file}` };
+
+const UPRIGHT = { degrees: 0, squash: 1, stretch: 1 };
+
+/**
+ * Ways to draw a frame, tried one per frame. The decoder reads along rows and columns only, so turning finds a
+ * tilted code. Squashing along the bars averages out noise, and stretching across them separates thin ones.
+ */
+const VIEWS = [
+  UPRIGHT,
+  { degrees: 0, squash: 4, stretch: 2 },
+  { degrees: 90, squash: 4, stretch: 2 },
+  { degrees: 45, squash: 1, stretch: 1 },
+  UPRIGHT,
+  { degrees: 0, squash: 4, stretch: 0.6 },
+  { degrees: 22, squash: 1, stretch: 1 },
+  { degrees: -22, squash: 1, stretch: 1 },
+];
+
+function draw(context, { source, width, height }, { degrees, squash, stretch }) {
+  const { canvas } = context;
+  const scale = Math.min(1, LONGEST_SIDE_PIXELS / Math.max(width, height));
+  const [across, along] = degrees === 90 ? [height, width] : [width, height];
+  canvas.width = Math.round(across * scale * stretch);
+  canvas.height = Math.round((along * scale) / squash);
+  context.imageSmoothingQuality = 'medium';
+  context.translate(canvas.width / 2, canvas.height / 2);
+  context.scale(scale * stretch, scale / squash);
+  context.rotate((degrees * Math.PI) / 180);
+  context.drawImage(source, -width / 2, -height / 2, width, height);
+  return context.getImageData(0, 0, canvas.width, canvas.height);
+}
+
+function distanceFromCentre({ position: { topLeft, bottomRight } }, { width, height }) {
+  return Math.hypot((topLeft.x + bottomRight.x) / width - 1, (topLeft.y + bottomRight.y) / height - 1);
+}
+
+/**
+ * Resolves to `{ decode, views }`. `decode({ source, width, height }, view)` answers the code nearest the centre in the
+ * shape of expo-camera's events, or null.
+ */
+export async function createFrameDecoder() {
+  try {
+    await prepareZXingModule({ overrides: OVERRIDES, fireImmediately: true });
+  } catch (error) {
+    // The library would otherwise answer every later attempt with this failure.
+    purgeZXingModule();
+    throw error;
+  }
+  const context = document
+    .createElement('canvas')
+    .getContext('2d', { alpha: false, willReadFrequently: true });
+
+  async function decode(frame, view) {
+    const image = draw(context, frame, view);
+    const codes = await readBarcodes(image, { formats: Object.keys(TYPES), tryRotate: view.squash === 1 });
+    const [nearest] = codes.sort((a, b) => distanceFromCentre(a, image) - distanceFromCentre(b, image));
+    return nearest ? { type: TYPES[nearest.format], data: nearest.text } : null;
+  }
+
+  // WebAssembly is compiled on first use, which would otherwise delay the first frame.
+  await decode({ source: context.canvas, width: 64, height: 64 }, UPRIGHT);
+  return { decode, views: VIEWS };
+}

@@ -1,0 +1,8 @@
+import { warmDecoder } from './decoder';
+import { startRechecking } from './recheck';
+
+/** The Scanner's background work, begun after first paint. Answers a function that stops it. */
+export function startScanner() {
+  warmDecoder();
+  return startRechecking();
+}

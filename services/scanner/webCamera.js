@@ -1,0 +1,56 @@
+import { loadDecoder } from './decoder.web';
+
+const ZOOM_FACTOR = 2;
+const REAR_CAMERA = { video: { facingMode: 'environment', width: { ideal: 1280 }, height: { ideal: 720 } } };
+
+const pause = (duration) => new Promise((resolve) => setTimeout(resolve, duration));
+
+// Waiting for a new frame keeps the two reads of a scan from coming out of one picture.
+const nextFrame = (video) => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
+
+/** Plays the rear camera in `video` until `signal` aborts, and resolves to its track. */
+export async function openCamera(video, signal) {
+  const stream = await navigator.mediaDevices.getUserMedia(REAR_CAMERA);
+  const [track] = stream.getVideoTracks();
+  // The shopper may have left while the browser was still asking.
+  if (signal.aborted) track.stop();
+  signal.throwIfAborted();
+  signal.addEventListener('abort', () => track.stop());
+  video.srcObject = stream;
+  return track;
+}
+
+export function featuresOf(track) {
+  const { torch, zoom } = track.getCapabilities?.() ?? {};
+  return { hasTorch: Boolean(torch), hasZoom: zoom?.max > 1 };
+}
+
+export async function adjustCamera(track, { isTorchOn, isZoomed }) {
+  const { hasTorch, hasZoom } = featuresOf(track);
+  if (!hasTorch && !hasZoom) return;
+  const zoom = hasZoom && Math.min(isZoomed ? ZOOM_FACTOR : 1, track.getCapabilities().zoom.max);
+  await track.applyConstraints({
+    advanced: [hasTorch && { torch: isTorchOn }, hasZoom && { zoom }].filter(Boolean),
+  });
+}
+
+/** Decodes the frames of `video` as they arrive, until `signal` aborts. */
+export async function readFrames(video, { onRead, signal }) {
+  const { decode, views } = await loadDecoder();
+  let turn = 0;
+  let previous = null;
+  while (!signal.aborted) {
+    await nextFrame(video);
+    const startedAt = performance.now();
+    const frame = { source: video, width: video.videoWidth, height: video.videoHeight };
+    const read = frame.width > 0 && (await decode(frame, views[turn % views.length]));
+    if (signal.aborted) return;
+    // A view that has read a code stays for the next frame, as the likeliest to read it again.
+    const isConfirming = Boolean(read) && read.data !== previous?.data;
+    previous = read;
+    if (read) onRead(read);
+    else turn += 1;
+    // Decoding shares its thread with taps and typing, and leaves them half of it unless a scan is a frame away.
+    if (!isConfirming) await pause(performance.now() - startedAt);
+  }
+}
