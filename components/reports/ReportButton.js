@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useReportSheet } from '../../hooks/useReportSheet';
+import { t } from '../../i18n';
+import { space } from '../../utils/theme';
+import Button from '../Button';
+import PendingReport from './PendingReport';
+import ReportSheet from './ReportSheet';
+
+/** Reports a product or a seller. */
+export default function ReportButton({ targetType, targetId }) {
+  const sheet = useReportSheet();
+  return (
+    <View style={styles.report}>
+      <PendingReport targetId={targetId} />
+      <Button
+        compact
+        variant="quiet"
+        icon="flag-outline"
+        title={t('reports.action')}
+        label={t(`reports.title.${targetType}`)}
+        onPress={sheet.open}
+      />
+      <ReportSheet targetType={targetType} targetId={targetId} sheet={sheet} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  report: { gap: space.sm },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import { usePendingDecision } from '../../hooks/useReports';
+import { t } from '../../i18n';
+import { formatAge } from '../../utils/dates';
+import { sizes, space } from '../../utils/theme';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+import Icon from '../Icon';
+import IconWell from '../IconWell';
+import PendingWrite from '../PendingWrite';
+import Pressable from '../Pressable';
+import StatusCapsule from '../StatusCapsule';
+import Text from '../Text';
+import ReportedContent from './ReportedContent';
+
+const ICONS = { review: 'chatbubble-outline', product: 'cube-outline', seller: 'storefront-outline' };
+const DECISIONS = { open: ['dismiss', 'hide'], actioned: ['restore'] };
+
+const reasonName = (reason) => t(`reports.reason.${reason}`);
+
+/** One reported thing in the staff queue. `onDecide(decision)` follows a press on one of its buttons. */
+export default function ReportCaseCard({ reportCase, onDecide }) {
+  const { id, targetType, targetId, status, autoHidden, since, product, current, reasons, notes } =
+    reportCase;
+  const pending = usePendingDecision(id);
+  const name = product?.name ?? current.title;
+  const href = product ? `/product/${product.id}/reviews` : `/${targetType}/${targetId}`;
+
+  return (
+    <Card role="article">
+      <Pressable label={t('reports.queue.view', { name })} href={href} style={styles.heading}>
+        <IconWell icon={ICONS[targetType]} size={40} />
+        <View style={styles.words}>
+          <Text variant="strong">{t(`reports.queue.target.${targetType}`, { name })}</Text>
+          <Text variant="caption">{t(`reports.queue.since.${status}`, { age: formatAge(since) })}</Text>
+        </View>
+        <Icon name="chevron-forward" size={18} color="chevron" />
+      </Pressable>
+      <View style={styles.reasons}>
+        {autoHidden && (
+          <StatusCapsule tone="failed" icon="eye-off-outline" label={t('reports.queue.autoHidden')} />
+        )}
+        {reasons.map(({ reason, count }) => (
+          <StatusCapsule
+            key={reason}
+            plain
+            label={t('reports.queue.reasonCount', { reason: reasonName(reason), count })}
+          />
+        ))}
+      </View>
+      <ReportedContent reportCase={reportCase} />
+      {notes.map((report) => (
+        <Text key={report.id} variant="note">
+          {t('reports.queue.note', { reason: reasonName(report.reason), note: report.note })}
+        </Text>
+      ))}
+      {pending ? (
+        <PendingWrite entry={pending} />
+      ) : (
+        <ButtonRow>
+          {DECISIONS[status].map((decision) => (
+            <Button
+              key={decision}
+              grow
+              compact
+              variant={decision === 'hide' ? 'danger' : 'secondary'}
+              title={t(`reports.queue.${decision}`)}
+              onPress={() => onDecide(decision)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

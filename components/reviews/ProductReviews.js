@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useReviewFeed } from '../../hooks/useReviewFeed';
+import { useSelection } from '../../hooks/useSelection';
+import { t } from '../../i18n';
+import Button from '../Button';
+import QueryView from '../QueryView';
+import Section from '../Section';
+import SkeletonCards from '../SkeletonCards';
+import NoReviews from './NoReviews';
+import OwnReview from './OwnReview';
+import PublicReview from './PublicReview';
+import RatingSummary from './RatingSummary';
+import ReviewOptions from './ReviewOptions';
+
+const PREVIEW_COUNT = 3;
+
+/** Product Detail's reviews: the rating, the user's own review and the newest few. */
+export default function ProductReviews({ product }) {
+  const [filter, setFilter] = useState({});
+  const feed = useReviewFeed(product.id, filter);
+  const options = useSelection();
+  const isRated = product.ratingCount > 0;
+
+  return (
+    <Section card icon="star" title={t('reviews.title')}>
+      {isRated && <RatingSummary product={product} filter={filter} onFilter={setFilter} />}
+      {feed.own && <OwnReview inset {...feed.own} />}
+      <QueryView compact query={feed.query} skeleton={<SkeletonCards count={2} />}>
+        {() =>
+          feed.others.length === 0 ? (
+            <NoReviews feed={feed} filter={filter} onFilter={setFilter} />
+          ) : (
+            feed.others
+              .slice(0, PREVIEW_COUNT)
+              .map((review) => (
+                <PublicReview key={review.id} inset review={review} onOptions={options.open} />
+              ))
+          )
+        }
+      </QueryView>
+      {isRated && (
+        <Button
+          compact
+          variant="secondary"
+          title={t('reviews.seeAll')}
+          href={{ pathname: `/product/${product.id}/reviews`, params: filter }}
+        />
+      )}
+      <ReviewOptions review={options.selected} visible={options.isOpen} onClose={options.close} />
+    </Section>
+  );
+}

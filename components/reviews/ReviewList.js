@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { REVIEW_SORTS } from '../../domain/review';
+import { useReviewFeed } from '../../hooks/useReviewFeed';
+import { refreshReviews } from '../../hooks/useReviews';
+import { useSelection } from '../../hooks/useSelection';
+import { t } from '../../i18n';
+import Card from '../Card';
+import PagedList from '../PagedList';
+import PillBar from '../PillBar';
+import NoReviews from './NoReviews';
+import OwnReview from './OwnReview';
+import ProductHeading from './ProductHeading';
+import PublicReview from './PublicReview';
+import RatingSummary from './RatingSummary';
+import ReviewOptions from './ReviewOptions';
+
+/** All of a product's reviews, sorted and filtered. */
+export default function ReviewList({ product, initialFilter }) {
+  const [filter, setFilter] = useState(initialFilter);
+  const [sort, setSort] = useState('newest');
+  const feed = useReviewFeed(product.id, { ...filter, sort });
+  const options = useSelection();
+  const sorts = REVIEW_SORTS.map((value) => ({ value, label: t(`reviews.sort.${value}`) }));
+
+  const header = (
+    <>
+      <Card>
+        <ProductHeading product={product} />
+        {product.ratingCount > 0 && <RatingSummary product={product} filter={filter} onFilter={setFilter} />}
+      </Card>
+      {product.ratingCount > 0 && (
+        <PillBar wrap label={t('reviews.sortLabel')} options={sorts} value={sort} onChange={setSort} />
+      )}
+      {feed.own && <OwnReview {...feed.own} />}
+    </>
+  );
+
+  return (
+    <>
+      <PagedList
+        query={feed.query}
+        items={feed.others}
+        header={header}
+        renderItem={(review) => <PublicReview review={review} onOptions={options.open} />}
+        empty={<NoReviews feed={feed} filter={filter} onFilter={setFilter} />}
+        onRefresh={refreshReviews}
+      />
+      <ReviewOptions review={options.selected} visible={options.isOpen} onClose={options.close} />
+    </>
+  );
+}
