@@ -1,5 +1,6 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { countCharacters } from '../domain/fields';
 import { t } from '../i18n';
 import { space } from '../utils/theme';
 import FieldError from './FieldError';
@@ -23,7 +24,7 @@ export default function TextField({
   ...input
 }) {
   const noteId = useId();
-  const length = value?.length ?? 0;
+  const length = countCharacters(value ?? '');
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && (

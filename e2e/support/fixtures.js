@@ -29,8 +29,11 @@ export const test = base.extend({
 
   async api({ sample, environment, webDir }, provide) {
     const api = await startStandIn({ samples: sample, environment: { WEB_DIR: webDir, ...environment } });
-    await provide(api);
-    await api.close();
+    // A test may stop the server early.
+    let closing;
+    const close = () => (closing ??= api.close());
+    await provide({ ...api, close });
+    await close();
   },
 
   baseURL: ({ api }, provide) => provide(api.origin),
