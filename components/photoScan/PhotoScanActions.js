@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { isTransient } from '../../domain/errors';
-import { useOnline } from '../../hooks/useOnline';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Button from '../Button';
@@ -16,7 +15,6 @@ function mainAction({ status, barcodes, error, retry }, onConfirm) {
 }
 
 export default function PhotoScanActions({ scan, onConfirm, onCancel }) {
-  const isOnline = useOnline();
   if (scan.status === 'reading') {
     return <Button variant="secondary" title={t('common.cancel')} onPress={onCancel} />;
   }
@@ -29,7 +27,6 @@ export default function PhotoScanActions({ scan, onConfirm, onCancel }) {
         variant={main || scan.status === 'found' ? 'secondary' : 'primary'}
         icon="images-outline"
         title={t(scan.status === 'idle' ? 'photoScan.choose' : 'photoScan.chooseAnother')}
-        disabled={!isOnline}
         onPress={scan.choosePhoto}
       />
     </View>
