@@ -42,7 +42,9 @@ function possibleDays(text, dateOrder) {
 
 /** The ISO time of a date as spreadsheets spell it. With no zone it is UTC, whatever the machine's zone. */
 export function readDate(cell, { dateOrder } = {}) {
-  const [, day, hour = '0', rest = ':00', half, offset = 'Z'] = cell.match(DATE_AND_TIME);
+  const [, day, hour = '0', rest = ':00', half, offset = 'Z'] = cell
+    .replace(/\s+/g, ' ')
+    .match(DATE_AND_TIME);
   const days = possibleDays(day, dateOrder);
   if (days.length > 1 || (days.length === 0 && !dateOrder && /^\d\d?\D\d\d?\D\d\d$/.test(day))) {
     throw new RowProblem(

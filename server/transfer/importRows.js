@@ -4,6 +4,7 @@ import { readCell } from './cells.js';
 import { countMissingMedia, locateFiles } from './mediaCells.js';
 import { planRows } from './plan.js';
 import { noteProblem } from './problems.js';
+import { openSeenKeys } from './seenKeys.js';
 
 // A batch ends at whichever it reaches first, which bounds both memory and the time that a lock is held.
 const BATCH_ROWS = 500;
@@ -37,7 +38,7 @@ function readingCost({ cells = [] }) {
 async function readValues(row, run) {
   const { kind, found, mediaColumns, folder } = run;
   try {
-    row.values = {};
+    row.values = { ...run.emptyValues };
     for (const { column, index } of found)
       row.values[column.name] = readCell(column, row.cells[index] ?? '', run);
     if (mediaColumns.length === 0) return;
@@ -103,20 +104,26 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
     ...options,
     found,
     mediaColumns: found.map(({ column }) => column).filter(({ type }) => type.media),
+    // Rows that all have one shape are several times quicker to copy.
+    emptyValues: Object.fromEntries(options.kind.columns.map(({ name }) => [name, undefined])),
     now: context.now(),
-    lineByKey: new Map(),
+    seen: openSeenKeys(),
     notes: { newCategories: new Map(), unverified: 0, missingMedia: 0 },
   };
   let isComplete = true;
 
-  for await (const batch of inLimitedBatches(rows, readingCost)) {
-    await importBatch(context, batch, run);
-    for (const { line, plan, isFatal } of batch) {
-      counts[plan.outcome] += 1;
-      if (plan.message) onProblem({ line, message: plan.message });
-      if (isFatal) isComplete = false;
+  try {
+    for await (const batch of inLimitedBatches(rows, readingCost)) {
+      await importBatch(context, batch, run);
+      for (const { line, plan, isFatal } of batch) {
+        counts[plan.outcome] += 1;
+        if (plan.message) onProblem({ line, message: plan.message });
+        if (isFatal) isComplete = false;
+      }
+      onProgress?.(counts);
     }
-    onProgress?.(counts);
+  } finally {
+    run.seen.close();
   }
   return { counts, notes: run.notes, isComplete };
 }

@@ -85,8 +85,8 @@ export async function productMatcher(db, rows) {
 
   return (values, isRepeat) => {
     if (!values.barcode) throw new RowProblem('barcode is empty.');
-    const readings = values.barcode.filter((key) => !isRepeat(Number(key)));
-    if (readings.length === 0) return { keys: values.barcode.map(Number) };
+    const readings = values.barcode.filter((key) => !isRepeat(key));
+    if (readings.length === 0) return { keys: values.barcode };
 
     const stored = findOwner(readings, values, owners);
     if (!stored && values.id) claimId(values.id);
@@ -96,8 +96,7 @@ export async function productMatcher(db, rows) {
     const barcodes = [...new Set([...held, ...addedBarcodes(values.otherBarcodes ?? [], { held, owners })])];
     const category = values.category ?? values.categories;
     return {
-      // As numbers, a million keys take a fraction of the memory that they would as text.
-      keys: barcodes.map(Number),
+      keys: barcodes,
       stored,
       values: {
         ...values,
