@@ -1,0 +1,20 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import SignInSteps from '../../components/auth/SignInSteps';
+import Screen from '../../components/Screen';
+import { useSession } from '../../hooks/useSession';
+import { useSignInExit } from '../../hooks/useSignInGate';
+import { t } from '../../i18n';
+
+export default function SignInScreen() {
+  const { user } = useSession();
+  const { cancel } = useSignInExit();
+  const [cameSignedIn] = useState(Boolean(user));
+
+  if (cameSignedIn) return <Redirect href="/profile" />;
+  return (
+    <Screen title={t('auth.title')} onBack={cancel}>
+      <SignInSteps />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import CountryList from '../../components/profile/CountryList';
+import Screen from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { saveRegion } from '../../hooks/useProfile';
+import { useRegion } from '../../hooks/useRegion';
+import { describeError, t } from '../../i18n';
+import { showToast } from '../../stores/toast';
+import { goBack } from '../../utils/navigation';
+
+export default function RegionScreen() {
+  const region = useRegion();
+  const saving = useAction(saveRegion);
+
+  function choose(code) {
+    saving.mutate(code, {
+      onSuccess: () => goBack('/profile'),
+      onError: (error) => showToast(describeError(error)),
+    });
+  }
+
+  return (
+    <Screen title={t('profile.region.title')} backTo="/profile" layout="list">
+      <CountryList chosen={region} onChoose={choose} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useRegion } from '../../hooks/useRegion';
+import { t } from '../../i18n';
+import { countryName } from '../../utils/countries';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+
+export default function ProfileLinks({ isSignedIn }) {
+  const region = useRegion();
+  return (
+    <>
+      <RowGroup title={t('profile.groups.activity')}>
+        {isSignedIn && <Row icon="heart-outline" title={t('common.favorites')} href="/favorites" />}
+        {isSignedIn && <Row icon="star-outline" title={t('profile.links.reviews')} href="/profile/reviews" />}
+        <Row icon="time-outline" title={t('profile.links.history')} href="/history" />
+      </RowGroup>
+      <RowGroup title={t('profile.groups.settings')}>
+        <Row
+          icon="globe-outline"
+          title={t('profile.region.title')}
+          value={region ? countryName(region) : t('profile.region.unset')}
+          href="/profile/region"
+        />
+        <Row icon="people-outline" title={t('profile.links.standards')} href="/standards" />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import { Image } from 'expo-image';
+
+export const clearPictureCache = () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
