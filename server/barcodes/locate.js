@@ -75,8 +75,11 @@ function findStripes(grid) {
 function growPatch({ grid, stripes: { angles, strengths }, taken, seed }) {
   const patch = [seed];
   taken[seed] = 1;
+  // A wide bar or space can fill a cell and leave it blank, so a patch may step over one cell across its bars.
+  const leap = Math.round(2 * Math.sin(angles[seed])) * grid.columns + Math.round(2 * Math.cos(angles[seed]));
   for (const cell of patch) {
-    for (const near of neighbours(grid, cell, 1)) {
+    const leaps = neighbours(grid, cell, 2).filter((near) => Math.abs(near - cell) === Math.abs(leap));
+    for (const near of [...neighbours(grid, cell, 1), ...leaps]) {
       if (taken[near] || strengths[near] < strengths[seed] * MIN_SHARE_OF_SEED) continue;
       if (Math.abs(Math.sin(angles[near] - angles[seed])) > MAX_TURN_RAD) continue;
       taken[near] = 1;
