@@ -1,16 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { decode } from 'jpeg-js';
 import { analysisSize } from './analysisSize';
-
-/**
- * Empties the folder in which expo-camera saves pictures; no other screen takes any with it. Going by folder
- * also catches a picture whose address never reached us, because the capture failed or the app was killed.
- */
-export function eraseCameraPictures() {
-  const folder = new Directory(Paths.cache, 'Camera');
-  if (folder.exists) folder.delete();
-}
+import { eraseCameraPictures } from './cameraPictures';
 
 async function saveSmallCopy(picture) {
   const context = ImageManipulator.manipulate(picture.uri);

@@ -1,9 +1,6 @@
 import { analysisSize } from './analysisSize';
 
-/** A browser's picture is a string in memory, so there is no file to erase. */
-export function eraseCameraPictures() {}
-
-/** Takes a picture and resolves to its RGBA pixels. */
+/** Takes a picture and resolves to its RGBA pixels. The picture exists only in memory. */
 export async function capturePixels(camera) {
   const picture = new Image();
   picture.src = (await camera.takePictureAsync()).uri;

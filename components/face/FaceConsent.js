@@ -1,0 +1,62 @@
+import { useCameraPermissions } from 'expo-camera';
+import { useOnline } from '../../hooks/useOnline';
+import { t } from '../../i18n';
+import { canOpenDeviceSettings, openDeviceSettings } from '../../services/deviceSettings';
+import Button from '../Button';
+import Notice from '../Notice';
+import PageTitle from '../PageTitle';
+import Row from '../Row';
+import RowGroup from '../RowGroup';
+import Screen from '../Screen';
+import MedicalDisclaimer from '../MedicalDisclaimer';
+import ConnectionNotice from './ConnectionNotice';
+
+const PROMISES = {
+  device: 'phone-portrait-outline',
+  deleted: 'trash-outline',
+  choice: 'checkmark-circle-outline',
+};
+
+/** Says what happens to the photo. The camera is asked for only after the user agrees. */
+export default function FaceConsent({ onAgreed }) {
+  const isOnline = useOnline();
+  const [permission, requestPermission] = useCameraPermissions({ get: false });
+
+  async function agree() {
+    if ((await requestPermission()).granted) onAgreed();
+  }
+
+  return (
+    <Screen
+      title={t('face.title')}
+      backTo="/skin"
+      footer={
+        <Button icon="camera-outline" title={t('face.consent.agree')} disabled={!isOnline} onPress={agree} />
+      }
+    >
+      {!isOnline && <ConnectionNotice />}
+      {permission?.granted === false && (
+        <Notice
+          tone="failed"
+          title={t('face.camera.deniedTitle')}
+          message={t(canOpenDeviceSettings ? 'face.camera.deniedInSettings' : 'face.camera.deniedInBrowser')}
+          action={
+            canOpenDeviceSettings && { title: t('face.camera.openSettings'), onPress: openDeviceSettings }
+          }
+        />
+      )}
+      <PageTitle title={t('face.consent.title')} subtitle={t('face.consent.message')} />
+      <RowGroup>
+        {Object.entries(PROMISES).map(([name, icon]) => (
+          <Row
+            key={name}
+            icon={icon}
+            title={t(`face.consent.${name}.title`)}
+            subtitle={t(`face.consent.${name}.hint`)}
+          />
+        ))}
+      </RowGroup>
+      <MedicalDisclaimer />
+    </Screen>
+  );
+}
