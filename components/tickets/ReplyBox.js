@@ -1,0 +1,61 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { MESSAGE_LIMIT, newMessageSchema } from '../../domain/ticket';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { describeError, t } from '../../i18n';
+import { sizes, space } from '../../utils/theme';
+import FormField from '../FormField';
+import IconButton from '../IconButton';
+import UnsavedGuard from '../UnsavedGuard';
+
+const COUNTER_FROM = MESSAGE_LIMIT * 0.9;
+
+/** `onSend(body)` resolves once the reply is safely queued; until then the text stays here. */
+export default function ReplyBox({ onSend }) {
+  const { control, handleSubmit, reset, setError, formState } = useSchemaForm(newMessageSchema, {
+    defaultValues: { body: '' },
+  });
+  const typed = useWatch({ control, name: 'body' }).trim();
+
+  const send = handleSubmit(async ({ body }) => {
+    try {
+      await onSend(body);
+      reset();
+    } catch (error) {
+      setError('body', { message: describeError(error) });
+    }
+  });
+
+  return (
+    <View style={styles.box}>
+      <FormField
+        multiline
+        quiet
+        hideLabel
+        control={control}
+        name="body"
+        label={t('tickets.thread.reply')}
+        placeholder={t('tickets.thread.placeholder')}
+        limit={typed.length >= COUNTER_FROM ? MESSAGE_LIMIT : undefined}
+        style={styles.field}
+        inputStyle={styles.input}
+      />
+      <IconButton
+        variant="primary"
+        icon="arrow-up"
+        haptic="medium"
+        label={t('tickets.thread.send')}
+        disabled={typed === ''}
+        busy={formState.isSubmitting}
+        onPress={send}
+      />
+      <UnsavedGuard when={typed !== ''} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  field: { flex: 1 },
+  input: { minHeight: sizes.header, maxHeight: 120 },
+});

@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+
+const FORM = { subject: 'Wrong brand', category: 'content', message: 'The brand is misspelled.' };
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function fillForm() {
+  await type('Subject', FORM.subject);
+  await press('Content', 'radio');
+  await type('Message', FORM.message);
+}
+
+async function reply(text) {
+  await type('Reply', text);
+  await press('Send reply');
+}
+
+test('acceptance check 12: a staff reply answers the ticket and shows in its thread', async () => {
+  const shopper = await standIn.signIn();
+  const moderator = await standIn.signIn({ isModerator: true });
+  await openApp('/tickets', { as: shopper });
+  await press('New ticket');
+  await fillForm();
+  await press('Send ticket');
+  await screen.findByText("We'll reply here.");
+  const [{ id }] = (await moderator.get('/staff/tickets')).body.items;
+  await moderator.post(`/staff/tickets/${id}/reply`, { body: 'Fixed, thank you.' });
+
+  await press('Back');
+  await press(/^Wrong brand, Answered, New reply/);
+  await screen.findByText('Fixed, thank you.');
+  expect(screen.getByText('Answered')).toBeOnTheScreen();
+  await waitFor(async () => expect((await shopper.get('/tickets/unread-count')).body.count).toBe(0));
+
+  await reply('One more thing');
+  await screen.findByText('Open');
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
+});
+
+test('a ticket written offline waits through a restart and is sent once', async () => {
+  const shopper = await standIn.signIn();
+  await openApp('/tickets/new', { as: shopper });
+  await press('Send ticket');
+  await screen.findByText('Choose one.');
+  expect(screen.getAllByText('Fill this in.')).toHaveLength(2);
+  await setOnline(false);
+  await fillForm();
+  await press('Send ticket');
+  await waitFor(() => expect(currentPath()).toBe('/tickets'));
+
+  await restartApp('/tickets');
+  await screen.findByText('Waiting to send');
+  await setOnline(true);
+  await screen.findByRole('button', { name: /^Wrong brand, Open/ });
+  expect((await shopper.get('/tickets')).body.items).toHaveLength(1);
+});
+
+test('a moderator replies, and cannot close over a message that they have not seen', async () => {
+  const shopper = await standIn.signIn();
+  const { id } = (await shopper.post('/tickets', FORM)).body;
+  await openApp(`/staff/tickets/${id}`, { as: await standIn.signIn({ isModerator: true }) });
+  await reply('Which product?');
+  await screen.findByText('Answered');
+
+  await press('Close ticket');
+  await shopper.post(`/tickets/${id}/messages`, { body: 'The night cream' });
+  await press('Yes, close it');
+  await screen.findByText('The ticket has a new message, so it was not closed.');
+  await screen.findByText('The night cream');
+
+  await press('Close ticket');
+  await press('Yes, close it');
+  await screen.findByText('This ticket is closed. Only the shopper can reopen it.');
+  expect(screen.queryByLabelText('Reply')).toBeNull();
+});
