@@ -2,6 +2,9 @@ import { parse } from 'csv-parse/sync';
 import { OperatorError } from '../errors.js';
 import { SAVE_AS_UTF8, shown } from './problems.js';
 
+/** How much of a file its layout is judged from, at least. */
+export const HEAD_BYTES = 256 * 1024;
+
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROWS = 50;
 const WELL_QUOTED = /^\s*"(?:[^"]|"")*"\s*$/;
@@ -50,15 +53,9 @@ function isUnquoted(head, { delimiter, header, position }) {
   if (delimiter !== '\t') return false;
   const [headings, ...lines] = parseHead(head, { delimiter, quote: false }).slice(position);
   if (headings.includes(OPEN_BEAUTY_FACTS_HEADING)) return true;
-  const rows = lines.filter((cells) => !isBlank(cells));
-  return (
-    rows.slice(0, -1).every((cells) => cells.length === header.length) &&
-    rows.some(
-      (cells) =>
-        cells.length === header.length &&
-        cells.slice(0, -1).some((cell) => cell.includes('"') && !WELL_QUOTED.test(cell)),
-    )
-  );
+  const rows = lines.slice(0, head.length < HEAD_BYTES ? undefined : -1).filter((cells) => !isBlank(cells));
+  const hasStrayQuote = (cell) => cell.includes('"') && !WELL_QUOTED.test(cell);
+  return rows.every((cells) => cells.length === header.length) && rows.flat().some(hasStrayQuote);
 }
 
 function explainMissingHeader(head, { needs }) {
@@ -79,6 +76,8 @@ export function findLayout(head, kind) {
   let best;
   for (const delimiter of DELIMITERS) {
     for (const [position, header] of parseHead(head, { delimiter, to: HEADER_SEARCH_ROWS }).entries()) {
+      // UTF-16 that the parser does not know would still match, since headings are compared loosely.
+      if (header.join().includes('\0')) continue;
       const found = locateColumns(header, kind.columns);
       const identifiesRows = found.some(({ column }) => kind.needs.includes(column.name));
       if (identifiesRows && found.length > (best?.found.length ?? 0))

@@ -1,13 +1,13 @@
 import { Readable } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
-import { PARSER_OPTIONS, findLayout, isBlank } from './layout.js';
+import { HEAD_BYTES, PARSER_OPTIONS, findLayout, isBlank } from './layout.js';
 import { SAVE_AS_UTF8, shown } from './problems.js';
 
-const HEAD_BYTES = 256 * 1024;
 const ROW_LIMIT_BYTES = 2 * 1024 * 1024;
 const LINE_BREAKS = /\r\n|\r|\n/g;
 // What the parser leaves when a quote that was never closed runs on to the opening quote of a later row.
 const RUNAWAY_QUOTE = /^"[^"]*[\r\n](?:[^"]*[,;\t])?"\S/;
+const BARCODE_CELL = /^\d{8,14}$/;
 
 async function readHead(chunks) {
   const head = [];
@@ -26,8 +26,21 @@ function countLines(cells) {
   return lines;
 }
 
-function shapeProblem(cells, { width, line, lines }) {
-  if (lines > 1 && cells.some((cell) => RUNAWAY_QUOTE.test(cell))) {
+// Two stray quotes also make one well-formed cell, and then only its contents give it away.
+function holdsRows(cell, { delimiter, width }) {
+  const laterLines = cell.split(LINE_BREAKS).slice(1);
+  return laterLines.some((text) => {
+    const parts = text.split(delimiter);
+    return (
+      parts.length > 1 &&
+      ((delimiter === '\t' && parts.length === width && parts[0] !== '') ||
+        parts.some((part) => BARCODE_CELL.test(part)))
+    );
+  });
+}
+
+function shapeProblem(cells, { delimiter, width, line, lines }) {
+  if (lines > 1 && cells.some((cell) => RUNAWAY_QUOTE.test(cell) || holdsRows(cell, { delimiter, width }))) {
     return `A quote is opened and never closed, so lines ${line} to ${line + lines - 1} were not read.`;
   }
   if (cells.length > width && !isBlank(cells.slice(width))) {
@@ -53,9 +66,9 @@ function watchForBadBytes(source) {
 
 function encodingProblem(cells, found) {
   const garbled = found.find(({ index }) => cells[index]?.includes('\uFFFD'));
-  return (
-    garbled && `${garbled.column.name} ${shown(cells[garbled.index])} is not UTF-8 text. ${SAVE_AS_UTF8}`
-  );
+  if (!garbled) return null;
+  const [excerpt] = cells[garbled.index].match(/.{0,20}\uFFFD.{0,20}/);
+  return `${garbled.column.name} is not UTF-8 text at ${shown(excerpt)}. ${SAVE_AS_UTF8}`;
 }
 
 async function* readRows(source, { delimiter, quote, position, header, found }) {
@@ -82,7 +95,8 @@ async function* readRows(source, { delimiter, quote, position, header, found }) 
       } else if (!isBlank(cells) && !isHeader(cells)) {
         const isSuspect = hasBadBytes() && parser.options.encoding === 'utf8';
         const problem =
-          shapeProblem(cells, { width, line, lines }) || (isSuspect && encodingProblem(cells, found));
+          shapeProblem(cells, { delimiter, width, line, lines }) ||
+          (isSuspect && encodingProblem(cells, found));
         yield problem ? { line, problem } : { line, cells };
       }
       line += lines;

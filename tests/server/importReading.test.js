@@ -76,6 +76,19 @@ test("stray quotes in Open Beauty Facts' TSV are text, and swallow no rows", asy
   ]);
 });
 
+test('a stray quote in the last column of a TSV is text, and a quoted line break there is not', async () => {
+  assert.deepEqual(await read('code\tname\n1\t"Rose\n2\tOat 5"\n'), [
+    [2, '1', '"Rose'],
+    [3, '2', 'Oat 5"'],
+  ]);
+  assert.deepEqual(await read('code\tname\n1\t"Rose\noil"\n'), [[2, '1', 'Rose\noil']]);
+});
+
+test('rows between two stray quotes are never lost in silence', async () => {
+  const [[, problem]] = await read('barcode,name\n40063813,"Rose\n50002131,Oat\n30861261,Tube 5"\n');
+  assert.match(problem, /lines 2 to 4 were not read/);
+});
+
 test('a quote that is never closed is named with the lines that it took', async () => {
   const [first, second] = await read('barcode,name\n1,"Rose\n2,"Oat"\n3,Fern\n');
   assert.match(first[1], /never closed, so lines 2 to 3/);
@@ -95,7 +108,7 @@ test('a row with more cells than the header is refused, not shifted', async () =
 
 test('bytes that are not UTF-8 are refused by line, and a real replacement character is kept', async () => {
   const [garbled, plain] = await read(Buffer.from('barcode,name\n1,Crème\n2,Rose\n', 'latin1'));
-  assert.match(garbled[1], /^name .* is not UTF-8/);
+  assert.match(garbled[1], /^name is not UTF-8 text at "Cr.me"/);
   assert.deepEqual(plain, [3, '2', 'Rose']);
   assert.deepEqual(await read('barcode,name\n1,A\uFFFD\n'), [[2, '1', 'A\uFFFD']]);
 });
@@ -104,6 +117,7 @@ test('a file with no usable header says why', async () => {
   await assert.rejects(read(''), /is empty/);
   await assert.rejects(read('sku|name\n1|a\n'), /no header row with the column barcode.*"sku\|name"/);
   await assert.rejects(read('PK\x03\x04\x14\0\0\0'), /not UTF-8 text: it may be a workbook/);
+  await assert.rejects(read(Buffer.from('\uFEFFbarcode,name\n', 'utf16le').swap16()), /not UTF-8 text/);
   await assert.rejects(read('barcode,name,Name\n'), /Two columns are headed "name"/);
 });
 
