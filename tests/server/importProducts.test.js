@@ -48,6 +48,16 @@ ${C},,Petal,,
   assert.equal(await revision(), before);
 });
 
+test("Open Beauty Facts' columns load, with the narrowest category", async (t) => {
+  const { load, scan } = await setUp(t);
+  const file = `code\tcreated_t\tproduct_name\tbrands\tcategories\tingredients_text
+${A}\t1\t"Glow"\tPetal\tHair, en:Shampoos\t"Aqua`;
+  await load('products', file);
+  const { name, categoryName, ingredients } = await scan(A);
+  assert.deepEqual([name, categoryName, ingredients], ['"Glow"', 'Shampoos', '"Aqua']);
+  assert.deepEqual((await load('products', file)).counts, { unchanged: 1 });
+});
+
 test('a dry run reports what the real run does, across batches, and writes nothing', async (t) => {
   const { load, list } = await setUp(t);
   const rows = Array.from(

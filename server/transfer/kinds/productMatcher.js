@@ -94,7 +94,7 @@ export async function productMatcher(db, rows) {
       ? [stored.barcode, ...stored.otherBarcodes]
       : readings.filter((key) => !owners.has(key));
     const barcodes = [...new Set([...held, ...addedBarcodes(values.otherBarcodes ?? [], { held, owners })])];
-    const category = values.category ?? values.categories;
+    const category = values.category ?? values.mainCategoryEn;
     return {
       keys: barcodes,
       stored,
@@ -103,7 +103,7 @@ export async function productMatcher(db, rows) {
         barcode: barcodes[0],
         otherBarcodes: barcodes.slice(1),
         category: category && (findCategory(category)?.name ?? category),
-        categories: undefined,
+        mainCategoryEn: undefined,
         verifiedAt: (values.verified ?? stored?.verified) ? values.verifiedAt : undefined,
       },
     };

@@ -104,8 +104,8 @@ export const products = {
     { name: 'brand', aliases: ['brands', 'brandName', 'manufacturer'], type: line(productFields.brand) },
     { name: 'category', aliases: ['categoryName', 'categoryId'], type: categoryName },
     {
-      name: 'categories',
-      aliases: ['mainCategoryEn', 'mainCategory'],
+      name: 'mainCategoryEn',
+      aliases: ['mainCategory', 'categoriesEn', 'categories'],
       type: narrowestCategory,
       importOnly: true,
     },
