@@ -49,7 +49,7 @@ export default function ScanScreen() {
   return (
     <>
       <ScannerFrame
-        camera={<BarcodeCamera key={camera.attempt} {...camera.viewProps} onRead={onRead} />}
+        camera={<BarcodeCamera key={camera.attempt} {...camera.viewProps} isListening={isListening} onRead={onRead} />}
         controls={
           <>
             <CameraControls camera={camera} />

@@ -10,31 +10,35 @@ export default function BarcodeCamera({ isActive, ...props }) {
   return isActive ? <LiveCamera {...props} /> : null;
 }
 
-function LiveCamera({ isTorchOn, isZoomed, onRead, onStatus }) {
+function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const reportRead = useEffectEvent(onRead);
 
-  // A layout effect asks for the camera a frame sooner.
+  // Layout effects start each step a frame sooner.
   useLayoutEffect(() => {
     const closing = new AbortController();
     const { signal } = closing;
-
-    async function run(element) {
-      const opened = await openCamera(element, signal);
-      opened.addEventListener('ended', () => onStatus({ state: 'unavailable' }), { signal });
-      setTrack(opened);
-      onStatus({ state: 'ready', ...featuresOf(opened) });
-      await readFrames(element, { onRead: (read) => reportRead(read), signal });
-    }
-
-    run(video.current).catch((error) => {
-      if (signal.aborted) return;
-      closing.abort();
-      onStatus({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' });
-    });
+    openCamera(video.current, signal).then(
+      (opened) => {
+        opened.addEventListener('ended', () => onStatus({ state: 'unavailable' }), { signal });
+        setTrack(opened);
+        onStatus({ state: 'ready', ...featuresOf(opened) });
+      },
+      (error) => signal.aborted || onStatus({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
+    );
     return () => closing.abort();
   }, [onStatus]);
+
+  useLayoutEffect(() => {
+    if (!track || !isListening) return undefined;
+    const stopping = new AbortController();
+    readFrames(video.current, { onRead: (read) => reportRead(read), signal: stopping.signal }).catch((error) => {
+      log.error(error);
+      onStatus({ state: 'unavailable' });
+    });
+    return () => stopping.abort();
+  }, [track, isListening, onStatus]);
 
   useEffect(() => {
     if (track) adjustCamera(track, { isTorchOn, isZoomed }).catch(log.warn);

@@ -12,12 +12,13 @@ const schema = z.object({ barcode: barcodeText });
 
 /** Manual entry. `onCode` hears only of valid codes, so an invalid one costs no request. */
 export default function BarcodeForm({ digits = '', label, autoFocus, onCode }) {
-  const { control, handleSubmit } = useSchemaForm(schema, {
+  const { control, handleSubmit, reset } = useSchemaForm(schema, {
     defaultValues: { barcode: digits },
     mode: 'onSubmit',
   });
   const submit = handleSubmit(({ barcode }) => {
     Keyboard.dismiss();
+    reset();
     onCode(describeCode(barcode));
   });
 
@@ -34,7 +35,6 @@ export default function BarcodeForm({ digits = '', label, autoFocus, onCode }) {
         autoComplete="off"
         autoCorrect={false}
         autoFocus={autoFocus}
-        selectTextOnFocus={!digits}
         maxLength={64}
         onSubmitEditing={submit}
         style={styles.field}

@@ -67,17 +67,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.lg,
-    boxShadow: `0 0 0 1px ${colors.scrim}`,
+    // A shadow wider than any screen dims everything outside the frame.
+    boxShadow: `0 0 0 1200px ${colors.scrim}`,
   },
-  corner: { position: 'absolute', width: 40, height: 40, borderColor: colors.onDark },
+  corner: { position: 'absolute', width: 40, height: 40, borderColor: colors.rose },
   topLeft: { ...top, ...left, borderTopLeftRadius: radii.lg },
   topRight: { ...top, ...right, borderTopRightRadius: radii.lg },
   bottomLeft: { ...bottom, ...left, borderBottomLeftRadius: radii.lg },
   bottomRight: { ...bottom, ...right, borderBottomRightRadius: radii.lg },
-  hint: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.scrim,
-  },
+  hint: { maxWidth: 320 },
 });

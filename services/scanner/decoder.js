@@ -1,2 +1,2 @@
 /** A phone decodes inside its camera view, so there is nothing to load ahead. */
-export function warmDecoder() {}
+export function warmScanner() {}

@@ -15,7 +15,9 @@ export function loadDecoder() {
   return loading;
 }
 
-/** Fetches and compiles the decoder before the first scan. If that fails, the Scanner tries again. */
-export function warmDecoder() {
+/** Readies the decoder and the browser's camera service before the first scan. The Scanner retries a failure. */
+export function warmScanner() {
   loadDecoder().catch(log.warn);
+  // Listing devices needs no permission and turns no camera on.
+  navigator.mediaDevices?.enumerateDevices().catch(log.warn);
 }

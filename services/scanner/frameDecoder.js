@@ -6,32 +6,29 @@ const LONGEST_SIDE_PIXELS = 1280;
 // By default the library fetches its WebAssembly from a public CDN.
 const OVERRIDES = { locateFile: (file) => `/${file}` };
 
-const UPRIGHT = { degrees: 0, squash: 1, stretch: 1 };
-
 /**
- * Ways to draw a frame, tried one per frame. The decoder reads along rows and columns only, so turning finds a
- * tilted code. Squashing along the bars averages out noise, and stretching across them separates thin ones.
+ * Ways to draw a frame, taken in turn. The decoder reads along rows and columns only, so turning finds a tilted
+ * code, and shrinking firms up blurred bars. A misread also seldom repeats in another view, as it does in the same.
  */
 const VIEWS = [
-  UPRIGHT,
-  { degrees: 0, squash: 4, stretch: 2 },
-  { degrees: 90, squash: 4, stretch: 2 },
-  { degrees: 45, squash: 1, stretch: 1 },
-  UPRIGHT,
-  { degrees: 0, squash: 4, stretch: 0.6 },
-  { degrees: 22, squash: 1, stretch: 1 },
-  { degrees: -22, squash: 1, stretch: 1 },
+  { degrees: 0, size: 1 },
+  { degrees: 0, size: 0.85 },
+  { degrees: 0, size: 0.7 },
+  { degrees: 30, size: 1 },
+  { degrees: 30, size: 0.8 },
+  { degrees: 0, size: 0.6 },
+  { degrees: 0, size: 0.5 },
+  { degrees: -30, size: 1 },
+  { degrees: -30, size: 0.8 },
 ];
 
-function draw(context, { source, width, height }, { degrees, squash, stretch }) {
+function draw(context, { source, width, height }, { degrees, size }) {
   const { canvas } = context;
-  const scale = Math.min(1, LONGEST_SIDE_PIXELS / Math.max(width, height));
-  const [across, along] = degrees === 90 ? [height, width] : [width, height];
-  canvas.width = Math.round(across * scale * stretch);
-  canvas.height = Math.round((along * scale) / squash);
-  context.imageSmoothingQuality = 'medium';
+  const scale = size * Math.min(1, LONGEST_SIDE_PIXELS / Math.max(width, height));
+  canvas.width = Math.round(width * scale);
+  canvas.height = Math.round(height * scale);
   context.translate(canvas.width / 2, canvas.height / 2);
-  context.scale(scale * stretch, scale / squash);
+  context.scale(scale, scale);
   context.rotate((degrees * Math.PI) / 180);
   context.drawImage(source, -width / 2, -height / 2, width, height);
   return context.getImageData(0, 0, canvas.width, canvas.height);
@@ -59,12 +56,12 @@ export async function createFrameDecoder() {
 
   async function decode(frame, view) {
     const image = draw(context, frame, view);
-    const codes = await readBarcodes(image, { formats: Object.keys(TYPES), tryRotate: view.squash === 1 });
+    const codes = await readBarcodes(image, { formats: Object.keys(TYPES) });
     const [nearest] = codes.sort((a, b) => distanceFromCentre(a, image) - distanceFromCentre(b, image));
     return nearest ? { type: TYPES[nearest.format], data: nearest.text } : null;
   }
 
   // WebAssembly is compiled on first use, which would otherwise delay the first frame.
-  await decode({ source: context.canvas, width: 64, height: 64 }, UPRIGHT);
+  await decode({ source: context.canvas, width: 64, height: 64 }, VIEWS[0]);
   return { decode, views: VIEWS };
 }

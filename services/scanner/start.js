@@ -1,8 +1,8 @@
-import { warmDecoder } from './decoder';
+import { warmScanner } from './decoder';
 import { startRechecking } from './recheck';
 
 /** The Scanner's background work, begun after first paint. Answers a function that stops it. */
 export function startScanner() {
-  warmDecoder();
+  warmScanner();
   return startRechecking();
 }

@@ -37,20 +37,17 @@ export async function adjustCamera(track, { isTorchOn, isZoomed }) {
 /** Decodes the frames of `video` as they arrive, until `signal` aborts. */
 export async function readFrames(video, { onRead, signal }) {
   const { decode, views } = await loadDecoder();
-  let turn = 0;
   let previous = null;
-  while (!signal.aborted) {
+  for (let turn = 0; !signal.aborted; turn += 1) {
     await nextFrame(video);
+    if (signal.aborted) return;
     const startedAt = performance.now();
     const frame = { source: video, width: video.videoWidth, height: video.videoHeight };
     const read = frame.width > 0 && (await decode(frame, views[turn % views.length]));
-    if (signal.aborted) return;
-    // A view that has read a code stays for the next frame, as the likeliest to read it again.
-    const isConfirming = Boolean(read) && read.data !== previous?.data;
-    previous = read;
-    if (read) onRead(read);
-    else turn += 1;
+    if (read && !signal.aborted) onRead(read);
     // Decoding shares its thread with taps and typing, and leaves them half of it unless a scan is a frame away.
+    const isConfirming = read && read.data !== previous?.data;
     if (!isConfirming) await pause(performance.now() - startedAt);
+    previous = read;
   }
 }

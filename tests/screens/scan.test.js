@@ -1,0 +1,284 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { camera } from '../support/device/camera';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
+
+// The catalog copy has its own tests. Here it knows what a test puts in it.
+const mockCopy = { records: [], asOf: null };
+jest.mock('../../hooks/useLocalVerdict', () => ({
+  useLocalVerdict: (keys) => ({
+    matches: mockCopy.records.filter(({ barcode }) => keys.includes(barcode)),
+    asOf: mockCopy.asOf,
+    isPending: false,
+  }),
+}));
+afterEach(() => Object.assign(mockCopy, { records: [], asOf: null }));
+
+const EAN13 = '4006381333931';
+const UNKNOWN = '0052000328660';
+const LOOKUP = '/products?barcode=';
+const HOUR_MS = 3_600_000;
+
+const button = (name) => screen.findByRole('button', { name });
+const press = async (name) => fireEvent.press(await button(name));
+const heading = (name) => screen.findByRole('heading', { name });
+const lookups = () => standIn.calls.filter(({ url }) => url.includes(LOOKUP));
+const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+const goBack = () => act(async () => router.back());
+const setAppState = (state) =>
+  act(async () => {
+    const { calls, results } = AppState.addEventListener.mock;
+    calls.forEach(([, listener], index) => results[index].value.remove.mock.calls.length || listener(state));
+  });
+
+async function film(read, times = 2) {
+  await waitFor(() => expect(camera.props).not.toBeNull());
+  for (let frame = 0; frame < times; frame += 1) await camera.emit(read);
+}
+
+async function type(text, label = 'Barcode') {
+  const field = await screen.findByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing');
+}
+
+describe('reading', () => {
+  const isIos = Platform.OS === 'ios';
+  // iOS reports UPC-A as ean13, less its leading zero. Android adds the raw value.
+  const eventOf = (type, data) =>
+    isIos ? { type: type === 'upc_a' ? 'ean13' : type, data } : { type, data, raw: data, extra: {} };
+
+  test('acceptance check 1: a guest scans a verified product in each of the four formats', async () => {
+    const packs = [
+      ['ean13', EAN13, EAN13],
+      ['ean8', '96385074', '0000096385074'],
+      ['upc_a', '036000291452', '0036000291452'],
+      ['upc_e', '04252614', '0042100005264'],
+    ];
+    await openApp('/scan');
+    for (const [symbology, digits, barcode] of packs) {
+      const product = await standIn.seed.product({ barcode, name: `Serum ${symbology}` });
+      await film(eventOf(symbology, digits));
+      expect(await heading(product.name)).toBeOnTheScreen();
+      expect(await heading('Verified')).toBeOnTheScreen();
+      expect(screen.getByText(digits)).toBeOnTheScreen();
+      expect(screen.getByText(/A counterfeit can copy a barcode/)).toBeOnTheScreen();
+      expect(currentPath()).toBe(`/product/${product.id}`);
+      await goBack();
+    }
+  });
+
+  test('misreads are ignored, and a burst of reads gives one look-up, buzz and screen', async () => {
+    await standIn.seed.product({ barcode: '0049000006346', name: 'Cola Balm' });
+    await openApp('/scan');
+    await film({ type: 'ean13' });
+    await film(eventOf('upc_e', '04904144'), 1);
+    await film(eventOf('upc_e', '11904102'), 1);
+    const { onBarcodeScanned } = camera.props;
+    await act(async () => Array.from({ length: 5 }, () => onBarcodeScanned(eventOf('upc_e', '04963406'))));
+
+    await heading('Cola Balm');
+    expect(lookups()).toHaveLength(1);
+    expect(notificationAsync.mock.calls).toEqual([['success']]);
+    expect(spoken()).toEqual(
+      expect.arrayContaining(['Hold the barcode inside the frame', 'Verified: Cola Balm']),
+    );
+    expect(camera.props).toBeNull();
+
+    await goBack();
+    await film(eventOf('upc_e', '04963406'), 5);
+    expect(currentPath()).toBe('/scan');
+    await press('Show result again');
+    await heading('Cola Balm');
+  });
+
+  test('the torch and zoom are named switches, and the camera is released in the background', async () => {
+    await openApp('/scan');
+    fireEvent.press(await screen.findByRole('switch', { name: 'Torch', checked: false }));
+    fireEvent.press(screen.getByRole('switch', { name: 'Zoom', checked: false }));
+    expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+    expect(camera.props.enableTorch).toBe(true);
+    expect(camera.props.zoom).toBeGreaterThan(0);
+    expect(camera.props.barcodeScannerSettings.barcodeTypes).toEqual(['ean13', 'ean8', 'upc_a', 'upc_e']);
+
+    await setAppState('background');
+    expect(camera.props).toBeNull();
+    await setAppState('active');
+    expect(camera.props.enableTorch).toBe(false);
+    expect(await screen.findByText(/Move back to about 20 cm/)).toBeOnTheScreen();
+
+    await act(async () => camera.props.onMountError({ message: 'Camera could not be started' }));
+    expect(await heading('No camera available')).toBeOnTheScreen();
+  });
+
+  test('denied permission leaves manual entry and the settings link, until it is granted there', async () => {
+    camera.permission = 'denied';
+    await openApp('/scan');
+    await press('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+
+    await type('ABC-abc-1234');
+    expect(await screen.findByText('Not a valid barcode')).toBeOnTheScreen();
+    expect(lookups()).toEqual([]);
+
+    await setAppState('background');
+    camera.permission = 'granted';
+    await setAppState('active');
+    expect(await screen.findByText('Hold the barcode inside the frame')).toBeOnTheScreen();
+  });
+});
+
+describe('outcomes', () => {
+  test('not found keeps the code in view, and correcting it finds an unverified product', async () => {
+    await standIn.seed.product({ barcode: EAN13, verified: false });
+    await openApp('/scan');
+    await type('2045 0489');
+    await heading('Not found');
+    expect(screen.getByText('20450489')).toBeOnTheScreen();
+    expect(screen.getByText(/Other shops may use the same number/)).toBeOnTheScreen();
+    expect(await button('Submit for verification')).toBeOnTheScreen();
+
+    await press('Edit the barcode');
+    await type(EAN13, 'Corrected barcode');
+    await waitFor(() => expect(currentPath()).toMatch(/^\/product\//));
+    expect(await heading('Unverified')).toBeOnTheScreen();
+    expect(await button('Request verification')).toBeOnTheScreen();
+  });
+
+  test('the shopper picks between two readings, and a withdrawn listing shows only its name', async () => {
+    await standIn.seed.product({ barcode: '0000002345673', name: 'Short Code Gel' });
+    const { id } = await standIn.seed.product({ barcode: '0023456000073', name: 'Old Toner', brand: 'Gone' });
+    await standIn.seed.changeProduct(id, { hiddenAt: new Date().toISOString() });
+    await openApp('/scan');
+    await type('02345673');
+    await button(/Short Code Gel/);
+    await press('Old Toner, Listing withdrawn');
+
+    await waitFor(() => expect(currentPath()).toBe(`/product/${id}`));
+    expect(await heading('Listing withdrawn')).toBeOnTheScreen();
+    expect(screen.getByText('02345673')).toBeOnTheScreen();
+    expect(screen.queryByText('Gone')).toBeNull();
+    expect(screen.queryByText('Ingredients')).toBeNull();
+  });
+});
+
+describe('poor signal', () => {
+  test("a 5xx, a captive portal and a timeout are Couldn't check, and a retry gets through", async () => {
+    await standIn.seed.product({ barcode: UNKNOWN, name: 'Patient Cream' });
+    await openApp('/scan');
+    const faults = [
+      { kind: 'refuse', code: 'internal' },
+      { kind: 'portal' },
+      { kind: 'slow', delayMs: 60_000 },
+    ];
+    for (const fault of faults) {
+      if (fault !== faults[0]) await press('Scan another');
+      await waitFor(() => expect(screen.queryByText("Couldn't check")).toBeNull());
+      standIn.faults.clear();
+      standIn.faults.add({ ...fault, path: LOOKUP });
+      await type(UNKNOWN);
+      await heading("Couldn't check");
+      expect(screen.queryByText('Not found')).toBeNull();
+    }
+    expect(await button('Submit for verification')).toBeOnTheScreen();
+
+    standIn.faults.clear();
+    await press('Try again');
+    await waitFor(() => expect(currentPath()).toMatch(/^\/product\//));
+  });
+
+  test('a slow look-up can be cancelled, and the camera reads again', async () => {
+    standIn.faults.add({ kind: 'slow', delayMs: 60_000, path: LOOKUP, times: 1 });
+    await standIn.seed.product({ barcode: EAN13, name: 'Next Pack' });
+    await openApp('/scan');
+    await type(UNKNOWN);
+    await waitFor(() => expect(lookups()).toHaveLength(1));
+    await press('Cancel');
+    await film({ type: 'ean13', data: EAN13 });
+    expect(await heading('Next Pack')).toBeOnTheScreen();
+  });
+
+  test('an offline scan survives a restart, is checked on reconnect, and can be cleared', async () => {
+    await openApp('/scan');
+    await setOnline(false);
+    await standIn.seed.product({ barcode: EAN13, name: 'Basement Balm' });
+    await type(EAN13);
+    await heading("Couldn't check");
+
+    await restartApp('/history');
+    await button(/^4006381333931, Couldn't check/);
+    await setOnline(true);
+    expect(await screen.findByText('Saved scan checked. Basement Balm: Verified')).toBeOnTheScreen();
+    await button(/^Basement Balm, Verified, New result/);
+
+    await press('Clear history');
+    await press('Clear');
+    await heading('No scans yet');
+    await restartApp('/history');
+    expect(await heading('No scans yet')).toBeOnTheScreen();
+  });
+
+  test('a product seen before opens offline with its age, unless the catalog copy knows better', async () => {
+    const { name } = await standIn.seed.product({ barcode: EAN13 });
+    await openApp('/scan');
+    await type(EAN13);
+    await heading(name);
+
+    await setOnline(false);
+    await restartApp('/scan');
+    await type(EAN13);
+    await heading('Verified');
+    expect(await screen.findByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('Updated just now')).toBeOnTheScreen();
+
+    await goBack();
+    Object.assign(mockCopy, { records: [{ barcode: EAN13, verdict: 'withdrawn', name }], asOf: Date.now() });
+    await type(EAN13);
+    expect(await heading('Listing withdrawn')).toBeOnTheScreen();
+  });
+
+  test('a cached product gives way when the server no longer lists its barcode', async () => {
+    const { id, name } = await standIn.seed.product({ barcode: EAN13 });
+    await openApp('/scan');
+    await type(EAN13);
+    await heading(name);
+    await goBack();
+
+    await standIn.seed.changeProduct(id, { barcodes: [UNKNOWN] });
+    standIn.faults.add({ kind: 'slow', delayMs: 300, path: LOOKUP });
+    await type(EAN13);
+    await heading('Not found');
+    expect(currentPath()).toBe('/scan');
+  });
+
+  test("the catalog copy's verdict shows with its age until the server's answer replaces it", async () => {
+    const record = {
+      barcode: EAN13,
+      verdict: 'verified',
+      verifiedAt: '2026-03-04T12:00:00Z',
+      name: 'Shelf Serum',
+    };
+    Object.assign(mockCopy, { records: [record], asOf: Date.now() - 3 * HOUR_MS });
+    standIn.faults.add({ kind: 'slow', delayMs: 60_000, path: LOOKUP });
+    await openApp('/scan');
+    await type(EAN13);
+    await heading('Verified');
+    expect(screen.getByText(/saved on this device 3 hours ago/)).toBeOnTheScreen();
+    await press('Cancel');
+
+    await setOnline(false);
+    await type(EAN13);
+    await heading('Last known result');
+    expect(screen.getByText('Shelf Serum')).toBeOnTheScreen();
+
+    standIn.faults.clear();
+    await setOnline(true);
+    await heading('Not found');
+    expect(screen.queryByText('Verified')).toBeNull();
+  });
+});
