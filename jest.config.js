@@ -10,6 +10,7 @@ const project = ({ watchPlugins, snapshotResolver, ...preset }, displayName) => 
   roots: ['<rootDir>/tests/screens'],
   testMatch: ['**/*.test.js'],
   testEnvironment: '<rootDir>/tests/support/jestEnvironment.cjs',
+  transform: { '\\.zip$': '<rootDir>/tests/support/zipTransform.cjs', ...preset.transform },
   setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.js'],
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

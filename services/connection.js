@@ -5,8 +5,11 @@ import { apiUrl } from './api';
 
 /** Tells react-query when our API is reachable and when the app is in front. Returns a function that stops. */
 export function watchConnection() {
-  // Left alone, NetInfo pings Google on iOS and trusts the system's guess on Android.
-  NetInfo.configure({ reachabilityUrl: apiUrl('/health'), useNativeReachability: false });
+  // Left alone, NetInfo pings Google on iOS and expects a 200 on web. Android reports the system's own answer.
+  NetInfo.configure({
+    reachabilityUrl: apiUrl('/health'),
+    reachabilityTest: async (response) => response.status === 204,
+  });
 
   let isOnline = true;
   const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

@@ -1,5 +1,6 @@
 import { startCatalogCopy } from './catalogCopy/start';
 import { watchConnection } from './connection';
+import { eraseCameraPictures } from './face/cameraPictures';
 import { getOutbox, startOutbox } from './outbox';
 import { loadPreferences } from './preferences';
 import { queryClient } from './queries';
@@ -19,5 +20,6 @@ export async function startServices() {
 
 /** Starts the work that can wait until the first screen is up. Returns a function that stops it. */
 export function startBackgroundWork() {
+  eraseCameraPictures();
   return stopAll([startScanner(), startCatalogCopy()]);
 }

@@ -32,8 +32,9 @@ function toRefusal(error) {
 /** Answers any failure as `{ error: { code, message } }`. An unexpected one is logged and not described. */
 export function sendError(error, request, reply) {
   const { code, message, statusCode, details } = toRefusal(error);
-  if (code === 'internal')
+  if (code === 'internal' && !(error instanceof Refusal)) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  }
   // Sent as text, so that a schema documenting this status cannot drop or reject part of it.
   reply
     .code(statusCode)

@@ -23,7 +23,9 @@ jest.mock('expo-file-system', () => require('./device/fileSystem').fileSystemMod
 jest.mock('expo-image-manipulator', () => require('./device/pictures').manipulatorModule);
 jest.mock('expo-image-picker', () => require('./device/pictures').pickerModule);
 jest.mock('expo-localization', () => require('./device/locale').localizationModule);
+jest.mock('expo-location', () => require('./device/places').locationModule);
 jest.mock('expo-secure-store', () => require('./device/secureStore').secureStoreModule);
+jest.mock('expo-video', () => require('./device/video').videoModule);
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true],
@@ -39,6 +41,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-maps', () => require('./device/places').mapsModule);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

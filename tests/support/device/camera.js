@@ -1,14 +1,13 @@
 import { act } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
-import { writeTemporary } from './fileSystem';
 import { onReset } from './reset';
 
-/** `permission` is the user's answer, `photo` the bytes the shutter gives, `props` the mounted preview's or null. */
+/** `permission` is the user's answer, `takePicture` the shutter, `props` the mounted preview's or null. */
 export const camera = {
   emit: (event) => act(async () => camera.props?.onBarcodeScanned?.(event)),
 };
-onReset(() => Object.assign(camera, { permission: 'granted', photo: null, props: null }));
+onReset(() => Object.assign(camera, { permission: 'granted', takePicture: null, props: null }));
 
 const permissionNow = () => ({
   status: camera.permission,
@@ -18,7 +17,7 @@ const permissionNow = () => ({
 
 function CameraView({ ref, ...props }) {
   const [onCameraReady] = useState(() => props.onCameraReady);
-  useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: writeTemporary(camera.photo) }) }));
+  useImperativeHandle(ref, () => ({ takePictureAsync: (options) => camera.takePicture(options) }));
   useEffect(() => void onCameraReady?.(), [onCameraReady]);
   useEffect(() => {
     camera.props = props;

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { savedIdsSchema } from '../domain/favorite';
+import { articleSummarySchema } from '../domain/learn';
+import { productSchema } from '../domain/product';
+import { apiQueryOptions } from '../services/queries';
+import { useApiList } from './useApiQuery';
+import { usePendingWrites } from './useOutbox';
+import { useSignInGate } from './useSignInGate';
+
+const READ = { resource: 'favorites', isPrivate: true, persist: true };
+const ITEM_SCHEMAS = { product: productSchema, article: articleSummarySchema };
+
+// The latest queued change for each target, newest first.
+function usePendingChanges(targetType) {
+  const entries = usePendingWrites('favorite.').filter(({ payload }) => payload.targetType === targetType);
+  const latest = [...new Map(entries.map((entry) => [entry.subject, entry])).values()].reverse();
+  const isStuck = ({ state }) => state === 'failed' || state === 'stale';
+  return {
+    changes: latest.filter((entry) => !isStuck(entry)).map(({ payload }) => payload),
+    stuck: entries.filter(isStuck),
+  };
+}
+
+/** Whether the user has saved this product or article, and a function that flips it. A guest signs in first. */
+export function useFavorite(targetType, target) {
+  const gate = useSignInGate();
+  const { changes } = usePendingChanges(targetType);
+  const saved = useQuery(apiQueryOptions({ ...READ, path: '/favorites', schema: savedIdsSchema }));
+  const isSaved =
+    changes.find(({ targetId }) => targetId === target.id)?.isSaved ??
+    saved.data?.[targetType].includes(target.id) ??
+    false;
+
+  const payload = { targetType, targetId: target.id, target, isSaved: !isSaved };
+  return { isSaved, toggle: () => gate({ write: { command: 'favorite.set', payload } }) };
+}
+
+/** The user's saved products or articles with queued changes applied, and the changes that could not be sent. */
+export function useFavoriteList(targetType) {
+  const query = useApiList({ ...READ, path: `/favorites/${targetType}`, item: ITEM_SCHEMAS[targetType] });
+  const { changes, stuck } = usePendingChanges(targetType);
+  const added = changes.filter(({ isSaved }) => isSaved).map(({ target }) => target);
+  const unchanged = query.items.filter(({ id }) => !changes.some(({ targetId }) => targetId === id));
+  return { query, items: [...added, ...unchanged], stuck };
+}

@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { z } from 'zod';
+import { isTransient } from '../../domain/errors.js';
+import { apiCall } from '../../services/apiCall.js';
+import { standInFor } from '../support/standIn.js';
+
+test("only our API's own answer counts as one", async (t) => {
+  const { origin, faults } = await standInFor(t);
+  async function failure(fault, options = {}) {
+    if (fault) faults.add({ times: 1, ...fault });
+    const error = await apiCall(`${origin}/api/v1/config`, options).catch((thrown) => thrown);
+    return [error.code, isTransient(error)];
+  }
+
+  assert.deepEqual(await failure({ kind: 'offline' }), ['unreachable', true]);
+  assert.deepEqual(await failure({ kind: 'portal' }), ['unreachable', true]);
+  assert.deepEqual(await failure({ kind: 'slow', delayMs: 60_000 }, { timeoutMs: 200 }), [
+    'unreachable',
+    true,
+  ]);
+  assert.deepEqual(await failure(null, { schema: z.object({ items: z.array(z.unknown()) }) }), [
+    'unreachable',
+    true,
+  ]);
+  assert.deepEqual(await failure({ kind: 'refuse', code: 'internal' }), ['internal', true]);
+  assert.deepEqual(await failure({ kind: 'refuse', code: 'stale_version' }), ['stale_version', false]);
+});

@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, MINUTE_MS } from '../../domain/limits.js';
+import { ApiError } from '../../services/apiCall.js';
+import { createPhone } from '../support/outboxPhone.js';
+
+const ANA = { token: 'ana-token', user: { id: 'ana' } };
+const BEN = { token: 'ben-token', user: { id: 'ben' } };
+const OFFLINE = { code: 'unreachable' };
+
+/** A signed-in phone whose server refuses a call with whatever `server.refuse(call)` returns. */
+function setUp() {
+  const server = { calls: [], refuse: () => null };
+  const phone = createPhone({
+    async transport(path, options) {
+      server.calls.push({ path, ...options });
+      const refusal = server.refuse({ path, ...options });
+      if (refusal) throw new ApiError(refusal);
+      return {};
+    },
+  });
+  phone.signIn(ANA);
+  const reply = (ticketId, body) => phone.outbox.enqueue('ticket.reply', { ticketId, body });
+  const states = () => phone.entries.map(({ payload, state }) => [payload.body, state]);
+  return { phone, server, reply, states };
+}
+
+test('a write made before loading ends joins the stored ones, behind them', async () => {
+  const { phone, server, reply } = setUp();
+  server.refuse = () => OFFLINE;
+  await reply('t', 'first');
+  await reply('t', 'second');
+  await phone.settle();
+
+  Object.assign(server, { calls: [], refuse: () => null });
+  phone.kill();
+  await reply('t', 'third');
+  await phone.settle();
+  assert.deepEqual(
+    server.calls.map(({ body }) => body.body),
+    ['first', 'second', 'third'],
+  );
+  assert.equal(phone.disk.size, 0);
+});
+
+test('a write that cannot be stored is refused, not queued', async () => {
+  const { phone, server, reply } = setUp();
+  phone.isDiskFull = true;
+  await assert.rejects(reply('t', 'lost?'));
+  assert.deepEqual([phone.entries, server.calls], [[], []]);
+});
+
+test('transient failures back off, keep one key, and are never dropped', async () => {
+  const { phone, server, reply, states } = setUp();
+  const failures = [OFFLINE, { code: 'internal', status: 500 }, { code: 'rate_limited', status: 429 }];
+  server.refuse = () => failures[server.calls.length % failures.length];
+  const callsAfter = async (milliseconds) => {
+    phone.pass(milliseconds);
+    await phone.settle();
+    return server.calls.length;
+  };
+  await reply('t', 'patient');
+
+  assert.deepEqual(
+    [await callsAfter(0), await callsAfter(999), await callsAfter(1), await callsAfter(1999)],
+    [1, 1, 2, 2],
+  );
+  for (let round = 0; round < 50; round += 1) await callsAfter(MINUTE_MS);
+  assert.equal(server.calls.length, 52);
+  assert.equal(new Set(server.calls.map((call) => call.idempotencyKey)).size, 1);
+  assert.deepEqual(states(), [['patient', 'waiting']]);
+});
+
+test('a refused write keeps its text across a restart, and blocks only its own subject', async () => {
+  const { phone, server, reply, states } = setUp();
+  server.refuse = ({ body }) => body.body === 'refused' && { code: 'ticket_full', status: 409 };
+  const { entry, outcome } = await reply('a', 'refused');
+  await reply('a', 'behind it');
+  await reply('b', 'elsewhere');
+  assert.equal((await outcome).error.code, 'ticket_full');
+  await phone.settle();
+  phone.kill();
+  await phone.settle();
+  assert.deepEqual(states(), [
+    ['refused', 'failed'],
+    ['behind it', 'waiting'],
+  ]);
+
+  await phone.outbox.discard(entry.id);
+  await phone.settle();
+  assert.deepEqual(
+    server.calls.map(({ body }) => body.body),
+    ['refused', 'elsewhere', 'behind it'],
+  );
+});
+
+test('after a 401 a write waits for its owner, and never goes out as someone else', async () => {
+  const { phone, server, reply, states } = setUp();
+  server.refuse = ({ token }) => token === ANA.token && { code: 'unauthorized', status: 401 };
+  await reply('t', 'mine');
+  await phone.settle();
+  assert.equal(phone.session.token, null);
+
+  phone.signIn(BEN);
+  phone.pass(DAY_MS);
+  await phone.settle();
+  assert.deepEqual(states(), [['mine', 'waiting']]);
+
+  phone.signIn({ ...ANA, token: 'fresh' });
+  await phone.settle();
+  assert.deepEqual([server.calls.map(({ token }) => token), states()], [[ANA.token, 'fresh'], []]);
+});
+
+test('a write older than 30 days is sent only once the user confirms it', async () => {
+  const { phone, server, reply, states } = setUp();
+  server.refuse = () => OFFLINE;
+  const { entry } = await reply('t', 'old');
+  await phone.settle();
+
+  server.refuse = () => null;
+  phone.pass(31 * DAY_MS);
+  await phone.settle();
+  assert.deepEqual([states(), server.calls.length], [[['old', 'stale']], 1]);
+
+  await phone.outbox.retry(entry.id);
+  await phone.settle();
+  assert.deepEqual([states(), server.calls.length], [[], 2]);
+});
+
+test('a newer desired state replaces unsent ones, but follows one that may have arrived', async () => {
+  const { phone, server } = setUp();
+  server.refuse = () => OFFLINE;
+  for (const isSaved of [true, false, true, false]) {
+    await phone.outbox.enqueue('favorite.set', { targetType: 'product', targetId: 'p', target: {}, isSaved });
+    await phone.settle();
+  }
+
+  Object.assign(server, { calls: [], refuse: () => null });
+  phone.outbox.wake();
+  await phone.settle();
+  assert.deepEqual(
+    server.calls.map(({ method }) => method),
+    ['PUT', 'DELETE'],
+  );
+});
+
+test("signing out erases that person's writes and nobody else's", async () => {
+  const { phone, server, reply, states } = setUp();
+  server.refuse = () => OFFLINE;
+  await reply('t', 'from Ana');
+  phone.signIn(BEN);
+  await reply('t', 'from Ben');
+
+  await phone.outbox.forget('ben');
+  phone.kill();
+  await phone.settle();
+  assert.deepEqual(states(), [['from Ana', 'waiting']]);
+});
