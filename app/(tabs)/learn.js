@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import AdBanner from '../../components/ads/AdBanner';
+import EmptyState from '../../components/EmptyState';
+import LessonCard from '../../components/learn/LessonCard';
+import PagedList from '../../components/PagedList';
+import PageTitle from '../../components/PageTitle';
+import PillBar from '../../components/PillBar';
+import Screen from '../../components/Screen';
+import TabHeader from '../../components/TabHeader';
+import { useLessons } from '../../hooks/useLearn';
+import { t } from '../../i18n';
+
+const ICONS = { articles: 'book-outline', videos: 'play-circle-outline' };
+
+export default function LearnScreen() {
+  const [kind, setKind] = useState('articles');
+  const tabs = Object.entries(ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`learn.tabs.${value}`),
+  }));
+
+  return (
+    <Screen documentTitle={t('learn.title')} header={<TabHeader />} layout="list">
+      <PagedList
+        query={useLessons(kind)}
+        renderItem={(lesson) => <LessonCard lesson={lesson} />}
+        header={
+          <>
+            <PageTitle title={t('learn.title')} subtitle={t('learn.subtitle')} />
+            <PillBar mode="tabs" label={t('learn.title')} options={tabs} value={kind} onChange={setKind} />
+          </>
+        }
+        footer={<AdBanner />}
+        empty={
+          <EmptyState
+            compact
+            icon={ICONS[kind]}
+            title={t(`learn.empty.${kind}`)}
+            message={t('learn.emptyHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

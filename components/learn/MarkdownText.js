@@ -1,0 +1,29 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { isSafeLink, openLink } from '../../services/links';
+import { colors } from '../../utils/theme';
+
+function Span({ token: { type, text, tokens, href } }) {
+  if (type === 'br') return '\n';
+  // Markup that we do not draw, such as HTML, is shown as it was typed.
+  const content = tokens ? <MarkdownText tokens={tokens} /> : text.replaceAll('\n', ' ');
+  const link = type === 'link' &&
+    isSafeLink(href) && { role: 'link', onPress: () => openLink(href), style: styles.anchor };
+  return (
+    <NativeText style={styles[type]} {...link}>
+      {content}
+    </NativeText>
+  );
+}
+
+/** Inline Markdown tokens, as text that takes its size from the Text around it. */
+export default function MarkdownText({ tokens }) {
+  return tokens.map((token, index) => <Span key={index} token={token} />);
+}
+
+const styles = StyleSheet.create({
+  strong: { fontWeight: '700' },
+  em: { fontStyle: 'italic' },
+  del: { textDecorationLine: 'line-through' },
+  codespan: { backgroundColor: colors.inset },
+  anchor: { color: colors.accent, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,25 @@
+import { articleSchema, articleSummarySchema, videoSchema } from '../domain/learn';
+import { useApiList, useApiQuery } from './useApiQuery';
+import { useSkinTags } from './useSkinTags';
+
+const LISTED = { articles: articleSummarySchema, videos: videoSchema };
+
+/** 'articles' or 'videos', those that match the user's skin profile first. */
+export function useLessons(kind) {
+  const tags = useSkinTags();
+  return useApiList({
+    resource: 'learn',
+    path: `/${kind}`,
+    query: { tags: tags.join() },
+    item: LISTED[kind],
+    // A key that holds skin data has to be erased with the account's other reads.
+    isPrivate: tags.length > 0,
+    persist: true,
+  });
+}
+
+const useLesson = (kind, id, schema) =>
+  useApiQuery({ resource: 'learn', path: `/${kind}/${encodeURIComponent(id)}`, schema, persist: true });
+
+export const useArticle = (id) => useLesson('articles', id, articleSchema);
+export const useVideo = (id) => useLesson('videos', id, videoSchema);
