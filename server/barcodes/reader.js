@@ -6,8 +6,6 @@ const POOL_OPTIONS = {
   maxThreads: 1,
   minThreads: 0,
   idleTimeout: 60_000,
-  // The worker awaits sharp, which a thread parked in Atomics.wait would starve.
-  atomics: 'disabled',
   resourceLimits: { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 16 },
 };
 
@@ -19,24 +17,31 @@ const POOL_OPTIONS = {
 export function createBarcodeReader({ queueLimit = 6, waitLimitMs = 20_000, readingLimitMs = 8_000 } = {}) {
   let starting;
   let inProgress = 0;
+  let isClosed = false;
 
   return {
     async read(bytes) {
       if (inProgress > queueLimit) throw new Refusal('busy');
       inProgress += 1;
       try {
+        const startBy = Date.now() + waitLimitMs;
+        // Loaded here so that commands which read no photo start without sharp.
+        const { toPlane } = await import('./photoPlane.js');
+        const plane = await toPlane(bytes);
+        if (!plane) return [];
+        if (isClosed) throw new Refusal('busy');
         starting ??= import('piscina').then(({ Piscina }) => new Piscina(POOL_OPTIONS));
-        const task = { bytes, startBy: Date.now() + waitLimitMs, readingLimitMs };
-        const { keys, refusal } = await (await starting).run(task);
-        if (refusal) throw new Refusal(refusal);
+        const keys = await (await starting).run({ plane, startBy, readingLimitMs });
+        if (!keys) throw new Refusal('busy');
         return keys;
       } finally {
         inProgress -= 1;
       }
     },
 
-    /** Lets the photo in hand finish, since stopping a thread inside sharp is unsafe, and drops the rest. */
+    /** Lets the photo in hand finish, and drops the rest. */
     async close() {
+      isClosed = true;
       await (await starting)?.close({ force: true });
     },
   };

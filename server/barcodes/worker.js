@@ -1,20 +1,11 @@
-import { Refusal } from '../errors.js';
 import { loadDecoders } from './decoders.js';
 import { findBarcodes } from './findBarcodes.js';
-import { toPlane } from './photoPlane.js';
 
 const decoders = await loadDecoders();
 
-/** Reads one photo on the pool's thread. A refusal goes back as its code, since an error loses its class on the way. */
-export default async function readPhoto({ bytes, startBy, readingLimitMs }) {
-  if (Date.now() > startBy) return { refusal: 'busy' };
-  try {
-    const plane = await toPlane(bytes);
-    const stopAt = performance.now() + readingLimitMs;
-    const hasTime = () => performance.now() < stopAt;
-    return { keys: plane ? await findBarcodes(plane, { decoders, hasTime }) : [] };
-  } catch (error) {
-    if (error instanceof Refusal) return { refusal: error.code };
-    throw error;
-  }
+/** Reads one picture on the pool's thread. Answers null when its turn came too late to start. */
+export default async function readPlane({ plane, startBy, readingLimitMs }) {
+  if (Date.now() > startBy) return null;
+  const stopAt = performance.now() + readingLimitMs;
+  return findBarcodes(plane, { decoders, hasTime: () => performance.now() < stopAt });
 }
