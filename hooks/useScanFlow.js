@@ -1,7 +1,7 @@
 import { router, useFocusEffect, usePathname } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react';
 import { t } from '../i18n';
-import { endScan } from '../services/scanner/currentScan';
+import { claimScans, endScan, endScanOf } from '../services/scanner/currentScan';
 import { recordScan } from '../services/scanner/history';
 import { productHref } from '../services/scanner/links';
 import { useCurrentScan } from '../stores/scan';
@@ -29,10 +29,11 @@ function useFeedback(scan, result) {
 
 /**
  * Takes the current scan to its one screen: Product Detail when there is a product to open, else the sheet.
- * `sheet` holds the result sheet's props. `hasOpenedProduct()` says whether the Scanner was left for a result.
+ * `sheet` holds the result sheet's props.
  */
 export function useScanFlow() {
-  const scan = useCurrentScan((state) => state.scan);
+  const scannerId = useId();
+  const scan = useCurrentScan((state) => (state.scannerId === scannerId ? state.scan : null));
   const result = useScanResult(scan);
   const pathname = usePathname();
   useFeedback(scan, result);
@@ -74,21 +75,23 @@ export function useScanFlow() {
     if (sheet === 'closed' && (href || needsSheet)) follow();
   }, [href, needsSheet, sheet]);
 
+  // A scan outlives the Scanner's focus only while its product is open.
   useFocusEffect(
     useCallback(() => {
+      claimScans(scannerId);
       if (openedHref.current) endScan();
       openedHref.current = null;
       return () => {
-        if (!openedHref.current) endScan();
+        if (!openedHref.current) endScanOf(scannerId);
       };
-    }, []),
+    }, [scannerId]),
   );
+  useEffect(() => () => endScanOf(scannerId), [scannerId]);
 
   return {
     scan,
     result,
     isWaiting: Boolean(scan) && sheet === 'closed' && !href,
-    hasOpenedProduct: useCallback(() => openedHref.current !== null, []),
     sheet: { visible: sheet === 'open', onDismiss: dismiss, onClosed: finishClosing },
   };
 }

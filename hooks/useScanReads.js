@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { ABSENCE_MS, createReadGate } from '../domain/readGate';
 import { currentScan, startScan } from '../services/scanner/currentScan';
 
@@ -7,7 +7,7 @@ import { currentScan, startScan } from '../services/scanner/currentScan';
  * Starts scans from a camera's reads while `isListening`. The pack that was just scanned is not opened again while
  * it stays in view: it is offered as `repeated`, until the shopper comes to the Scanner afresh.
  */
-export function useScanReads({ isListening, isCameraReady, hasOpenedProduct }) {
+export function useScanReads({ isListening, isCameraReady }) {
   const navigation = useNavigation();
   const [gate] = useState(createReadGate);
   const [repeated, setRepeated] = useState(null);
@@ -17,7 +17,13 @@ export function useScanReads({ isListening, isCameraReady, hasOpenedProduct }) {
   }, [gate, isListening, isCameraReady]);
 
   useEffect(() => navigation.addListener('tabPress', gate.release), [gate, navigation]);
-  useFocusEffect(useCallback(() => () => hasOpenedProduct() || gate.release(), [gate, hasOpenedProduct]));
+  useEffect(() => {
+    return navigation.addListener('blur', ({ target }) => {
+      const { routes, index } = navigation.getState();
+      const isOnAnotherTab = routes[index].key !== target;
+      if (isOnAnotherTab) gate.release();
+    });
+  }, [gate, navigation]);
 
   useEffect(() => {
     if (!repeated) return undefined;

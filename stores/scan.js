@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-/** `scan` is the one on screen, or null. See services/scanner/currentScan.js. */
-export const useCurrentScan = create(() => ({ scan: null }));
+/** The `scan` on screen or null, and the Scanner that it belongs to. See services/scanner/currentScan.js. */
+export const useCurrentScan = create(() => ({ scan: null, scannerId: null }));
 
 /** This device's scans, newest first. See services/scanner/history.js. */
 export const useScanHistory = create(() => ({ entries: [], isLoaded: false }));

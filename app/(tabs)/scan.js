@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import PhotoScanButton from '../../components/photoScan/PhotoScanButton';
 import BarcodeCamera from '../../components/scanner/BarcodeCamera';
 import BarcodeForm from '../../components/scanner/BarcodeForm';
@@ -25,20 +25,22 @@ function check(text, symbology) {
 }
 
 export default function ScanScreen() {
-  const { scan, result, isWaiting, hasOpenedProduct, sheet } = useScanFlow();
+  const { scan, result, isWaiting, sheet } = useScanFlow();
   const [isPickingPhoto, setIsPickingPhoto] = useState(false);
   const camera = useScanCamera({ isPaused: isPickingPhoto });
   const isTyping = useKeyboardOpen();
   const isListening = !scan && !isTyping;
-  const { onRead, repeated } = useScanReads({ isListening, isCameraReady: camera.isReady, hasOpenedProduct });
+  const { onRead, repeated } = useScanReads({ isListening, isCameraReady: camera.isReady });
 
   // History links here to check a code again. The link is used up, so that it works a second time.
   const { barcode, symbology } = useLocalSearchParams();
-  useEffect(() => {
-    if (!barcode) return;
-    router.setParams({ barcode: undefined, symbology: undefined });
-    check(barcode, symbology);
-  }, [barcode, symbology]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!barcode) return;
+      router.setParams({ barcode: undefined, symbology: undefined });
+      check(barcode, symbology);
+    }, [barcode, symbology]),
+  );
 
   function renderStage() {
     if (isWaiting) return <CheckingCard code={scan.code} listing={result.listings[0]} onCancel={endScan} />;
@@ -49,7 +51,14 @@ export default function ScanScreen() {
   return (
     <>
       <ScannerFrame
-        camera={<BarcodeCamera key={camera.attempt} {...camera.viewProps} isListening={isListening} onRead={onRead} />}
+        camera={
+          <BarcodeCamera
+            key={camera.attempt}
+            {...camera.viewProps}
+            isListening={isListening}
+            onRead={onRead}
+          />
+        }
         controls={
           <>
             <CameraControls camera={camera} />

@@ -25,7 +25,11 @@ function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
         setTrack(opened);
         onStatus({ state: 'ready', ...featuresOf(opened) });
       },
-      (error) => signal.aborted || onStatus({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
+      (error) => {
+        if (signal.aborted) return;
+        closing.abort();
+        onStatus({ state: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' });
+      },
     );
     return () => closing.abort();
   }, [onStatus]);
@@ -33,10 +37,12 @@ function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
   useLayoutEffect(() => {
     if (!track || !isListening) return undefined;
     const stopping = new AbortController();
-    readFrames(video.current, { onRead: (read) => reportRead(read), signal: stopping.signal }).catch((error) => {
-      log.error(error);
-      onStatus({ state: 'unavailable' });
-    });
+    readFrames(video.current, { onRead: (read) => reportRead(read), signal: stopping.signal }).catch(
+      (error) => {
+        log.error(error);
+        onStatus({ state: 'unavailable' });
+      },
+    );
     return () => stopping.abort();
   }, [track, isListening, onStatus]);
 
@@ -44,7 +50,7 @@ function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
     if (track) adjustCamera(track, { isTorchOn, isZoomed }).catch(log.warn);
   }, [track, isTorchOn, isZoomed]);
 
-  return <video ref={video} autoPlay muted playsInline aria-hidden style={videoStyle} />;
+  return <video ref={video} muted playsInline aria-hidden style={videoStyle} />;
 }
 
 const videoStyle = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };

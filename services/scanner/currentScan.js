@@ -48,3 +48,14 @@ export function endScan() {
   useCurrentScan.setState({ scan: null });
   if (scan.isChecking) cancelLookup(scan.code);
 }
+
+/** A link can put a second Scanner on the stack. Scans belong to the one that was last in front. */
+export function claimScans(scannerId) {
+  if (useCurrentScan.getState().scannerId === scannerId) return;
+  endScan();
+  useCurrentScan.setState({ scannerId });
+}
+
+export function endScanOf(scannerId) {
+  if (useCurrentScan.getState().scannerId === scannerId) endScan();
+}

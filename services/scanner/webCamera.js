@@ -8,7 +8,7 @@ const pause = (duration) => new Promise((resolve) => setTimeout(resolve, duratio
 // Waiting for a new frame keeps the two reads of a scan from coming out of one picture.
 const nextFrame = (video) => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
 
-/** Plays the rear camera in `video` until `signal` aborts, and resolves to its track. */
+/** Plays the rear camera in `video` until `signal` aborts, and resolves to its track once there is a picture. */
 export async function openCamera(video, signal) {
   const stream = await navigator.mediaDevices.getUserMedia(REAR_CAMERA);
   const [track] = stream.getVideoTracks();
@@ -17,6 +17,9 @@ export async function openCamera(video, signal) {
   signal.throwIfAborted();
   signal.addEventListener('abort', () => track.stop());
   video.srcObject = stream;
+  // Chromium draws the first frame black until playback has begun.
+  await Promise.all([video.play(), nextFrame(video)]);
+  signal.throwIfAborted();
   return track;
 }
 
@@ -39,8 +42,6 @@ export async function readFrames(video, { onRead, signal }) {
   const { decode, views } = await loadDecoder();
   let previous = null;
   for (let turn = 0; !signal.aborted; turn += 1) {
-    await nextFrame(video);
-    if (signal.aborted) return;
     const startedAt = performance.now();
     const frame = { source: video, width: video.videoWidth, height: video.videoHeight };
     const read = frame.width > 0 && (await decode(frame, views[turn % views.length]));
@@ -49,5 +50,6 @@ export async function readFrames(video, { onRead, signal }) {
     const isConfirming = read && read.data !== previous?.data;
     if (!isConfirming) await pause(performance.now() - startedAt);
     previous = read;
+    await nextFrame(video);
   }
 }

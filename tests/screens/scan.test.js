@@ -150,6 +150,21 @@ describe('outcomes', () => {
     expect(await button('Request verification')).toBeOnTheScreen();
   });
 
+  test('a miss in the history is checked again, and opens one screen', async () => {
+    await openApp('/scan');
+    await type(EAN13);
+    await press('Scan another');
+    await waitFor(() => expect(screen.queryByText('Not found')).toBeNull());
+    await standIn.seed.product({ barcode: EAN13, name: 'Listed Since' });
+    await press('Scan history');
+    await press(/^4006381333931, Not found/);
+
+    await heading('Listed Since');
+    expect(notificationAsync.mock.calls).toEqual([['warning'], ['success']]);
+    await goBack();
+    expect(currentPath()).toBe('/scan');
+  });
+
   test('the shopper picks between two readings, and a withdrawn listing shows only its name', async () => {
     await standIn.seed.product({ barcode: '0000002345673', name: 'Short Code Gel' });
     const { id } = await standIn.seed.product({ barcode: '0023456000073', name: 'Old Toner', brand: 'Gone' });
@@ -193,11 +208,10 @@ describe('poor signal', () => {
   });
 
   test('a slow look-up can be cancelled, and the camera reads again', async () => {
-    standIn.faults.add({ kind: 'slow', delayMs: 60_000, path: LOOKUP, times: 1 });
+    standIn.faults.add({ kind: 'slow', delayMs: 60_000, path: LOOKUP + UNKNOWN });
     await standIn.seed.product({ barcode: EAN13, name: 'Next Pack' });
     await openApp('/scan');
     await type(UNKNOWN);
-    await waitFor(() => expect(lookups()).toHaveLength(1));
     await press('Cancel');
     await film({ type: 'ean13', data: EAN13 });
     expect(await heading('Next Pack')).toBeOnTheScreen();
