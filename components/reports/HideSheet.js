@@ -12,7 +12,7 @@ export default function HideSheet({ reportCase: { targetType, reasons }, visible
       visible={visible}
       title={t(`reports.queue.hideTitle.${targetType}`)}
       message={t(`reports.queue.hideMessage.${targetType}`)}
-      confirmTitle={t('reports.queue.hide')}
+      confirmTitle={t(`reports.queue.hideConfirm.${targetType}`)}
       onConfirm={() => onHide(reason)}
       onClose={onClose}
     >

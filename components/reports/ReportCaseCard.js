@@ -25,15 +25,17 @@ export default function ReportCaseCard({ reportCase, onDecide }) {
     reportCase;
   const pending = usePendingDecision(id);
   const name = product?.name ?? current.title;
+  const title = t(`reports.queue.target.${targetType}`, { name });
+  const age = t(`reports.queue.since.${status}`, { age: formatAge(since) });
   const href = product ? `/product/${product.id}/reviews` : `/${targetType}/${targetId}`;
 
   return (
     <Card role="article">
-      <Pressable label={t('reports.queue.view', { name })} href={href} style={styles.heading}>
+      <Pressable label={`${title}, ${age}`} href={href} style={styles.heading}>
         <IconWell icon={ICONS[targetType]} size={40} />
         <View style={styles.words}>
-          <Text variant="strong">{t(`reports.queue.target.${targetType}`, { name })}</Text>
-          <Text variant="caption">{t(`reports.queue.since.${status}`, { age: formatAge(since) })}</Text>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption">{age}</Text>
         </View>
         <Icon name="chevron-forward" size={18} color="chevron" />
       </Pressable>

@@ -22,10 +22,7 @@ export default function Histogram({ counts, selected, onSelect }) {
           <Pressable
             key={stars}
             role="checkbox"
-            label={t('reviews.bar', {
-              stars: t('reviews.stars', { count: stars }),
-              reviews: t('reviews.count', { count }),
-            })}
+            label={t('reviews.bar', { stars, count })}
             checked={isSelected}
             haptic="tick"
             onPress={() => onSelect(isSelected ? undefined : stars)}

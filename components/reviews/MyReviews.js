@@ -22,7 +22,11 @@ export default function MyReviews({ header }) {
           pending={pending}
           editLabel={t('reviews.mine.editLabel', { name: product.name })}
           heading={
-            <Pressable label={product.name} href={`/product/${product.id}`} style={styles.product}>
+            <Pressable
+              label={[product.brand, product.name].filter(Boolean).join(', ')}
+              href={`/product/${product.id}`}
+              style={styles.product}
+            >
               <ProductHeading product={product} />
             </Pressable>
           }

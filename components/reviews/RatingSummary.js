@@ -47,6 +47,9 @@ export default function RatingSummary({ product, filter, onFilter }) {
       </View>
       {offered.length > 0 && (
         <View role="group" aria-label={t('reviews.skin.filter')} style={styles.skinTypes}>
+          <Text variant="labelSmall" style={styles.caption}>
+            {t('reviews.skin.filter')}
+          </Text>
           {offered.map((skinType) => (
             <Pill
               key={skinType}
@@ -67,5 +70,6 @@ const styles = StyleSheet.create({
   summary: { gap: space.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   average: { flexGrow: 1, alignItems: 'center', gap: space.xs },
+  caption: { width: '100%', paddingVertical: space.xs },
   skinTypes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

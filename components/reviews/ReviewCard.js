@@ -22,7 +22,11 @@ export default function ReviewCard({ review, heading, caption, action, inset = f
         <Stars value={review.stars} />
         <Text variant="caption">{review.edited ? t('reviews.editedOn', { date }) : date}</Text>
         {Boolean(review.skinType) && (
-          <StatusCapsule plain tone="accent" label={t(`reviews.skin.${review.skinType}`)} />
+          <StatusCapsule
+            plain
+            tone="accent"
+            label={t('reviews.skin.tag', { skin: t(`reviews.skin.${review.skinType}`) })}
+          />
         )}
       </View>
       <Text variant="supporting" color="body">

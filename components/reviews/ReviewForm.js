@@ -44,7 +44,10 @@ export default function ReviewForm({ product, own, drafts }) {
     },
   });
   const { control, busyWith, error } = editor;
-  const isEditing = Boolean(own.review) && busyWith !== 'save';
+
+  // Saving or deleting changes `own` at once, which must not relabel the screen as it closes.
+  const [isEditing, setIsEditing] = useState(Boolean(own.review));
+  if (!busyWith && !isDone && isEditing !== Boolean(own.review)) setIsEditing(!isEditing);
 
   // An author who left while the write was under way must not be sent back a second time.
   useEffect(() => {
