@@ -1,5 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { tagMask } from '../../domain/tags.js';
 import { saveSellers } from '../../server/sellers/writer.js';
+import { insertProducts } from '../../server/products/writer.js';
+import { testBarcode } from './seed.js';
 
 const SELLER = {
   description: 'A test shop.',
@@ -40,3 +43,13 @@ export const seedVideo = (context, video) =>
     durationSec: 75,
     ...video,
   });
+
+/** 3,200 unverified products whose names compress so badly that the offline copy passes 5 MB. */
+export function seedBulkyCatalog({ transact, now }) {
+  const product = (_, n) => ({
+    barcodes: [testBarcode(n)],
+    name: randomBytes(1500).toString('hex'),
+    brand: '',
+  });
+  return transact((trx) => insertProducts(trx, Array.from({ length: 3200 }, product), now()));
+}

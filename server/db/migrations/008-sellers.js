@@ -21,8 +21,10 @@ export const up = (db, { key, real, clustered }) =>
       sort_name ${key} not null,
       search_words text not null
     );
-    create index sellers_by_name on sellers (sort_name, id);
-    create index sellers_by_place on sellers (geohash);
+    create index sellers_by_name
+      on sellers (sort_name, id, search_words) where verified = 1 and hidden_at is null;
+    create index sellers_by_place
+      on sellers (geohash, lat, lng, id, search_words) where verified = 1 and hidden_at is null;
 
     create table offers (
       seller_id ${key} not null references sellers (id) on delete cascade,

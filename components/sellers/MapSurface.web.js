@@ -1,0 +1,2 @@
+// react-native-maps crashes on import in a browser.
+export { default } from './TileImages';

@@ -1,0 +1,72 @@
+import geohash from 'ngeohash';
+import { boxesAround, distanceKm } from '../../domain/geo.js';
+import { readCursor, toPage } from '../http/paging.js';
+import { listedSellers, presentSeller } from './store.js';
+
+const BY_DISTANCE = { distanceKm: 'number', id: 'text' };
+const MOST_CELLS = 24;
+// The width and height in degrees of a geohash cell of 5, 4, 3, 2 and 1 characters.
+const CELL_SIZES = [5, 4, 3, 2, 1].map((length) => ({
+  length,
+  width: 360 / 2 ** Math.ceil(length * 2.5),
+  height: 180 / 2 ** Math.floor(length * 2.5),
+}));
+
+// Points from one edge to the other, no further apart than a cell, so that they touch every cell between.
+function steps(from, to, size) {
+  const count = Math.ceil((to - from) / size);
+  return [...Array.from({ length: count }, (_, index) => from + index * size), to];
+}
+
+function cellsCovering({ south, north, west, east }) {
+  const countAt = ({ width, height }) => ((east - west) / width + 1) * ((north - south) / height + 1);
+  const { length, width, height } =
+    CELL_SIZES.find((size) => countAt(size) <= MOST_CELLS) ?? CELL_SIZES.at(-1);
+  const cells = steps(south, north, height).flatMap((lat) =>
+    steps(west, east, width).map((lng) => geohash.encode(lat, lng, length)),
+  );
+  return [...new Set(cells)];
+}
+
+async function sellersIn(db, box, q) {
+  const inCell = (cell) =>
+    listedSellers(db, q)
+      .select(['id', 'lat', 'lng'])
+      .where('geohash', '>=', cell)
+      .where('geohash', '<', `${cell}~`)
+      .where((where) =>
+        where.between('lat', box.south, box.north).and(where.between('lng', box.west, box.east)),
+      );
+  const [first, ...others] = cellsCovering(box).map(inCell);
+  return others.reduce((union, query) => union.unionAll(query), first).execute();
+}
+
+const nearerFirst = (a, b) => a.distanceKm - b.distanceKm || Number(a.id > b.id) - Number(a.id < b.id);
+
+/** A page of the sellers within `radiusKm` of a position, nearest first. The position is not kept. */
+export async function listNearbySellers(db, { lat, lng, radiusKm, q, cursor, limit }) {
+  const [lastDistance, lastId] = cursor ? readCursor(cursor, BY_DISTANCE) : [-1, ''];
+  const inBoxes = await Promise.all(boxesAround({ lat, lng }, radiusKm).map((box) => sellersIn(db, box, q)));
+  const nearby = inBoxes
+    .flat()
+    .map((seller) => ({ id: seller.id, distanceKm: distanceKm({ lat, lng }, seller) }))
+    .filter(
+      (seller) =>
+        seller.distanceKm <= radiusKm && nearerFirst(seller, { distanceKm: lastDistance, id: lastId }) > 0,
+    );
+
+  const { items, nextCursor } = toPage(nearby.sort(nearerFirst), { by: BY_DISTANCE, limit });
+  if (items.length === 0) return { items, nextCursor };
+  const distances = new Map(items.map((seller) => [seller.id, seller.distanceKm]));
+  const rows = await db
+    .selectFrom('sellers')
+    .selectAll()
+    .where('id', 'in', [...distances.keys()])
+    .execute();
+  return {
+    items: rows
+      .map((row) => ({ ...presentSeller(row), distanceKm: distances.get(row.id) }))
+      .sort(nearerFirst),
+    nextCursor,
+  };
+}

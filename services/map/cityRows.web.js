@@ -1,0 +1,1 @@
+export const loadCityRows = async () => (await import('../../data/cities.json')).default;
