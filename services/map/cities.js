@@ -4,6 +4,8 @@ import { loadCityRows } from './cityRows';
 
 const LABEL = { width: 96, height: 24 };
 const MOST_LABELS = 7;
+// The pin stands above the centre, and would hide a name drawn there.
+const isUnderPin = (left, top) => Math.abs(left) < 60 && top > -56 && top < -10;
 
 /** The bundled cities, largest first. */
 export async function loadCities() {
@@ -37,7 +39,7 @@ export function cityLabels(cities, place, { width, height }) {
     const fits = Math.abs(left) < (width - LABEL.width) / 2 && Math.abs(top) < height / 2 - LABEL.height;
     const touches = (other) =>
       Math.abs(other.left - left) < LABEL.width && Math.abs(other.top - top) < LABEL.height;
-    if (fits && !labels.some(touches)) labels.push({ name: city.name, left, top });
+    if (fits && !isUnderPin(left, top) && !labels.some(touches)) labels.push({ name: city.name, left, top });
     if (labels.length === MOST_LABELS) break;
   }
   return labels;

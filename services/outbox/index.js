@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useOutboxStore } from '../../stores/outbox';
 import { useSessionStore } from '../../stores/session';
 import { createLogger } from '../../utils/logger';
 import { callApi } from '../api';
+import { newId } from '../ids';
 import { photoForm, removePhoto } from '../photos/kept';
 import { refreshResources } from '../queries';
 import { ownerKey, readStored, removeStored, storedKeys, writeStored } from '../storage';
@@ -53,7 +53,7 @@ export function startOutbox() {
     refresh: refreshResources,
     clock,
     random: Math.random,
-    newId: randomUUID,
+    newId,
     onChange: (entries) => useOutboxStore.setState({ entries }),
     onDone: (ending) => doneListeners.forEach((listener) => listener(ending)),
     onError: (error) => log.error('A queued write hit a device error', error),

@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { PHOTO_SIDE_PIXELS } from '../../domain/limits';
 import { fileNames, formPart, removeFile, writeFile } from '../files';
+import { newId } from '../ids';
 import { shrinkPhoto } from './shrink';
 
 const prefixOf = (ownerId) => `photo-${ownerId}-`;
 
 /** Copies a picked photo to lasting storage, and returns the relative name that drafts and writes hold. */
 export async function keepPhoto(asset, ownerId) {
-  const name = `${prefixOf(ownerId)}${randomUUID()}.jpg`;
+  const name = `${prefixOf(ownerId)}${newId()}.jpg`;
   await writeFile(name, await shrinkPhoto(asset, PHOTO_SIDE_PIXELS));
   return name;
 }

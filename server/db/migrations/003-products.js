@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { runScript } from '../script.js';
 
 export const up = (db, { key, real, long, clustered }) =>
@@ -13,10 +14,11 @@ export const up = (db, { key, real, long, clustered }) =>
 
     create table catalog_state (
       id integer primary key check (id = 1),
+      catalog_id text not null,
       revision ${long} not null,
       last_number integer not null
     );
-    insert into catalog_state values (1, 0, 0);
+    insert into catalog_state values (1, '${randomUUID()}', 0, 0);
 
     create table products (
       number integer primary key,

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+/** A larger download waits for the shopper's yes. */
+export const AUTOMATIC_DOWNLOAD_BYTES = 5_000_000;
+
+// Every time zone is a whole number of these from UTC, so a badge shows the same day as on the server.
+const QUARTER_HOUR_MS = 15 * 60_000;
+const LETTERS = { verified: 'v', unverified: 'u', withdrawn: 'w', removed: 'r' };
+const VERDICTS = Object.fromEntries(Object.entries(LETTERS).map(([verdict, letter]) => [letter, verdict]));
+
+export const copyPlanSchema = z.object({
+  catalogId: z
+    .string()
+    .describe('Changes when the catalog is restored or replaced, which voids earlier revisions.'),
+  since: z.number().describe('The revision to ask for changes since: 0 when the whole catalog is needed.'),
+  revision: z.number().describe('The revision that the copy is at once those changes are applied.'),
+  count: z.number(),
+  estimatedBytes: z.number(),
+});
+
+/** Changes in key order, by column, which compresses far better than by record. */
+export const changePageSchema = z.object({
+  keySteps: z.array(z.number()).describe('Each key as a number, less the key before it.'),
+  verdicts: z.string().describe('A letter each: v verified, u unverified, w listing withdrawn, r removed.'),
+  verifiedAt: z.array(z.number()).describe('Quarter hours since 1970, or 0.'),
+  names: z.array(z.string()),
+  brands: z.array(z.string()),
+  nextCursor: z.string().nullable(),
+});
+
+/** Packs changes `{ barcode, verdict, verifiedAt, name, brand }`, sorted by barcode, into a page's columns. */
+export function packChanges(changes) {
+  return {
+    keySteps: changes.map(({ barcode }, index) => Number(barcode) - Number(changes[index - 1]?.barcode ?? 0)),
+    verdicts: changes.map(({ verdict }) => LETTERS[verdict]).join(''),
+    verifiedAt: changes.map(({ verifiedAt }) =>
+      verifiedAt ? Math.floor(Date.parse(verifiedAt) / QUARTER_HOUR_MS) : 0,
+    ),
+    names: changes.map(({ name }) => name),
+    brands: changes.map(({ brand }) => brand),
+  };
+}
+
+const oneField = (text) => text.replace(/[\t\n]/g, ' ');
+
+/** A page's changes as `{ key, line }`, where `line` is how the device stores the record, or null for a removal. */
+export function unpackChanges({ keySteps, verdicts, verifiedAt, names, brands }) {
+  let number = 0;
+  return keySteps.map((step, index) => {
+    number += step;
+    const key = String(number).padStart(13, '0');
+    if (verdicts[index] === LETTERS.removed) return { key, line: null };
+    return {
+      key,
+      line: `${key}\t${verdicts[index]}\t${verifiedAt[index]}\t${oneField(names[index])}\t${oneField(brands[index])}`,
+    };
+  });
+}
+
+export const keyOfLine = (line) => line.slice(0, 13);
+
+/** The listing in a stored line. A verdict that this release does not know counts as unverified. */
+export function listingOfLine(line) {
+  const [barcode, letter, quarterHours, name, brand] = line.split('\t');
+  const verdict = VERDICTS[letter] ?? 'unverified';
+  const verifiedAt = verdict === 'verified' ? new Date(quarterHours * QUARTER_HOUR_MS).toISOString() : null;
+  return { barcode, verdict, verifiedAt, name, brand };
+}
