@@ -15,13 +15,16 @@ const DELETION_TIMEOUT_MS = 45_000;
 
 let unansweredToken = null;
 
+// The chosen region goes too, or it would be copied to whoever signs in next.
+const leaveDevice = (userId) => Promise.all([forgetAccount(userId), savePreferences({ region: null })]);
+
 /** Signs out at once, with or without a signal, and revokes the token if the server can be reached. */
 export async function signOut() {
-  const { token } = useSessionStore.getState();
+  const { token, user } = useSessionStore.getState();
   apiCall(apiUrl('/auth/sign-out'), { method: 'POST', token }).catch((error) =>
     log.warn('The session was not revoked, so it will lapse unused', error),
   );
-  await forgetAccount();
+  await leaveDevice(user?.id);
 }
 
 async function askToDelete({ token, deleteReviews }) {
@@ -49,12 +52,7 @@ export async function deleteAccount({ deleteReviews }) {
     isTransient(error) ? askToDelete(request) : Promise.reject(error),
   );
 
-  const erasures = [
-    forgetAccount(user.id),
-    clearHistory(),
-    savePreferences({ region: null }),
-    clearPictureCache(),
-  ];
+  const erasures = [leaveDevice(user.id), clearHistory(), clearPictureCache()];
   for (const { reason } of await Promise.allSettled(erasures)) {
     if (reason) log.error("Part of a deleted account's copy could not be erased", reason);
   }

@@ -20,7 +20,7 @@ const ERASERS = [
   eraseSignInsOf,
 ];
 
-// The emptied row stays, because anonymised reviews and the staff audit log point at it.
+// The emptied row stays, because the staff audit log may point at it.
 async function emptyUser(trx, { userId, now }) {
   await trx.deleteFrom('receipts').where('userId', '=', userId).execute();
   await trx.deleteFrom('pointsEntries').where('userId', '=', userId).execute();
