@@ -114,7 +114,7 @@ test('the questionnaire resumes after a reload, earns points and brings recommen
   await expectAccessible(page);
   await screenshot(page, 'skin-summary');
 
-  await button(page, 'Skin type, Dry').click();
+  await button(page, /^Skin type/).click();
   await page.getByRole('radio', { name: 'Oily' }).click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Oily skin' })).toBeVisible();
