@@ -44,15 +44,15 @@ test('acceptance check 1: a guest scans a verified product in each format', asyn
 }) => {
   const packs = [
     ['ean13', '4006381333931', '4006381333931'],
-    ['ean8', '96385074', '0000096385074'],
-    ['upc_a', '036000291452', '0036000291452'],
+    ['ean8', '96385074', '0000096385074', { degrees: 90 }],
+    ['upc_a', '036000291452', '0036000291452', { degrees: 40 }],
     ['upc_e', '04252614', '0042100005264'],
   ];
   const openTracks = await watchCamera(phone);
   await phone.goto('/');
-  for (const [symbology, digits, barcode] of packs) {
+  for (const [symbology, digits, barcode, tilt] of packs) {
     const { name } = await api.seed.product({ barcode });
-    await camera.show(await drawLabel(digits, symbology));
+    await camera.show(await drawLabel(digits, symbology, tilt));
     if (symbology === 'ean13') await tab(phone, 'Scan').click();
     else await button(phone, 'Back').click();
 

@@ -7,7 +7,11 @@ import { productHref } from '../services/scanner/links';
 import { useCurrentScan } from '../stores/scan';
 import { haptics } from '../utils/haptics';
 import { useAnnouncement } from './useAnnouncement';
+import { useHasLasted } from './useHasLasted';
 import { useScanResult } from './useScanResult';
+
+// An answer this quick opens its screen directly. A card that came and went before it would only flicker.
+const INSTANT_MS = 100;
 
 /** Records, buzzes and speaks a scan's result. The server's answer after a saved one is not buzzed again. */
 function useFeedback(scan, result) {
@@ -46,6 +50,7 @@ export function useScanFlow() {
   const [sheet, setSheet] = useState('closed');
   if (sheet === 'closed' && needsSheet && pathname === '/scan') setSheet('open');
   if (sheet === 'open' && (href || !scan)) setSheet('givingWay');
+  const isWaiting = useHasLasted(Boolean(scan) && sheet === 'closed' && !href, INSTANT_MS);
   const afterDismissal = useRef(null);
 
   function dismiss(next) {
@@ -91,7 +96,7 @@ export function useScanFlow() {
   return {
     scan,
     result,
-    isWaiting: Boolean(scan) && sheet === 'closed' && !href,
+    isWaiting,
     sheet: { visible: sheet === 'open', onDismiss: dismiss, onClosed: finishClosing },
   };
 }

@@ -1,59 +1,41 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClearance } from '../../hooks/useClearance';
 import { t } from '../../i18n';
-import { colors, radii, space } from '../../utils/theme';
+import { colors, radii } from '../../utils/theme';
 import PhotoViewer from '../PhotoViewer';
 import Picture from '../Picture';
 import Pressable from '../Pressable';
-import StatusCapsule from '../StatusCapsule';
+import Rail from '../Rail';
 
 // Leaves room for the verdict above and the name below on a small phone.
-const HEIGHT_SHARE = 0.34;
+const HEIGHT_SHARE = 0.32;
 
-/** A product's photos, a page each. Tapping one fills the screen. */
+/** A product's photos, square and uncropped. Tapping one fills the screen. */
 export default function Gallery({ urls }) {
-  const window = useWindowDimensions();
-  const width = window.width - 2 * useClearance().side;
-  const size = { width, height: Math.min(width, Math.round(window.height * HEIGHT_SHARE)) };
-  const [page, setPage] = useState(0);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(width - 2 * useClearance().side, Math.round(height * HEIGHT_SHARE));
   const [openIndex, setOpenIndex] = useState(null);
-  const count = urls.length;
+
+  const photos = urls.map((url, index) => (
+    <Pressable
+      key={url}
+      label={t('product.openPhoto', { position: index + 1, count: urls.length })}
+      onPress={() => setOpenIndex(index)}
+    >
+      <Picture url={url} fit="contain" size={size} radius={radii.card} style={styles.photo} />
+    </Pressable>
+  ));
 
   return (
-    <View style={styles.gallery}>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
-      >
-        {urls.map((url, index) => (
-          <Pressable
-            key={url}
-            label={t('product.openPhoto', { position: index + 1, count })}
-            onPress={() => setOpenIndex(index)}
-          >
-            <Picture url={url} fit="contain" style={[styles.photo, size]} />
-          </Pressable>
-        ))}
-      </ScrollView>
-      {count > 1 && (
-        <StatusCapsule
-          plain
-          tone="ink"
-          label={t('common.photos.position', { position: Math.min(page + 1, count), count })}
-          style={styles.counter}
-        />
-      )}
+    <>
+      {photos.length > 1 ? <Rail>{photos}</Rail> : <View style={styles.single}>{photos}</View>}
       <PhotoViewer urls={urls} index={openIndex} onClose={() => setOpenIndex(null)} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  gallery: { overflow: 'hidden', borderRadius: radii.card },
+  single: { alignItems: 'center' },
   photo: { backgroundColor: colors.card },
-  counter: { position: 'absolute', right: space.md, bottom: space.md, pointerEvents: 'none' },
 });

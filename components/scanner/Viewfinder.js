@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLasted } from '../../hooks/useHasLasted';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';
@@ -9,22 +9,9 @@ import Text from '../Text';
 const STRUGGLE_MS = 5000;
 const CORNER_WIDTH = 4;
 
-function useIsStruggling(isLooking) {
-  const [isStruggling, setIsStruggling] = useState(false);
-  useEffect(() => {
-    if (!isLooking) return undefined;
-    const timer = setTimeout(() => setIsStruggling(true), STRUGGLE_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsStruggling(false);
-    };
-  }, [isLooking]);
-  return isStruggling;
-}
-
 /** The guide frame and its hint. Many cameras cannot focus up close, so a long wait brings advice to move back. */
 export default function Viewfinder({ isLooking, repeated, onRepeat }) {
-  const advice = useIsStruggling(isLooking) ? 'moveBack' : 'aim';
+  const advice = useHasLasted(isLooking, STRUGGLE_MS) ? 'moveBack' : 'aim';
   const hint = t(`scan.hints.${repeated ? 'repeated' : advice}`);
   useAnnouncement(isLooking ? hint : null);
 

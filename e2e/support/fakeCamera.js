@@ -19,8 +19,9 @@ const emptyView = () =>
   sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: BACKDROP } });
 
 /** A picture of a label, for `show`. `symbology` is named as expo-camera names it. */
-export async function drawLabel(digits, symbology) {
-  const input = await drawBarcode(digits, { format: symbology.replace('_', '') });
+export async function drawLabel(digits, symbology, { degrees = 0 } = {}) {
+  const label = await drawBarcode(digits, { format: symbology.replace('_', '') });
+  const input = await sharp(label).rotate(degrees, { background: BACKDROP }).toBuffer();
   return emptyView().composite([{ input }]).png().toBuffer();
 }
 
