@@ -6,6 +6,7 @@ import AppServices from '../components/app/AppServices';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { warmUp } from '../components/frame/warmUp';
 import Onboarding from '../components/onboarding/Onboarding';
+import RequestWatcher from '../components/requests/RequestWatcher';
 import Toast from '../components/Toast';
 import { useAppFonts } from '../hooks/useAppFonts';
 import { usePreferences } from '../stores/preferences';
@@ -37,5 +38,11 @@ function Screens() {
     SplashScreen.hide();
     warmUp();
   }, []);
-  return disclaimerAck ? <Stack screenOptions={SCREEN_OPTIONS} /> : <Onboarding />;
+  if (!disclaimerAck) return <Onboarding />;
+  return (
+    <>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+      <RequestWatcher />
+    </>
+  );
 }

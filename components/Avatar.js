@@ -7,7 +7,9 @@ import Text from './Text';
 const initialsOf = (name) =>
   name
     .trim()
-    .split(/\s+/, 2)
+    .split(/\s+/)
+    .filter((word, position) => position === 0 || !/^\d/.test(word))
+    .slice(0, 2)
     .map(([first = '']) => first.toUpperCase())
     .join('');
 

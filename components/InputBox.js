@@ -61,8 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     color: colors.heading,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 112, maxHeight: 220, paddingTop: space.md, textAlignVertical: 'top' },
 });

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMediaSource } from '../hooks/useMediaSource';
+import { useOnline } from '../hooks/useOnline';
 import { colors } from '../utils/theme';
 import Icon from './Icon';
 
@@ -24,8 +25,10 @@ export default function Picture({
 }) {
   const remoteSource = useMediaSource(url, { thumbnail, isPrivate });
   const shown = source ?? remoteSource;
-  const [failedUri, setFailedUri] = useState(null);
-  const isMissing = (!url && !source) || (shown?.uri && shown.uri === failedUri);
+  // A picture that failed is tried again when its address or the connection changes.
+  const attempt = `${useOnline()} ${shown?.uri}`;
+  const [failedAttempt, setFailedAttempt] = useState(null);
+  const isMissing = !shown || attempt === failedAttempt;
 
   return (
     <View
@@ -33,7 +36,7 @@ export default function Picture({
       style={[styles.frame, size && { width: size, height: size }, { borderRadius: radius }, style]}
     >
       {isMissing && (fallback ?? <Icon name={fallbackIcon} size={size < 64 ? 20 : 32} color="chevron" />)}
-      {!isMissing && shown && (
+      {!isMissing && (
         <Image
           source={shown}
           alt=""
@@ -42,7 +45,7 @@ export default function Picture({
           transition={200}
           recyclingKey={shown.uri}
           cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
-          onError={() => setFailedUri(shown.uri)}
+          onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />
       )}

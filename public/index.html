@@ -27,6 +27,11 @@
       #root {
         display: flex;
       }
+      /* A text field shows its focus on the box around it. */
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: none;
+      }
       :focus-visible {
         outline: 2px solid #8f5a5a;
         outline-offset: 1px;

@@ -15,7 +15,7 @@ const api = run(process.execPath, ['server/cli.js', 'serve', '--sample'], {
   stdio: ['ignore', 'inherit', 'inherit'],
   signal: stop.signal,
 });
-const metro = runExpo(['start', '--dev-client', ...process.argv.slice(2)], {
+const metro = runExpo(['start', '--dev-client', '--scheme', 'skincareverify', ...process.argv.slice(2)], {
   signal: stop.signal,
 });
 

@@ -1,11 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import TabBar from '../../components/frame/TabBar';
 import TabScene from '../../components/frame/TabScene';
+import { useResumeSignIn } from '../../hooks/useResumeSignIn';
 import { colors } from '../../utils/theme';
 
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.page } };
 
 export default function TabsLayout() {
+  useResumeSignIn();
   return (
     <Tabs
       screenOptions={SCREEN_OPTIONS}

@@ -10,7 +10,8 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     // Expo files a package's fonts under assets/node_modules, which Workbox leaves out by default.
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    // The map's packs are megabytes, and one shopper needs few of them.
+    globIgnores: ['metadata.json', '**/*.zip'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
@@ -22,6 +23,11 @@ export async function writeServiceWorker(folder) {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     runtimeCaching: [
+      {
+        urlPattern: ({ sameOrigin, url }) => sameOrigin && url.pathname.endsWith('.zip'),
+        handler: 'CacheFirst',
+        options: { cacheName: 'maps', expiration: { maxEntries: 40, purgeOnQuotaError: true } },
+      },
       {
         // Only an <img> matches. Private photos are fetched with the session's token, so they are never kept.
         urlPattern: ({ request, sameOrigin, url }) =>
