@@ -37,7 +37,7 @@ export const approvalSchema = z.strictObject({
 });
 
 export const decisionSchema = requestSchema
-  .pick({ id: true, status: true, version: true, moderatorNote: true, productId: true, updatedAt: true })
+  .pick({ id: true, status: true, version: true, productId: true, updatedAt: true })
   .extend({ decidedCount: z.number().describe('With the other requests that an approval settled.') });
 
 export const queueFilterFields = {
