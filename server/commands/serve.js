@@ -6,6 +6,7 @@ import { OperatorError } from '../errors.js';
 import { readSettings } from '../settings.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const IDLE_CHECK_MS = 50;
 const LISTEN_PROBLEMS = ['EADDRINUSE', 'EACCES', 'EADDRNOTAVAIL'];
 
 async function prepareContent(context, { sample }) {
@@ -33,7 +34,15 @@ async function listen(app, { HOST, PORT }) {
   }
 }
 
+// A connection that was busy when closing began would otherwise be kept alive after its reply.
+async function finishRequests(app) {
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  await app.close().finally(() => clearInterval(closingIdle));
+}
+
 async function serve(options) {
+  // A log on a full disk loses lines. It must not take the service down with it.
+  process.stdout.on('error', () => {});
   // Loaded here so that the other commands start without the web framework.
   const [{ buildApp }, { startUpkeep }] = await Promise.all([
     import('../app.js'),
@@ -52,7 +61,7 @@ async function serve(options) {
   const stopUpkeep = startUpkeep(context);
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger: context.log }, async ({ err }) => {
     if (err) context.log.error({ err }, 'stopping after an unexpected error');
-    await Promise.all([app.close(), stopUpkeep()]);
+    await Promise.all([finishRequests(app), stopUpkeep()]);
     await context.close();
   });
   console.log(`Skincare Verify is running at ${app.listeningOrigin}`);

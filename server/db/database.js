@@ -6,7 +6,10 @@ import { sqliteEngine } from './sqlite.js';
 
 const TRANSACTION_TRIES = 4;
 
-/** PostgreSQL when `DATABASE_URL` is set, otherwise a SQLite file in `DATA_DIR`. */
+/**
+ * PostgreSQL when `DATABASE_URL` is set, otherwise a SQLite file in `DATA_DIR`. Beside its dialect, an engine has
+ * `claim()` (whether this process is the database's only user), `forgetErased(db)` and `analyze(tables)`.
+ */
 export function chooseEngine({ DATABASE_URL, DATA_DIR }, log) {
   if (DATABASE_URL) return postgresEngine(DATABASE_URL, log);
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });

@@ -30,6 +30,9 @@ const MIGRATIONS = {
   '013-reports': reports,
 };
 
+// SQLite gives up on another process's migration after five seconds, so this waits for ten minutes.
+const BUSY_TRIES = 120;
+
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 
 /** Refuses data that a later release wrote, given the names of the migrations behind it. */
@@ -59,6 +62,20 @@ export async function migrate({ db, engine }, target = MIGRATION_NAMES.at(-1)) {
     Object.entries(MIGRATIONS).map(([name, { up }]) => [name, { up: (trx) => up(trx, engine.types) }]),
   );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateTo(target);
-  if (error) throw error;
+  for (let tries = 1; ; tries += 1) {
+    const { error } = await migrator.migrateTo(target);
+    if (!error) return;
+    if (!engine.isBusy(error) || tries === BUSY_TRIES) throw error;
+  }
+}
+
+/** Runs the named migrations again, inside the caller's transaction, after their tables were dropped. */
+export async function repeatMigrations(trx, engine, names) {
+  for (const name of names) await MIGRATIONS[name].up(trx, engine.types);
+}
+
+/** When this database was first migrated. */
+export async function databaseCreatedAt(db) {
+  const first = db.selectFrom('kysely_migration').select('timestamp').where('name', '=', MIGRATION_NAMES[0]);
+  return (await first.executeTakeFirstOrThrow()).timestamp;
 }

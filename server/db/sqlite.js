@@ -1,9 +1,13 @@
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { OperatorError } from '../errors.js';
 
 const BUSY_TIMEOUT_MS = 5000;
-const ROW_LOCKS = new Set(['ForUpdate', 'ForNoKeyUpdate', 'ForShare', 'ForKeyShare']);
+const ROW_LOCKS = new Set(['ForUpdate', 'ForNoKeyUpdate', 'ForShare', 'ForKeyShare', 'SkipLocked']);
+const OPENING_PAUSE_MS = 20;
+
+const isBusy = (error) => String(error.code).startsWith('SQLITE_BUSY');
 
 // A transaction that takes the write lock late fails at once if another process wrote in between.
 class ImmediateDriver extends SqliteDriver {
@@ -37,10 +41,56 @@ class Dialect extends SqliteDialect {
   }
 }
 
+// SQLite does not wait its turn for this change, so one of two processes that start together is refused.
+function enterWalMode(connection) {
+  for (const giveUpAt = Date.now() + BUSY_TIMEOUT_MS; ;) {
+    try {
+      return connection.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!isBusy(error) || Date.now() > giveUpAt) throw error;
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, OPENING_PAUSE_MS);
+    }
+  }
+}
+
+function openWriter(file) {
+  try {
+    const connection = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+    enterWalMode(connection);
+    return connection;
+  } catch (error) {
+    if (!(error instanceof Database.SqliteError)) throw error;
+    const advice = isBusy(error) ? ' A restore may be running.' : '';
+    throw new OperatorError(`Cannot open ${file}: ${error.message}.${advice}`);
+  }
+}
+
+// Waiting for a lock stops the whole process.
+function withoutWaiting(connection, work) {
+  connection.pragma('busy_timeout = 0');
+  try {
+    return work();
+  } finally {
+    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}
+
+// Every open connection holds a shared lock on the file. The exclusive one is kept until this one closes.
+function lockOthersOut(connection) {
+  connection.pragma('locking_mode = EXCLUSIVE');
+  try {
+    withoutWaiting(connection, () => connection.exec('begin immediate; commit'));
+    return true;
+  } catch (error) {
+    connection.pragma('locking_mode = NORMAL');
+    if (isBusy(error)) return false;
+    throw error;
+  }
+}
+
 /** The SQLite engine, on a file or on `:memory:`. */
 export function sqliteEngine(file) {
-  const writer = new Database(file, { timeout: BUSY_TIMEOUT_MS });
-  writer.pragma('journal_mode = WAL');
+  const writer = openWriter(file);
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');
   writer.pragma('secure_delete = ON');
@@ -65,6 +115,15 @@ export function sqliteEngine(file) {
       return (parameters) => statement.all(parameters);
     },
     shouldRetry: () => false,
+    isBusy,
+    claim: () => lockOthersOut(writer),
+    // The write-ahead log keeps earlier copies of pages, erased rows included, until it is emptied.
+    forgetErased: (db) =>
+      db
+        .connection()
+        .execute(async () => withoutWaiting(writer, () => writer.pragma('wal_checkpoint(TRUNCATE)'))),
+    // The queries are written for the plans that SQLite picks without statistics.
+    analyze() {},
     isUniqueViolation: (error) =>
       ['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code),
     close() {

@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { PHOTO_LIMIT_BYTES, PHOTO_LIMIT_PIXELS, PHOTO_SIDE_PIXELS } from '../../domain/limits.js';
 import { Refusal } from '../errors.js';
@@ -5,6 +8,9 @@ import { Refusal } from '../errors.js';
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff']);
 const THUMBNAIL_SIDE_PIXELS = 480;
 const DECODING_LIMIT_SECONDS = 30;
+const SHRINKER = fileURLToPath(new URL('./shrinker.js', import.meta.url));
+/** How the shrinker ends when it was given a picture that cannot be decoded. */
+export const UNDECODABLE_STATUS = 65;
 
 // A plain JPEG or PNG is decoded some rows at a time, so its width sets the memory that it takes.
 // Any other picture may be held whole.
@@ -38,7 +44,20 @@ export async function openImage(bytes) {
   return { image, isLarge: side > LARGE_FROM.sidePixels || wholePixels > LARGE_FROM.wholePixels };
 }
 
-// Memory belongs to the process, so every caller waits in the same line.
+// glibc keeps a large decode's memory for the thread that ran it, so in time every thread would hold that
+// much. A process that ends gives it all back.
+async function shrinkApart(bytes, sidePixels) {
+  const options = { encoding: 'buffer', maxBuffer: Infinity, timeout: 2 * DECODING_LIMIT_SECONDS * 1000 };
+  const shrinking = promisify(execFile)(process.execPath, [SHRINKER, sidePixels], options);
+  // A broken pipe means that the process ended, which its status reports.
+  shrinking.child.stdin?.on('error', () => {}).end(bytes);
+  const { stdout } = await shrinking.catch((error) =>
+    error.code === UNDECODABLE_STATUS ? notAnImage() : Promise.reject(error),
+  );
+  return sharp(stdout);
+}
+
+// Memory belongs to the machine, so every caller waits in the same line.
 let lastLargeDecode = Promise.resolve();
 
 /**
@@ -47,14 +66,16 @@ let lastLargeDecode = Promise.resolve();
  */
 export async function decodePhoto(bytes, sidePixels, render) {
   const { image, isLarge } = await openImage(bytes);
-  const decode = () => render(fitWithin(image, sidePixels)).catch(notAnImage);
-  if (!isLarge) return decode();
-  const decoding = lastLargeDecode.then(decode);
+  if (!isLarge) return render(fitWithin(image, sidePixels)).catch(notAnImage);
+  const decoding = lastLargeDecode.then(async () =>
+    render(await shrinkApart(bytes, sidePixels)).catch(notAnImage),
+  );
   lastLargeDecode = Promise.allSettled([decoding]).then(() => undefined);
   return decoding;
 }
 
-function fitWithin(image, side) {
+/** A pipeline that is on white and no longer than `side`. */
+export function fitWithin(image, side) {
   return image
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })

@@ -1,0 +1,51 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import { DAY_MS, MINUTE_MS } from '../../domain/limits.js';
+import { sweepSignIns } from '../auth/sweep.js';
+import { sweepReceipts, sweepSessions } from './expiredRows.js';
+import { sweepStrayFiles, sweepUploads } from './unusedMedia.js';
+
+const INTERVAL_MS = 10 * MINUTE_MS;
+
+const CHORES = {
+  signIns: sweepSignIns,
+  sessions: sweepSessions,
+  receipts: sweepReceipts,
+  uploads: sweepUploads,
+  erasedPages: ({ db, engine }) => engine.forgetErased(db),
+};
+// Listing every file is slow, and a hosted bucket charges for it.
+const DAILY_CHORES = { ...CHORES, strayFiles: sweepStrayFiles };
+
+/** Removes what has expired. Any number of instances may do so at once, and one failed chore stops no other. */
+export async function sweep(context, { signal, listsFiles = true } = {}) {
+  for (const [chore, run] of Object.entries(listsFiles ? DAILY_CHORES : CHORES)) {
+    if (signal?.aborted) return;
+    try {
+      await run(context, signal);
+    } catch (error) {
+      context.log.error({ err: error, chore }, 'a sweep failed and will be tried again');
+    }
+  }
+}
+
+/** Sweeps soon and then every ten minutes. Returns a function that stops it after the batch in hand. */
+export function startUpkeep(context, { intervalMs = INTERVAL_MS } = {}) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const pause = (milliseconds) => wait(milliseconds, true, { signal }).catch(() => false);
+
+  async function keepSweeping() {
+    const roundsPerDay = Math.ceil(DAY_MS / intervalMs);
+    // Instances that start together then sweep at different moments.
+    const firstPauseMs = ((1 + Math.random()) * intervalMs) / 20;
+    for (let round = 0; await pause(round === 0 ? firstPauseMs : intervalMs); round += 1) {
+      await sweep(context, { signal, listsFiles: round % roundsPerDay === 0 });
+    }
+  }
+
+  const sweeping = keepSweeping();
+  return () => {
+    stopping.abort();
+    return sweeping;
+  };
+}
