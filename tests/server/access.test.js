@@ -29,7 +29,7 @@ const SIGNED_IN = list(`
 const OWNER_ONLY = {
   'GET /requests/:id': undefined,
   'PATCH /requests/:id': { name: 'Renamed' },
-  'PUT /requests/:id/seen': { version: 1 },
+  'PUT /requests/:id/seen': { position: 1 },
   'GET /tickets/:id': undefined,
   'POST /tickets/:id/messages': { body: 'Hello' },
   'PUT /tickets/:id/read': { version: 1 },

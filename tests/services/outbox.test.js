@@ -16,7 +16,7 @@ function setUp() {
       server.calls.push({ path, ...options });
       const refusal = server.refuse({ path, ...options });
       if (refusal) throw new ApiError(refusal);
-      return {};
+      return { url: `/api/v1/media/upload-${server.calls.length}.jpg` };
     },
   });
   phone.signIn(ANA);
@@ -155,4 +155,49 @@ test("signing out erases that person's writes and nobody else's", async () => {
   phone.kill();
   await phone.settle();
   assert.deepEqual(states(), [['from Ana', 'waiting']]);
+});
+
+function submitPhotos(phone, photos) {
+  const fields = { barcode: '9529999999993', name: 'Balm', brand: 'House', categoryId: 'c' };
+  return phone.outbox.enqueue('request.create', { ...fields, photos });
+}
+
+test('uploads resume after a restart, go again if the server lost one, and stay until the request is confirmed', async () => {
+  const { phone, server } = setUp();
+  phone.photos.set('a.jpg', 'A').set('b.jpg', 'B');
+  const refusals = {
+    2: OFFLINE,
+    4: { code: 'upload_missing', status: 400, details: { missingUrls: ['/api/v1/media/upload-1.jpg'] } },
+  };
+  server.refuse = () => refusals[server.calls.length];
+  await submitPhotos(phone, ['a.jpg', 'b.jpg']);
+  await phone.settle();
+  assert.deepEqual([phone.entries[0].uploaded, phone.entries[0].photoCount], [1, 2]);
+
+  phone.kill();
+  await phone.settle();
+  assert.equal(phone.photos.size, 2);
+  phone.pass(MINUTE_MS);
+  await phone.settle();
+
+  const sent = server.calls.map(({ path, body }) => (path === '/media' ? body.get('file').name : path));
+  assert.deepEqual(sent, ['a.jpg', 'b.jpg', 'b.jpg', '/requests', 'a.jpg', '/requests']);
+  assert.deepEqual(server.calls.at(-1).body.photoUrls, [
+    '/api/v1/media/upload-5.jpg',
+    '/api/v1/media/upload-3.jpg',
+  ]);
+  assert.deepEqual([phone.photos.size, phone.entries], [0, []]);
+});
+
+test('a write whose photo has gone is set aside with the reason, and the rest go on', async () => {
+  const { phone, server, reply } = setUp();
+  await submitPhotos(phone, ['gone.jpg']);
+  await reply('t', 'unaffected');
+  await phone.settle();
+
+  assert.deepEqual(
+    phone.entries.map(({ state, error }) => [state, error.code]),
+    [['failed', 'photo_lost']],
+  );
+  assert.equal(server.calls.length, 1);
 });
