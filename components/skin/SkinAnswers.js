@@ -29,7 +29,7 @@ export default function SkinAnswers({ profile }) {
             key={name}
             icon={ICONS[name]}
             title={t(`skin.${name}.name`)}
-            value={describeAnswer(name, profile[name])}
+            subtitle={describeAnswer(name, profile[name])}
             href={`/skin/questions?only=${name}`}
           />
         ))}

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import StaffOnly from '../../../components/staff/StaffOnly';
 import StaffThread from '../../../components/tickets/StaffThread';
-import TicketsSignIn from '../../../components/tickets/TicketsSignIn';
-import { useSession } from '../../../hooks/useSession';
 
 export default function StaffTicketScreen() {
   const { id } = useLocalSearchParams();
-  const { user } = useSession();
-  return user ? <StaffThread id={id} /> : <TicketsSignIn />;
+  return (
+    <StaffOnly>
+      <StaffThread id={id} />
+    </StaffOnly>
+  );
 }
