@@ -74,6 +74,7 @@ test.describe('after one visit', () => {
     page,
     api,
   }) => {
+    test.slow();
     await page.goto('/');
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.reload();

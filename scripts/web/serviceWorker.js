@@ -10,8 +10,8 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     // Expo files a package's fonts under assets/node_modules, which Workbox leaves out by default.
     globPatterns: ['**/*'],
-    // The map's packs are megabytes, and one shopper needs few of them.
-    globIgnores: ['metadata.json', '**/*.zip'],
+    // The map's packs and the face analyzer are large, and most shoppers need few of them or none.
+    globIgnores: ['metadata.json', '**/*.zip', '**/analyzer-*.js'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
