@@ -141,7 +141,7 @@ test.describe('with the camera denied', () => {
     await expect(phone.getByRole('dialog', { name: 'Photos' })).toBeVisible();
 
     await phone.goto('/history');
-    await phone.getByRole('button', { name: /^4006381333931, Not found/ }).click();
+    await phone.getByRole('button', { name: /^4006381333931 Not found/ }).click();
     await expect(sheet).toBeVisible();
   });
 });

@@ -33,9 +33,22 @@ export default function ResultSheet({ scan, result, visible, onDismiss, onClosed
 
   const footer = (
     <>
-      {canRetry && <Button icon="refresh" title={t('common.retry')} busy={isChecking} onPress={retryScan} />}
+      {canRetry && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          title={t('common.retry')}
+          busy={isChecking}
+          onPress={retryScan}
+        />
+      )}
       {CAN_BE_SUBMITTED.includes(outcome) && (
-        <RequestAction barcode={code.digits} symbology={code.symbology} onNavigate={onDismiss} />
+        <RequestAction
+          barcode={code.digits}
+          symbology={code.symbology}
+          product={listings[0]}
+          onNavigate={onDismiss}
+        />
       )}
       <Button
         compact

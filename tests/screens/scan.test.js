@@ -27,6 +27,7 @@ const HOUR_MS = 3_600_000;
 const button = (name) => screen.findByRole('button', { name });
 const press = async (name) => fireEvent.press(await button(name));
 const heading = (name) => screen.findByRole('heading', { name });
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const lookups = () => standIn.calls.filter(({ url }) => url.includes(LOOKUP));
 const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
 const goBack = () => act(async () => router.back());
@@ -154,7 +155,7 @@ describe('outcomes', () => {
     await openApp('/scan');
     await type(EAN13);
     await press('Scan another');
-    await waitFor(() => expect(screen.queryByText('Not found')).toBeNull());
+    await gone('Not found');
     await standIn.seed.product({ barcode: EAN13, name: 'Listed Since' });
     await press('Scan history');
     await press(/^4006381333931, Not found/);
@@ -193,7 +194,7 @@ describe('poor signal', () => {
     ];
     for (const fault of faults) {
       if (fault !== faults[0]) await press('Scan another');
-      await waitFor(() => expect(screen.queryByText("Couldn't check")).toBeNull());
+      await gone("Couldn't check");
       standIn.faults.clear();
       standIn.faults.add({ ...fault, path: LOOKUP });
       await type(UNKNOWN);
