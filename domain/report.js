@@ -30,12 +30,12 @@ export const decisionInput = z.strictObject({
   reason: reason.optional().describe('What the author of a hidden review is told. By default the commonest.'),
 });
 
+/** The note is left out: a reply is kept in a receipt, where it would outlive the erasure of a person it names. */
 export const reportSchema = z.object({
   id: z.string(),
   targetType: z.string(),
   targetId: z.string(),
   reason: z.string(),
-  note: z.string().nullable(),
   status: z.string(),
   createdAt: timestamp,
 });

@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const gone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 const arriveAt = (path) => waitFor(() => expect(currentPath()).toBe(path));
 
 test('acceptance check 5: a guest signs in, resumes "Write review" and the rating shows 4.0 (1)', async () => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id } from '../../../domain/fields.js';
 import { REPORT_DECISIONS, decisionInput, reportInput } from '../../../domain/report.js';
 
-const affects = ['reports', 'reviews', 'products', 'favorites', 'sellers'];
+const affects = ['reports', 'reviews', 'products', 'favorites', 'sellers', 'staffProducts'];
 
 export const reportCommands = {
   'report.create': {
