@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';
-import { space } from '../../utils/theme';
+import { colors, radii, space } from '../../utils/theme';
 import Card from '../Card';
 import IconWell from '../IconWell';
 import Picture from '../Picture';
@@ -30,6 +31,13 @@ export default function LessonCard({ lesson, compact = false, style }) {
           fallback={isVideo ? <View /> : undefined}
           style={styles.picture}
         />
+        {isVideo && (
+          <LinearGradient colors={[colors.transparent, colors.scrim]} style={styles.shade}>
+            <Text variant="badge" color="onDark" style={styles.length}>
+              {length}
+            </Text>
+          </LinearGradient>
+        )}
         {isVideo && <IconWell icon="play" size={52} round tone="ink" style={styles.play} />}
         {lesson.matchCount > 0 && (
           <StatusCapsule plain tone="ink" label={t('learn.forYou')} style={styles.match} />
@@ -47,7 +55,9 @@ export default function LessonCard({ lesson, compact = false, style }) {
             {lesson.excerpt ?? lesson.description}
           </Text>
         )}
-        <Text variant="caption">{compact ? length : `${formatDate(lesson.publishedAt)} · ${length}`}</Text>
+        <Text variant="caption">
+          {[!compact && formatDate(lesson.publishedAt), !isVideo && length].filter(Boolean).join(' · ')}
+        </Text>
       </View>
     </Card>
   );
@@ -56,6 +66,13 @@ export default function LessonCard({ lesson, compact = false, style }) {
 const styles = StyleSheet.create({
   cover: { alignItems: 'center', justifyContent: 'center' },
   picture: { width: '100%', aspectRatio: 1.9 },
+  shade: { position: 'absolute', inset: 0, top: '60%', alignItems: 'flex-end', justifyContent: 'flex-end' },
+  length: {
+    margin: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radii.xs,
+    backgroundColor: colors.ink,
+  },
   play: { position: 'absolute' },
   match: { position: 'absolute', top: space.md, left: space.md },
   words: { padding: space.lg, gap: space.xs },

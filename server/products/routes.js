@@ -27,6 +27,8 @@ export function productRoutes(app, context) {
     '/products',
     {
       config: PUBLIC,
+      // `presentProduct` names every field, so the busiest route need not check its reply a second time.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Look up a barcode, or browse and search the catalog',
         querystring: productsQuery,
