@@ -22,8 +22,6 @@ export async function webApp(app, { root }) {
 
   await app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_POLICY },
-    // Sign-in opens the provider in a pop-up, which has to be able to report back.
-    crossOriginOpenerPolicy: false,
   });
   await app.register(fastifyStatic, {
     root,
