@@ -1,5 +1,6 @@
 const MAX_WORD_LENGTH = 40;
-const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u0640\u00ad\u200b-\u200f\ufe0f]/g;
+// Latin, Greek, Cyrillic, Hebrew and Arabic marks, and invisible characters. Other scripts' marks are letters' parts.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\ufe0f]|[\u0640\u00ad\u200b-\u200f]/g;
 const APOSTROPHES = /['`´‘’ʼ′]/g;
 const SYMBOLS = /[™®©℠]/g;
 const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ' };

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { UrlTile } from 'react-native-maps';
 import { MAP_ZOOM, TILE_PIXELS, WORLD_PIXELS } from '../../domain/mapTiles';
-import { tileUrlTemplate } from '../../services/map/tileFiles';
+import { tileUrlTemplate } from '../../services/map/tileFolder';
 import TileImages from './TileImages';
 
 // A shade closer than the tiles' own zoom: the map can enlarge them, but has none to show if it rounds down.
