@@ -25,10 +25,13 @@ async function unprivilegedAccount() {
   return { uid, gid };
 }
 
-/** Starts a throwaway PostgreSQL server on a free loopback port. It syncs to disk only if `durable`. */
-export async function startPostgres({ durable = false } = {}) {
+/**
+ * Starts a throwaway PostgreSQL server on a free loopback port. It keeps its files under `parent`, and syncs
+ * them only if `durable`.
+ */
+export async function startPostgres({ durable = false, parent = tmpdir() } = {}) {
   const [programs, account, port] = await Promise.all([programsFolder(), unprivilegedAccount(), freePort()]);
-  const folder = await mkdtemp(path.join(tmpdir(), 'skincare-postgres-'));
+  const folder = await mkdtemp(path.join(parent, 'skincare-postgres-'));
   if (account) await chown(folder, account.uid, account.gid);
 
   const call = (program, ...options) =>
