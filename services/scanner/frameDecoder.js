@@ -3,6 +3,9 @@ import { prepareZXingModule, purgeZXingModule, readBarcodes } from 'zxing-wasm/r
 const TYPES = { EAN13: 'ean13', EAN8: 'ean8', UPCA: 'upc_a', UPCE: 'upc_e' };
 const LONGEST_SIDE_PIXELS = 1280;
 
+// The bars of EAN-8 96385074.
+const REHEARSAL_BARS = '1010001011010111101111010110111010101001110111001010001001011100101';
+
 // By default the library fetches its WebAssembly from a public CDN.
 const OVERRIDES = { locateFile: (file) => `/${file}` };
 
@@ -34,6 +37,16 @@ function draw(context, { source, width, height }, { degrees, size }) {
   return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
+function drawRehearsal() {
+  const source = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+  const context = source.getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, source.width, source.height);
+  context.fillStyle = 'black';
+  [...REHEARSAL_BARS].forEach((bar, place) => bar === '1' && context.fillRect(180 + place * 4, 160, 4, 160));
+  return { source, width: source.width, height: source.height };
+}
+
 function distanceFromCentre({ position: { topLeft, bottomRight } }, { width, height }) {
   return Math.hypot((topLeft.x + bottomRight.x) / width - 1, (topLeft.y + bottomRight.y) / height - 1);
 }
@@ -61,7 +74,7 @@ export async function createFrameDecoder() {
     return nearest ? { type: TYPES[nearest.format], data: nearest.text } : null;
   }
 
-  // WebAssembly is compiled on first use, which would otherwise delay the first frame.
-  await decode({ source: context.canvas, width: 64, height: 64 }, VIEWS[0]);
+  // WebAssembly is compiled function by function as it runs, so reading a drawn code speeds up the first real one.
+  await decode(drawRehearsal(), VIEWS[0]);
   return { decode, views: VIEWS };
 }

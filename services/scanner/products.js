@@ -65,13 +65,19 @@ export function forgetLookups() {
   });
 }
 
-const productsIn = (data) => data.pages?.flatMap(productsIn) ?? data.items ?? [data];
+const HOLDS_PRODUCTS = [RESOURCE, 'favorites', 'sellers'];
 
-/** The newest cached `{ product, asOf }` that passes `isWanted`, from any scan, list or Product Detail. */
+// Pages, rails, favorites and offers each wrap their products differently.
+function productsIn(data) {
+  if (typeof data !== 'object' || data === null) return [];
+  return 'ratingHistogram' in data && 'barcode' in data ? [data] : Object.values(data).flatMap(productsIn);
+}
+
+/** The newest cached `{ product, asOf }` that passes `isWanted`, from any scan, list, rail or Product Detail. */
 export function findCachedProduct(isWanted) {
   let newest;
-  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: [RESOURCE] })) {
-    if (!state.data || state.dataUpdatedAt <= newest?.asOf) continue;
+  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
+    if (!HOLDS_PRODUCTS.includes(queryKey[0]) || state.dataUpdatedAt <= newest?.asOf) continue;
     const product = productsIn(state.data).find(isWanted);
     if (product) newest = { product, asOf: state.dataUpdatedAt };
   }

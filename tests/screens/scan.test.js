@@ -257,6 +257,18 @@ describe('poor signal', () => {
     expect(await heading('Listing withdrawn')).toBeOnTheScreen();
   });
 
+  test("a product on Home's rails opens offline, though it was never opened before", async () => {
+    await standIn.seed.product({ name: 'Rail Serum', ingredients: 'Aqua, Glycerin' });
+    await openApp('/');
+    const [card] = await screen.findAllByRole('button', {
+      name: /Rail Serum.*Testbrand|Testbrand.*Rail Serum/,
+    });
+    await setOnline(false);
+    fireEvent.press(card);
+    expect(await heading('Verified')).toBeOnTheScreen();
+    expect(screen.getByText('Aqua, Glycerin')).toBeOnTheScreen();
+  });
+
   test('a cached product gives way when the server no longer lists its barcode', async () => {
     const { id, name } = await standIn.seed.product({ barcode: EAN13 });
     await openApp('/scan');
