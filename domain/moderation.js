@@ -9,7 +9,6 @@ import {
   eventSchema,
   optionalNote,
   requestSchema,
-  sharesKey,
 } from './request.js';
 
 export const SAVED_REASON_LIMIT = 30;
@@ -75,7 +74,7 @@ export function judgePhotos(photos, keys) {
   const readings = photos.flatMap(({ barcodes }, index) =>
     (barcodes ?? []).map((barcode) => ({ number: index + 1, barcode })),
   );
-  const match = readings.find(({ barcode }) => sharesKey([barcode], keys));
+  const match = readings.find(({ barcode }) => keys.includes(barcode));
   if (match) return { verdict: 'confirmed', ...match };
   if (photos.some(({ barcodes }) => barcodes === null)) return { verdict: 'unchecked' };
   return readings.length > 0 ? { verdict: 'mismatch', ...readings[0] } : { verdict: 'unreadable' };

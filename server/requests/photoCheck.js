@@ -20,12 +20,13 @@ async function readPhoto({ db, files, barcodeReader }, name) {
 
 /**
  * The barcodes in each photo, read when staff first ask and remembered, so a submission never waits for them.
- * Photos take turns, which leaves the reader's other places to shoppers. One that fails is null, and is tried
- * again next time.
+ * Photos take turns, and stop once the moderator has moved on, which leaves the reader's other places to
+ * shoppers. One that fails is null, and is tried again next time.
  */
-export async function checkPhotos(context, urls) {
+export async function checkPhotos(context, { urls, isAbandoned }) {
   const photos = [];
   for (const url of urls) {
+    if (isAbandoned()) break;
     const barcodes = await readPhoto(context, mediaName(url)).catch((error) => {
       context.log.warn({ code: error.code }, 'photo check failed');
       return null;

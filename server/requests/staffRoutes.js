@@ -82,7 +82,10 @@ export function staffRequestRoutes(app, context) {
         response: { 200: photoCheckSchema },
       },
     },
-    async ({ params }) => ({ photos: await checkPhotos(context, (await requestAt(params)).photoUrls) }),
+    async ({ params }, reply) => {
+      const { photoUrls: urls } = await requestAt(params);
+      return { photos: await checkPhotos(context, { urls, isAbandoned: () => reply.raw.destroyed }) };
+    },
   );
 
   app.get(
