@@ -61,7 +61,7 @@ export const usePhotoCheck = (id) => useApiQuery(photoCheckRead(id));
 /** Loads the next request and has its photos read while the moderator is still looking at this one. */
 export function useReadAhead(nextId, filters) {
   const reads = nextId ? [requestRead(nextId, filters), photoCheckRead(nextId)] : [];
-  return useQueries({ queries: reads.map(apiQueryOptions) })[0]?.data;
+  useQueries({ queries: reads.map(apiQueryOptions) });
 }
 
 /** Products to link a request to: those that `search` finds, or the likely matches when it is empty. */

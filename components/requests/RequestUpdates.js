@@ -28,7 +28,7 @@ export default function RequestUpdates() {
 
   return (
     <RowGroup>
-      {unread.latest && <Row icon="notifications" count={unread.count} {...describeNews(unread)} />}
+      {unread.latest && <Row icon="notifications" {...describeNews(unread)} />}
       {unsent.length > 0 && (
         <Row
           icon="cloud-upload-outline"

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TWO_WAY, refusalOf, requestDesk } from '../support/requests.js';
+import { TWO_WAY } from '../support/requestActions.js';
+import { refusalOf, requestDesk } from '../support/requests.js';
 
 const pointsOf = async (person) => (await person.get('/me')).body.points;
 const scan = async (person, query) => (await person.get(`/products?barcode=${query}`)).body.items;

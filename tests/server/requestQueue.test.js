@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { eraseRequestsOf } from '../../server/requests/erasure.js';
-import { TWO_WAY, requestDesk } from '../support/requests.js';
+import { TWO_WAY } from '../support/requestActions.js';
+import { requestDesk } from '../support/requests.js';
 
 const read = async (staff, path) => (await staff.get(`/staff/requests${path}`)).body;
 const rowsOf = (page) => page.items.map(({ id, peopleCount }) => [id, peopleCount]);

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, OPEN_REQUEST_LIMIT } from '../../domain/limits.js';
 import { insertRequest } from '../../server/requests/store.js';
-import { TWO_WAY, refusalOf, requestDesk } from '../support/requests.js';
+import { TWO_WAY } from '../support/requestActions.js';
+import { refusalOf, requestDesk } from '../support/requests.js';
 
 test('acceptance check 2: a submission with two photos is listed as pending', async (t) => {
   const { ana, submit, upload } = await requestDesk(t);

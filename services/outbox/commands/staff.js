@@ -35,6 +35,8 @@ export const staffCommands = {
     schema: reasonInputSchema,
     subject: ({ decision, text }) => `reason:${decision}:${text}`,
     request: (body) => ({ method: 'POST', path: '/staff/reasons', body }),
+    // A colleague filled the list first. The note itself travels with its decision.
+    settledBy: ['invalid_input'],
     replacesEarlier: true,
     affects: ['reasons'],
   },
