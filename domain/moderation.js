@@ -12,7 +12,7 @@ import {
 } from './request.js';
 
 export const SAVED_REASON_LIMIT = 30;
-export const PRODUCT_BARCODE_LIMIT = 50;
+const PRODUCT_BARCODE_LIMIT = 50;
 
 const imageUrl = z.string().max(2000);
 export const requiredNote = text({ max: NOTE_LIMIT });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id, text, timestamp, version } from './fields.js';
 
-export const REPORT_TARGETS = ['review', 'product', 'seller'];
+const REPORT_TARGETS = ['review', 'product', 'seller'];
 export const REPORT_REASONS = ['spam', 'offensive', 'false_information', 'other'];
 export const REPORT_NOTE_LIMIT = 500;
 

@@ -9,7 +9,7 @@ export const NOTE_LIMIT = 1000;
 /** Places in the queue are counted this far, so that a long queue costs no more to read than a short one. */
 export const PLACE_LIMIT = 500;
 /** Fewer decisions than this say nothing about the typical wait. */
-export const WAIT_SAMPLE_MINIMUM = 5;
+const WAIT_SAMPLE_MINIMUM = 5;
 
 export const OPEN_STATUSES = ['pending', 'needs_info'];
 

@@ -36,7 +36,7 @@ export const reviewSchema = z.object({
   updatedAt: timestamp,
 });
 
-export const ownReviewSchema = reviewSchema.extend({
+const ownReviewSchema = reviewSchema.extend({
   hiddenBy: z.string().nullable().describe('reports or moderator'),
   hiddenReason: z.string().nullable(),
 });

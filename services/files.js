@@ -22,11 +22,6 @@ export async function readText(name) {
   return file.exists ? file.text() : null;
 }
 
-export async function readBytes(name) {
-  const file = fileNamed(name);
-  return file.exists ? file.bytes() : null;
-}
-
 export async function removeFile(name) {
   const file = fileNamed(name);
   if (file.exists) file.delete();

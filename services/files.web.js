@@ -6,7 +6,6 @@ const read = async (name) => (await get(name, store)) ?? null;
 
 export const writeFile = (name, content) => set(name, content, store);
 export const readText = read;
-export const readBytes = read;
 export const removeFile = (name) => del(name, store);
 export const fileNames = () => keys(store);
 

@@ -78,7 +78,7 @@ async function describeFile(file, { media, owner, prefix }) {
  * the content, so a second import sees no change. It also follows from the `owner` record, so that staff who
  * take a picture off one product do not take it from another.
  */
-export async function locateFile(cell, { media, folder, owner, prefix = '' }) {
+async function locateFile(cell, { media, folder, owner, prefix = '' }) {
   const file = path.resolve(folder, cell);
   const described = await blamingFile(cell, () =>
     describeFile(file, { media, owner, prefix }).catch((error) => {

@@ -13,9 +13,17 @@ async function uploadPhotos({ entry, token, callApi, photos, update }) {
   }
 }
 
+// False when none of them came from this device, as with the photos of an earlier request.
+async function forgetUploads(entry, missingUrls, update) {
+  const uploads = Object.entries(entry.record.uploads);
+  const kept = uploads.filter(([, url]) => !missingUrls.includes(url));
+  await update({ uploads: Object.fromEntries(kept) });
+  return kept.length < uploads.length;
+}
+
 function verdictOn(error, command) {
   if (!(error instanceof ApiError) || isTransient(error)) return 'waiting';
-  if (['unauthorized', 'upload_missing'].includes(error.code)) return 'waiting';
+  if (error.code === 'unauthorized') return 'waiting';
   return command.settledBy?.includes(error.code) ? 'settled' : 'failed';
 }
 
@@ -33,13 +41,12 @@ export async function deliver({ entry, command, token, callApi, photos, update }
     const { path, ...request } = command.request(payload, photoUrls);
     return { status: 'sent', reply: await callApi(path, { ...request, token, idempotencyKey: id }) };
   } catch (error) {
-    if (error.code === 'upload_missing') {
-      const uploads = Object.entries(entry.record.uploads);
-      await update({
-        uploads: Object.fromEntries(uploads.filter(([, url]) => !error.details.missingUrls.includes(url))),
-      });
-    }
     const { code = 'storage_failed', message, details } = error;
-    return { status: verdictOn(error, command), error: { code, message, details } };
+    const canUploadAgain =
+      code === 'upload_missing' && (await forgetUploads(entry, details.missingUrls, update));
+    return {
+      status: canUploadAgain ? 'waiting' : verdictOn(error, command),
+      error: { code, message, details },
+    };
   }
 }

@@ -201,3 +201,12 @@ test('a write whose photo has gone is set aside with the reason, and the rest go
   );
   assert.equal(server.calls.length, 1);
 });
+
+test('a lost photo that this device cannot send again fails the write, for the shopper to edit', async () => {
+  const { phone, server } = setUp();
+  const missingUrls = ['/api/v1/media/earlier.jpg'];
+  server.refuse = () => ({ code: 'upload_missing', status: 400, details: { missingUrls } });
+  const { outcome } = await submitPhotos(phone, missingUrls);
+
+  assert.equal((await outcome).status, 'failed');
+});
