@@ -65,6 +65,14 @@ function openWriter(file) {
   }
 }
 
+// A statement on the writer's connection would see the rows of a transaction that is still open.
+function openReader(file) {
+  const connection = new Database(file, { readonly: true, timeout: BUSY_TIMEOUT_MS });
+  // Enough for the barcode index of a million products.
+  connection.pragma('cache_size = -64000');
+  return connection;
+}
+
 // Waiting for a lock stops the whole process.
 function withoutWaiting(connection, work) {
   connection.pragma('busy_timeout = 0');
@@ -96,8 +104,8 @@ export function sqliteEngine(file) {
   writer.pragma('secure_delete = ON');
   writer.pragma('cache_size = -32000');
   writer.pragma('journal_size_limit = 67108864');
-  // A statement on the writer's connection would see the rows of a transaction that is still open.
-  const reader = writer.memory ? writer : new Database(file, { readonly: true, timeout: BUSY_TIMEOUT_MS });
+  // Opened on first use, so that a restore does not find it in its way.
+  let reader = writer.memory ? writer : undefined;
   const statements = new LRUCache({ max: 300, memoMethod: (sql) => writer.prepare(sql) });
 
   return {
@@ -111,6 +119,7 @@ export function sqliteEngine(file) {
     }),
     types: { key: 'text', real: 'real', long: 'integer', clustered: 'without rowid' },
     prepare(sql) {
+      reader ??= openReader(file);
       const statement = reader.prepare(sql).raw();
       return (parameters) => statement.all(parameters);
     },
@@ -127,7 +136,7 @@ export function sqliteEngine(file) {
     isUniqueViolation: (error) =>
       ['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code),
     close() {
-      reader.close();
+      reader?.close();
       writer.close();
     },
   };

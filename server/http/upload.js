@@ -13,32 +13,29 @@ export const uploadRouteSchema = {
   body: z.object({ file: z.file() }).nullish(),
 };
 
+function resize(memory, byteCount) {
+  heldBytes += byteCount - memory.byteLength;
+  memory.resize(byteCount);
+}
+
 // A file that cannot be held is still read to its end, so that the sender gets the reply.
-async function collect(file, upload) {
-  let chunks = [];
+async function collect(file, memory) {
+  let fits = true;
   for await (const chunk of file) {
-    if (chunks && heldBytes + chunk.length > HELD_LIMIT_BYTES) {
-      chunks = null;
-      hold(upload, -upload.bytes);
-    }
-    if (!chunks) continue;
-    chunks.push(chunk);
-    hold(upload, chunk.length);
+    fits &&= heldBytes + chunk.length <= HELD_LIMIT_BYTES;
+    const filled = memory.byteLength;
+    resize(memory, fits ? filled + chunk.length : 0);
+    if (fits) new Uint8Array(memory).set(chunk, filled);
   }
   if (file.truncated) throw new Refusal('photo_too_large');
-  if (!chunks) throw new Refusal('busy');
-  return Buffer.concat(chunks);
+  if (!fits) throw new Refusal('busy');
+  return Buffer.from(memory, 0, memory.byteLength);
 }
 
-function hold(upload, bytes) {
-  upload.bytes += bytes;
-  heldBytes += bytes;
-}
-
-async function readFile(request, upload) {
+async function readFile(request, memory) {
   try {
     const part = await request.file();
-    if (part?.fieldname === 'file') return await collect(part.file, upload);
+    if (part?.fieldname === 'file') return await collect(part.file, memory);
   } catch (error) {
     if (error.statusCode) throw error;
     throw new Refusal('invalid_input', { message: 'The multipart body is malformed or incomplete.' });
@@ -49,18 +46,22 @@ async function readFile(request, upload) {
   throw new Refusal('invalid_input', { message: 'Send the photo as a multipart part named "file".' });
 }
 
-/** A route handler that passes the uploaded bytes to `handle(bytes, request)`, or answers busy. */
+/**
+ * A route handler that passes the uploaded bytes to `handle(bytes, request)`, or answers busy.
+ * The bytes are gone once `handle` has settled.
+ */
 export function withUpload(handle) {
   let inProgress = 0;
   return async (request) => {
     if (inProgress >= UPLOADS_AT_ONCE) throw new Refusal('busy');
-    const upload = { bytes: 0 };
+    // It grows without copying, and is given back at once rather than at some later garbage collection.
+    const memory = new ArrayBuffer(0, { maxByteLength: PHOTO_LIMIT_BYTES });
     inProgress += 1;
     try {
-      return await handle(await readFile(request, upload), request);
+      return await handle(await readFile(request, memory), request);
     } finally {
       inProgress -= 1;
-      hold(upload, -upload.bytes);
+      resize(memory, 0);
     }
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MEDIA_PREFIX, mediaName } from '../../domain/media.js';
 import { inBatches } from '../db/batches.js';
 import { Refusal } from '../errors.js';
-import { reencodePhoto } from './images.js';
+import { decodePhoto } from './images.js';
 
 const NAMES_PER_QUERY = 500;
 
@@ -44,7 +44,7 @@ async function recordMedia({ db, now }, { name, ownerId, byteSize }) {
  */
 export async function storePhoto(context, { bytes, ownerId = null, id = randomUUID() }) {
   const name = `${id}.jpg`;
-  const { photo, thumbnail } = await reencodePhoto(bytes);
+  const { photo, thumbnail } = await decodePhoto(bytes, 'stored', ownerId === null ? 'operator' : 'upload');
   await Promise.all([context.files.put(name, photo), context.files.put(thumbnailName(name), thumbnail)]);
   return recordMedia(context, { name, ownerId, byteSize: photo.length });
 }

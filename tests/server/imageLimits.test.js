@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { subscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { decodePhoto } from '../../server/media/images.js';
 
 const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } });
-const decode = (bytes) => decodePhoto(bytes, 100, (image) => image.toBuffer());
+const decode = (bytes) => decodePhoto(bytes, 'grey');
+
+const decoders = [];
+subscribe('child_process', (started) => decoders.push(started.process));
 
 test('a picture that is decoded whole has a lower limit, which the refusal names', async () => {
   const picture = blank(4000, 3300);
@@ -12,7 +16,11 @@ test('a picture that is decoded whole has a lower limit, which the refusal names
     code: 'photo_too_large',
     message: /13 megapixels/,
   });
-  assert.equal((await sharp(await decode(await picture.jpeg().toBuffer())).metadata()).width, 100);
+  await assert.rejects(decode(await blank(2300, 2200).toColourspace('rgb16').png().toBuffer()), {
+    code: 'photo_too_large',
+    message: / 4 megapixels/,
+  });
+  assert.equal((await decode(await picture.jpeg().toBuffer())).width, 2560);
 });
 
 test('a very long picture is refused, however few pixels it has', async () => {
@@ -22,24 +30,26 @@ test('a very long picture is refused, however few pixels it has', async () => {
   });
 });
 
-test('large photos take turns, also after a failure, and an ordinary one does not wait for them', async () => {
-  const [large, ordinary] = await Promise.all(
+test('large photos that arrive together each get their own result, also after a broken one', async () => {
+  const photos = await Promise.all([2001, 2002, 2003].map((width) => blank(width, 400).jpeg().toBuffer()));
+  photos[1] = photos[1].subarray(0, 900);
+  const results = await Promise.allSettled(photos.map(decode));
+  assert.deepEqual(
+    results.map(({ value, reason }) => value?.width ?? reason.code),
+    [2001, 'not_an_image', 2003],
+  );
+});
+
+test('a small photo does not wait for the decoder, and a decoder that dies is replaced', async () => {
+  const [large, small] = await Promise.all(
     [blank(5000, 50), blank(400, 300)].map((image) => image.jpeg().toBuffer()),
   );
-  let failFirst;
-  let first;
-  await new Promise((started) => {
-    first = decodePhoto(large, 100, () => {
-      started();
-      return new Promise((_, reject) => (failFirst = reject));
-    });
-  });
-  let hasSecondStarted = false;
-  const second = decodePhoto(large, 100, async () => (hasSecondStarted = true));
+  await decode(large);
+  decoders.at(-1).kill('SIGSTOP');
+  const stuck = assert.rejects(decode(large), { name: 'AbortError' });
 
-  await decode(ordinary);
-  assert.equal(hasSecondStarted, false);
-  failFirst(new Error('truncated'));
-  await assert.rejects(first, { code: 'not_an_image' });
-  assert.equal(await second, true);
+  assert.equal((await decode(small)).width, 400);
+  decoders.at(-1).kill('SIGKILL');
+  await stuck;
+  assert.equal((await decode(large)).width, 2560);
 });
