@@ -13,7 +13,7 @@ export const productFields = {
   name: text({ max: 200 }),
   brand: text({ max: 120 }),
   categoryId: id,
-  ingredients: text({ min: 0, max: 10_000 }),
+  ingredients: text({ min: 0, max: 10_000 }).nullable(),
   tags: tagList,
 };
 

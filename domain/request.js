@@ -49,7 +49,7 @@ export function listChanges(before, after, fields) {
 }
 
 export const photoList = (photo) => z.array(photo).min(1).max(REQUEST_PHOTO_LIMIT);
-export const optionalNote = text({ min: 0, max: NOTE_LIMIT }).optional();
+export const optionalNote = text({ min: 0, max: NOTE_LIMIT }).nullish();
 
 /** What a shopper enters, beside the photos. */
 export const submissionFields = {

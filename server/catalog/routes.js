@@ -7,7 +7,7 @@ import { shiftTime } from '../../domain/time.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields } from '../http/paging.js';
 import { browseProducts } from './browse.js';
-import { listCategories } from './categories.js';
+import { offeredCategories } from './categories.js';
 import { recommendProducts } from './recommendations.js';
 
 const RAIL_LENGTH = 12;
@@ -23,7 +23,7 @@ export function catalogRoutes(app, context) {
       config: PUBLIC,
       schema: { summary: 'Every category, in order', response: { 200: pageOf(categorySchema) } },
     },
-    async () => ({ items: await listCategories(db), nextCursor: null }),
+    async () => ({ items: await offeredCategories(db), nextCursor: null }),
   );
 
   app.get(

@@ -4,17 +4,13 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { packChanges } from '../../domain/catalogCopy.js';
 import { verdictOf } from '../../domain/scan.js';
+import { countRows } from '../db/count.js';
 
 const PAGE_SIZE = 2000;
 // Up to this many changes are found by revision and sorted. More are quicker to meet in key order.
 const FEW_CHANGES = 20_000;
 
 const changedSince = (db, since) => db.selectFrom('productBarcodes').where('revision', '>', since);
-
-async function countRows(db, query) {
-  const counting = db.selectFrom(query.select('revision').as('changes')).select(db.fn.countAll().as('count'));
-  return (await counting.executeTakeFirst()).count;
-}
 
 function toChange({ barcode, name, brand, verified, verifiedAt, hiddenAt }) {
   if (name === null) return { barcode, verdict: 'removed', name: '', brand: '' };

@@ -1,5 +1,6 @@
 import { FAVORITE_LIMIT } from '../../domain/favorite.js';
 import { countFavorite } from '../catalog/popularity.js';
+import { countRows } from '../db/count.js';
 import { Refusal, found } from '../errors.js';
 import { paginate } from '../http/paging.js';
 
@@ -37,7 +38,7 @@ export async function saveFavorite(trx, { userId, targetType, targetId, now }) {
     .executeTakeFirst();
   if (!added) return;
 
-  const { count } = await favoritesOf(trx, userId).select(trx.fn.countAll().as('count')).executeTakeFirst();
+  const count = await countRows(trx, favoritesOf(trx, userId));
   if (count > FAVORITE_LIMIT) throw new Refusal('too_many_favorites');
   if (targetType === 'product') await countFavorite(trx, targetId, 1);
 }

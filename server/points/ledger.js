@@ -2,6 +2,7 @@ import { DAILY_REVIEW_POINTS, POINTS } from '../../domain/points.js';
 import { lockUser } from '../accounts/users.js';
 import { readConfig } from '../config/store.js';
 import { newId } from '../db/ids.js';
+import { paginate } from '../http/paging.js';
 
 async function reviewPointsToday(trx, { userId, now }) {
   const { total } = await trx
@@ -39,4 +40,11 @@ export async function awardPoints(trx, { userId, action, source, now }) {
     .where('id', '=', userId)
     .execute();
   return delta;
+}
+
+/** A page of a user's entries, newest first. It is empty while the program is off. */
+export async function listPoints(db, { userId, cursor, limit }) {
+  if (!(await readConfig(db)).pointsActive) return { items: [], nextCursor: null };
+  const entries = db.selectFrom('pointsEntries').selectAll().where('userId', '=', userId);
+  return paginate(entries, { by: { createdAt: 'text', id: 'text' }, cursor, limit });
 }

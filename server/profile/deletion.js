@@ -1,9 +1,10 @@
-import { lockUser } from '../accounts/users.js';
+import { lockUser, readUser } from '../accounts/users.js';
 import { abandonAppleGrants, revokeAppleGrants } from '../auth/appleGrants.js';
 import { eraseSignInsOf } from '../auth/erasure.js';
 import { Refusal } from '../errors.js';
 import { eraseFavoritesOf } from '../favorites/erasure.js';
-import { removeFiles } from '../media/store.js';
+import { releaseMedia } from '../media/store.js';
+import { removeReleased } from '../media/takeDown.js';
 import { eraseReportsOf } from '../reports/erasure.js';
 import { eraseRequestsOf } from '../requests/erasure.js';
 import { eraseReviewsOf } from '../reviews/erasure.js';
@@ -31,26 +32,24 @@ async function emptyUser(trx, { userId, now }) {
     .execute();
 }
 
-// The records outlive the transaction, hidden and ownerless, so the sweep finds any file that is not removed now.
+// Photos that staff published stay on their products. The other records outlive the transaction, hidden and
+// ownerless, so the sweep finds any file that is not removed now.
 async function abandonMedia(trx, userId) {
+  const { avatarUrl } = await readUser(trx, userId);
+  if (avatarUrl) await releaseMedia(trx, [avatarUrl]);
   const media = await trx
     .updateTable('media')
-    .set({ ownerId: null, isPublic: 0, isAttached: 0 })
+    .set((row) => ({ ownerId: null, isAttached: row.ref('isPublic') }))
     .where('ownerId', '=', userId)
-    .returning('name')
+    .returning(['name', 'isPublic'])
     .execute();
-  return media.map(({ name }) => name);
+  return media.filter(({ isPublic }) => !isPublic).map(({ name }) => name);
 }
 
-async function removeMedia({ db, files, log }, names) {
-  try {
-    for (const name of names) {
-      await removeFiles(files, [name]);
-      await db.deleteFrom('media').where('name', '=', name).execute();
-    }
-  } catch (error) {
-    log.error({ err: error }, "a deleted account's photos are left for the sweep");
-  }
+function removeMedia(context, names) {
+  return removeReleased(context, names).catch((error) =>
+    context.log.error({ err: error }, "a deleted account's photos are left for the sweep"),
+  );
 }
 
 /** Erases an account in one transaction, then removes its photos and revokes its Apple tokens. */
@@ -59,8 +58,9 @@ export async function deleteAccount(context, { userId, deleteReviews }) {
     if (!(await lockUser(trx, userId))) throw new Refusal('unauthorized');
     const erasure = { userId, deleteReviews, now: context.now() };
     for (const erase of ERASERS) await erase(trx, erasure);
+    const abandoned = await abandonMedia(trx, userId);
     await emptyUser(trx, erasure);
-    return { mediaNames: await abandonMedia(trx, userId), grants: await abandonAppleGrants(trx, erasure) };
+    return { mediaNames: abandoned, grants: await abandonAppleGrants(trx, erasure) };
   });
   await Promise.all([removeMedia(context, mediaNames), revokeAppleGrants(context, grants)]);
 }

@@ -3,9 +3,9 @@ import { pageOf } from '../../domain/fields.js';
 import { pointsEntrySchema, profileChangesSchema } from '../../domain/profile.js';
 import { userSchema } from '../../domain/user.js';
 import { readUser } from '../accounts/users.js';
-import { readConfig } from '../config/store.js';
-import { pageQuery, paginate } from '../http/paging.js';
+import { pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
+import { listPoints } from '../points/ledger.js';
 import { deleteAccount } from './deletion.js';
 import { editProfile } from './editing.js';
 
@@ -52,10 +52,6 @@ export function profileRoutes(app, context) {
         response: { 200: pageOf(pointsEntrySchema) },
       },
     },
-    async ({ user, query }) => {
-      if (!(await readConfig(db)).pointsActive) return { items: [], nextCursor: null };
-      const entries = db.selectFrom('pointsEntries').selectAll().where('userId', '=', user.id);
-      return paginate(entries, { by: { createdAt: 'text', id: 'text' }, ...query });
-    },
+    ({ user, query }) => listPoints(db, { userId: user.id, ...query }),
   );
 }

@@ -1,3 +1,4 @@
+import { countRows } from '../db/count.js';
 import { paginate } from '../http/paging.js';
 import { PLACES, countReasons, selectReports, targetIdOf } from './cases.js';
 import { TARGETS } from './targets.js';
@@ -58,9 +59,5 @@ export async function listCases(db, { status, cursor, limit }) {
 }
 
 export function countOpenCases(db) {
-  return db
-    .selectFrom('reportCases')
-    .select((query) => query.fn.countAll().as('count'))
-    .where('status', '=', 'open')
-    .executeTakeFirstOrThrow();
+  return countRows(db, db.selectFrom('reportCases').where('status', '=', 'open'));
 }

@@ -57,7 +57,7 @@ export function reportRoutes(app, context) {
   app.get(
     '/staff/reports/count',
     { schema: { summary: 'How many targets await a decision', response: { 200: reportCountSchema } } },
-    () => countOpenCases(context.db),
+    async () => ({ count: await countOpenCases(context.db) }),
   );
 
   for (const [decision, summary] of Object.entries(DECISION_SUMMARIES)) {

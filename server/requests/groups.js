@@ -1,4 +1,5 @@
 import { OPEN_STATUSES } from '../../domain/request.js';
+import { countRows } from '../db/count.js';
 
 /**
  * Holds the queue until the transaction ends. Every change to a request takes it before reading the request,
@@ -25,9 +26,7 @@ async function rebuildGroup(trx, group) {
     .where('status', '=', group.status)
     .returning('peopleCount')
     .executeTakeFirst();
-  const { peopleCount } = await membersOf(trx, group)
-    .select((query) => query.fn.countAll().as('peopleCount'))
-    .executeTakeFirst();
+  const peopleCount = await countRows(trx, membersOf(trx, group));
 
   if (peopleCount > 0) {
     const oldest = await membersOf(trx, group)

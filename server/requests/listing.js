@@ -1,7 +1,7 @@
 import { barcodeKeys } from '../../domain/barcode.js';
 import { keysOfRequest, listChanges } from '../../domain/request.js';
 import { recordAudit } from '../audit.js';
-import { assertCategoryExists } from '../catalog/categories.js';
+import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
 import { publishMedia } from '../media/store.js';
 import { findByBarcodes, findProduct } from '../products/store.js';
@@ -61,7 +61,7 @@ async function linkProduct(trx, { request, target, corrections, keys, photos, no
 export async function listProduct(trx, { request, approval, moderatorId, now }) {
   const { imageUrls, ...corrections } = approval.product ?? {};
   const photos = chosenPhotos(request, imageUrls);
-  if (corrections.categoryId) await assertCategoryExists(trx, corrections.categoryId);
+  if (corrections.categoryId) await chooseCategory(trx, corrections.categoryId);
 
   await lockCatalog(trx);
   const { target, freeKeys: keys } = await findTarget(trx, {
@@ -71,7 +71,7 @@ export async function listProduct(trx, { request, approval, moderatorId, now }) 
   const save = target ? linkProduct : createProduct;
   const { id, action, changes } = await save(trx, { request, target, corrections, keys, photos, now });
 
-  await publishMedia(trx, { urls: photos });
+  await publishMedia(trx, { urls: photos, keepOwner: true });
   const details = { requestId: request.id, changes, publishedUrls: photos };
   await recordAudit(trx, { moderatorId, action, targetType: 'product', targetId: id, details, now });
   return { productId: id, keys };

@@ -1,4 +1,6 @@
 import { PLACE_LIMIT, isOpen, keysOfRequest, typicalWait } from '../../domain/request.js';
+import { readConfig } from '../config/store.js';
+import { countRows } from '../db/count.js';
 import { afterCursor, paginate } from '../http/paging.js';
 import { findByBarcodes, presentWholeProduct } from '../products/store.js';
 import { membersOf } from './groups.js';
@@ -38,13 +40,8 @@ export async function readQueueCounts(db) {
 }
 
 async function placeOf(db, group) {
-  const groupsAhead = selectGroups(db, { status: group.status })
-    .select('oldestAt')
-    .where(comparedWith('<', group));
-  const { ahead } = await db
-    .selectFrom(afterCursor(groupsAhead, OLDEST_FIRST).limit(PLACE_LIMIT).as('groupsAhead'))
-    .select((query) => query.fn.countAll().as('ahead'))
-    .executeTakeFirst();
+  const groupsAhead = selectGroups(db, { status: group.status }).where(comparedWith('<', group));
+  const ahead = await countRows(db, afterCursor(groupsAhead, OLDEST_FIRST).limit(PLACE_LIMIT));
   return ahead < PLACE_LIMIT ? ahead + 1 : null;
 }
 
@@ -67,7 +64,11 @@ export async function detailForOwner(db, request) {
     peopleCount: group.peopleCount,
     typicalWaitMs: await readTypicalWait(db),
   };
-  return { ...request, events: await readEvents(db, request), queue: queue ?? null };
+  const { pointsActive } = await readConfig(db);
+  const events = (await readEvents(db, request)).map((event) =>
+    pointsActive ? event : { ...event, points: 0 },
+  );
+  return { ...request, events, queue: queue ?? null };
 }
 
 // At the end of the queue it starts again, so that nothing skipped or newly answered is left behind.

@@ -1,4 +1,5 @@
 import { isOpen, keysOfRequest } from '../../domain/request.js';
+import { countRows } from '../db/count.js';
 import { newId } from '../db/ids.js';
 import { paginate } from '../http/paging.js';
 
@@ -33,14 +34,8 @@ export async function findOpenRequests(db, { keys, userId }) {
   return rows.map(presentRequest);
 }
 
-export async function countOpenRequests(db, userId) {
-  const { count } = await db
-    .selectFrom('requests')
-    .select((query) => query.fn.countAll().as('count'))
-    .where('userId', '=', userId)
-    .where('isOpen', '=', 1)
-    .executeTakeFirst();
-  return count;
+export function countOpenRequests(db, userId) {
+  return countRows(db, db.selectFrom('requests').where('userId', '=', userId).where('isOpen', '=', 1));
 }
 
 export function listOwnRequests(db, { userId, state, cursor, limit }) {
@@ -52,7 +47,7 @@ export function listOwnRequests(db, { userId, state, cursor, limit }) {
 
 export async function readUnread(db, userId) {
   const unread = db.selectFrom('requests').where('userId', '=', userId).where('unreadEvent', 'is not', null);
-  const { count } = await unread.select((query) => query.fn.countAll().as('count')).executeTakeFirst();
+  const count = await countRows(db, unread);
   const latest = await unread.selectAll().orderBy('updatedAt', 'desc').limit(1).executeTakeFirst();
   return { count, latest: presentRequest(latest) ?? null };
 }

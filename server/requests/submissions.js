@@ -1,6 +1,6 @@
 import { OPEN_REQUEST_LIMIT } from '../../domain/limits.js';
 import { keysOfRequest, keysOfSubmission, listChanges, requestDetailSchema } from '../../domain/request.js';
-import { assertCategoryExists } from '../catalog/categories.js';
+import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
 import { attachUploads } from '../media/store.js';
 import { findByBarcodes, presentProduct } from '../products/store.js';
@@ -48,7 +48,7 @@ export async function submitRequest({ trx, user, body, now }) {
   if ((await countOpenRequests(trx, user.id)) >= OPEN_REQUEST_LIMIT) {
     throw new Refusal('too_many_open_requests');
   }
-  await assertCategoryExists(trx, categoryId);
+  await chooseCategory(trx, categoryId);
   await attachUploads(trx, { urls: photoUrls, ownerId: user.id });
 
   const request = await insertRequest(trx, { fields, now });
@@ -71,7 +71,7 @@ export async function editRequest({ trx, user, params, body, now }) {
 
   const newKeys = keysOfRequest(fields).filter((key) => !keysOfRequest(request).includes(key));
   await assertMayAsk(trx, { keys: newKeys, userId: user.id });
-  if (categoryId) await assertCategoryExists(trx, categoryId);
+  if (categoryId) await chooseCategory(trx, categoryId);
   const newUrls = (photoUrls ?? []).filter((url) => !request.photoUrls.includes(url));
   await attachUploads(trx, { urls: newUrls, ownerId: user.id });
 

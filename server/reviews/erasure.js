@@ -14,6 +14,8 @@ export async function eraseReviewsOf(trx, { userId, deleteReviews, now }) {
 
   for (const { id } of own) {
     const review = await lockReview(trx, id);
+    // Its product may have been removed while the lock was awaited.
+    if (!review) continue;
     if (deleteReviews || review.status === 'deleted') {
       await removeReview(trx, review, now);
     } else {

@@ -15,7 +15,7 @@ import { found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields, pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
-import { hiddenReviewerRoutes } from './hiddenReviewers.js';
+import { hiddenReviewerRoutes } from './hiddenReviewerRoutes.js';
 import { listOwnReviews, listProductReviews } from './lists.js';
 import { readSkinRatings } from './ratings.js';
 import { deleteReview, saveReview } from './service.js';

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { wordPattern } from '../../domain/search.js';
+import { countRows } from '../db/count.js';
 import { signatureOf } from './signature.js';
 
 const LAST_CHARACTER = '\u{10FFFF}';
@@ -12,11 +13,7 @@ const postingsOf = (db, word) =>
     .where('word', '>=', word)
     .where('word', '<', word + LAST_CHARACTER);
 
-async function countPostings(db, word) {
-  const capped = postingsOf(db, word).select('productNumber').limit(COUNT_CAP).as('postings');
-  const { count } = await db.selectFrom(capped).select(db.fn.countAll().as('count')).executeTakeFirst();
-  return count;
-}
+const countPostings = (db, word) => countRows(db, postingsOf(db, word).limit(COUNT_CAP));
 
 /** Narrows a query on `products` to those in which every word begins a word. */
 export function matchingWords(query, words, column = 'products.searchWords') {

@@ -2,9 +2,9 @@ import { barcodeKeys } from '../../domain/barcode.js';
 import { listChanges } from '../../domain/request.js';
 import { tagMask, tagsOfMask } from '../../domain/tags.js';
 import { recordAudit } from '../audit.js';
-import { assertCategoryExists } from '../catalog/categories.js';
+import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
-import { releaseMedia } from '../media/store.js';
+import { takeDownMedia } from '../media/takeDown.js';
 import { findProduct } from '../products/store.js';
 import { lockCatalog, updateProduct } from '../products/writer.js';
 import { EDITED_FIELDS, listPublishedPhotos, presentForStaff } from './store.js';
@@ -35,7 +35,7 @@ function listActions(product, { verified, withdrawn }, changes) {
 // The operator's pictures may be shared between products, so only shoppers' photos are taken down.
 async function takeDownPhotos(trx, product, keptUrls) {
   const published = await listPublishedPhotos(trx, product.id);
-  await releaseMedia(
+  await takeDownMedia(
     trx,
     product.imageUrls.filter((url) => published.includes(url) && !keptUrls.includes(url)),
   );
@@ -48,7 +48,7 @@ export async function editProduct({ trx, user, params, body, now }) {
   if (body.version !== product.version) throw new Refusal('stale_version');
 
   const edit = storedForm(body);
-  if (edit.categoryId) await assertCategoryExists(trx, edit.categoryId);
+  if (edit.categoryId) await chooseCategory(trx, edit.categoryId);
   if (edit.imageUrls?.some((url) => !product.imageUrls.includes(url))) {
     throw new Refusal('invalid_input', { message: "imageUrls: choose among the product's pictures" });
   }

@@ -1,3 +1,4 @@
+import { countRows } from '../db/count.js';
 import { found } from '../errors.js';
 import { paginate } from '../http/paging.js';
 
@@ -18,18 +19,15 @@ const whereTicket = (query, { id, ownerId }) =>
     .where('tickets.id', '=', id)
     .$if(ownerId !== undefined, (own) => own.where('tickets.userId', '=', ownerId));
 
-async function countRows(db, table, match) {
-  const { count } = await db
-    .selectFrom(table)
-    .select((query) => query.fn.countAll().as('count'))
-    .where((where) => where.and(match))
-    .executeTakeFirst();
-  return count;
-}
+const countMatching = (db, table, match) =>
+  countRows(
+    db,
+    db.selectFrom(table).where((where) => where.and(match)),
+  );
 
-export const countUnreadTickets = (db, userId) => countRows(db, 'tickets', { userId, isUnread: 1 });
-export const countOpenTickets = (db) => countRows(db, 'tickets', { status: 'open' });
-export const countMessages = (db, ticketId) => countRows(db, 'ticketMessages', { ticketId });
+export const countUnreadTickets = (db, userId) => countMatching(db, 'tickets', { userId, isUnread: 1 });
+export const countOpenTickets = (db) => countMatching(db, 'tickets', { status: 'open' });
+export const countMessages = (db, ticketId) => countMatching(db, 'ticketMessages', { ticketId });
 
 export function listOwnTickets(db, { userId, cursor, limit }) {
   const query = selectTickets(db).where('tickets.userId', '=', userId);

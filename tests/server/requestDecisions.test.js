@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TWO_WAY } from '../support/requestActions.js';
 import { refusalOf, requestDesk } from '../support/requests.js';
+import { transferFor } from '../support/transfer.js';
 
 const pointsOf = async (person) => (await person.get('/me')).body.points;
 const scan = async (person, query) => (await person.get(`/products?barcode=${query}`)).body.items;
@@ -28,6 +29,43 @@ test("no points are given while the program is off, or for a moderator's own req
   await seed.config({ pointsActive: true });
   assert.equal((await decide(staff, await open(staff), 'approve')).status, 200);
   assert.deepEqual([await pointsOf(ana), await pointsOf(staff)], [0, 0]);
+});
+
+test('points that were earned leave the timeline while the program is off', async (t) => {
+  const { ana, staff, decide, open, reread, seed } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const request = await open(ana);
+  await decide(staff, request, 'approve', { note: null, product: { ingredients: null } });
+  await seed.config({ pointsActive: false });
+  const { status, points } = (await reread(ana, request)).events.at(-1);
+  assert.deepEqual([status, points], ['approved', 0]);
+});
+
+test('a server with no categories offers one, so that requests can be sent and approved', async (t) => {
+  const { ana, guest, staff, decide, seed, upload } = await requestDesk(t);
+  const [category, ...others] = (await guest.get('/categories')).body.items;
+  assert.deepEqual([category.name, others], ['Other', []]);
+
+  const photoUrls = [await upload(ana)];
+  const submission = { barcode: seed.barcode(1), name: 'Balm', brand: 'Fernleaf', photoUrls };
+  const unknown = await ana.post('/requests', { ...submission, categoryId: 'nothing' });
+  assert.deepEqual(refusalOf(unknown), [400, 'unknown_category']);
+  const request = (await ana.post('/requests', { ...submission, categoryId: category.id })).body;
+  await decide(staff, request, 'approve');
+  assert.equal((await scan(guest, request.barcode))[0].categoryName, 'Other');
+  assert.deepEqual((await guest.get('/categories')).body.items, [category]);
+});
+
+test('a request whose product an import verifies stays in the queue, and is approved onto it', async (t) => {
+  const desk = await requestDesk(t);
+  const { ana, staff, decide, open } = desk;
+  const request = await open(ana);
+  await transferFor(desk).load('products', `barcode,name,verified\n${request.barcode},Imported,yes`);
+
+  const { status, listings } = (await staff.get(`/staff/requests/${request.id}`)).body;
+  assert.deepEqual([status, listings[0].verified], ['pending', true]);
+  assert.equal((await decide(staff, request, 'approve')).body.productId, listings[0].id);
+  assert.equal((await scan(ana, request.barcode))[0].name, 'Imported');
 });
 
 test('approval settles the other pending requests, and tells those that need information', async (t) => {

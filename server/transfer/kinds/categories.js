@@ -1,6 +1,6 @@
 import { text } from '../../../domain/fields.js';
 import { CATEGORY_KINDS } from '../../../domain/product.js';
-import { listCategories } from '../../catalog/categories.js';
+import { listCategories, selectCategories } from '../../catalog/categories.js';
 import { insertRows } from '../../db/batches.js';
 import { newId } from '../../db/ids.js';
 import { line, oneOf, whole } from '../cells.js';
@@ -45,6 +45,5 @@ export const categories = {
     }
   },
 
-  page: (db, paging) =>
-    pageById(db.selectFrom('categories').select(['id', 'name', 'kind', 'position as order']), paging),
+  page: (db, paging) => pageById(selectCategories(db), paging),
 };
