@@ -1,17 +1,9 @@
 import { MEDIA_PREFIX } from '../../domain/media.js';
 import { listCategories } from '../catalog/categories.js';
-import { releaseMedia, removeFiles } from '../media/store.js';
+import { removeReleased, takeDownUnshown } from '../media/takeDown.js';
 import { deleteProduct, lockCatalog, updateProduct } from '../products/writer.js';
 import { deleteAccount } from '../profile/deletion.js';
 import { SAMPLE_PREFIX, sampleRecords } from './records.js';
-
-const MEDIA_COLUMNS = [
-  ['products', 'imageUrls'],
-  ['sellers', 'logoUrl'],
-  ['articles', 'coverUrl'],
-  ['videos', 'coverUrl'],
-  ['videos', 'streamUrl'],
-];
 
 const differs = (row, original, names) => names.some((name) => row[name] !== original[name]);
 
@@ -40,7 +32,8 @@ async function removeProducts(trx, { originals, now }) {
       await deleteProduct(trx, product.id);
     }
   }
-  return { count: products.length - kept.length, kept };
+  const pictures = products.flatMap((product) => JSON.parse(product.imageUrls));
+  return { count: products.length - kept.length, kept, pictures };
 }
 
 async function removeFlagged(trx, table) {
@@ -48,13 +41,13 @@ async function removeFlagged(trx, table) {
   return rows.length;
 }
 
-async function removeReferences(trx) {
-  const sampleIds = (table) => trx.selectFrom(table).select('id').where('isSample', '=', 1);
-  await trx.deleteFrom('reportCases').where('sellerId', 'in', sampleIds('sellers')).execute();
+// Favorites have no foreign key to follow their article out.
+async function removeSavedArticles(trx) {
+  const sampleIds = trx.selectFrom('articles').select('id').where('isSample', '=', 1);
   await trx
     .deleteFrom('favorites')
     .where('targetType', '=', 'article')
-    .where('targetId', 'in', sampleIds('articles'))
+    .where('targetId', 'in', sampleIds)
     .execute();
 }
 
@@ -94,27 +87,13 @@ async function removeSettings(trx) {
   return reset;
 }
 
-async function releaseUnusedMedia(trx) {
-  const uses = [];
-  for (const [table, column] of MEDIA_COLUMNS) {
-    const rows = await trx
-      .selectFrom(table)
-      .select(column)
-      .where(column, 'like', `%${MEDIA_PREFIX}${SAMPLE_PREFIX}%`)
-      .execute();
-    uses.push(...rows.map((row) => row[column]));
-  }
+async function listSampleMedia(trx) {
   const media = await trx
     .selectFrom('media')
     .select('name')
     .where('name', 'like', `${SAMPLE_PREFIX}%`)
     .execute();
-  const unused = media.map(({ name }) => name).filter((name) => !uses.some((use) => use.includes(name)));
-  await releaseMedia(
-    trx,
-    unused.map((name) => MEDIA_PREFIX + name),
-  );
-  return unused;
+  return media.map(({ name }) => MEDIA_PREFIX + name);
 }
 
 /** The work of `removeSamples`. Each step can be repeated, so a run that was cut short is finished by the next. */
@@ -125,17 +104,16 @@ export async function takeSamplesOut(context) {
 
   const { unusedMedia, ...result } = await context.transact(async (trx) => {
     await lockCatalog(trx);
-    await removeReferences(trx);
-    const { count, kept } = await removeProducts(trx, { originals: originals.products, now });
+    await removeSavedArticles(trx);
+    const { count, kept, pictures } = await removeProducts(trx, { originals: originals.products, now });
     const removed = { products: count };
     for (const table of ['sellers', 'articles', 'videos']) removed[table] = await removeFlagged(trx, table);
     removed.categories = await removeCategories(trx, originals.categories);
-    return { removed, kept, settings: await removeSettings(trx), unusedMedia: await releaseUnusedMedia(trx) };
+    // Approvals may have put shoppers' photos on the products.
+    const released = await takeDownUnshown(trx, [...pictures, ...(await listSampleMedia(trx))]);
+    return { removed, kept, settings: await removeSettings(trx), unusedMedia: released };
   });
 
-  for (const name of unusedMedia) {
-    await removeFiles(context.files, [name]);
-    await context.db.deleteFrom('media').where('name', '=', name).execute();
-  }
+  await removeReleased(context, unusedMedia);
   return { ...result, hadModerator };
 }

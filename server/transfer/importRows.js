@@ -1,4 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { mediaName } from '../../domain/media.js';
+import { takeDownUnshown } from '../media/takeDown.js';
 import { lockCatalog } from '../products/writer.js';
 import { readCell } from './cells.js';
 import { countMissingMedia, locateFiles } from './mediaCells.js';
@@ -68,6 +70,15 @@ async function write(context, rows, run) {
   });
 }
 
+/** This server's media that an update has taken off its record. */
+function replacedMedia({ stored, changes }, { mediaColumns }) {
+  return mediaColumns.flatMap(({ name }) => {
+    if (changes[name] === undefined) return [];
+    const kept = [changes[name]].flat();
+    return [stored[name] ?? []].flat().filter((url) => mediaName(url) && !kept.includes(url));
+  });
+}
+
 async function importBatch(context, rows, run) {
   for (const row of rows) if (!row.problem) await readValues(row, run);
   await planRows(context.db, rows, run);
@@ -90,6 +101,7 @@ async function importBatch(context, rows, run) {
   const urls = writes
     .filter(isWrite)
     .flatMap(({ values }) => run.mediaColumns.flatMap(({ name }) => values[name] ?? []));
+  run.replacedUrls.push(...planned(writes, 'updated').flatMap((plan) => replacedMedia(plan, run)));
   run.notes.missingMedia += await countMissingMedia(context.db, urls);
 }
 
@@ -108,6 +120,7 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
     emptyValues: Object.fromEntries(options.kind.columns.map(({ name }) => [name, undefined])),
     now: context.now(),
     seen: openSeenKeys(),
+    replacedUrls: [],
     notes: { newCategories: new Map(), unverified: 0, missingMedia: 0 },
   };
   let isComplete = true;
@@ -125,5 +138,7 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
   } finally {
     run.seen.close();
   }
+  // Only now, since a later row may have given a picture to another record.
+  await takeDownUnshown(context.db, run.replacedUrls);
   return { counts, notes: run.notes, isComplete };
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { readConfig } from '../../server/config/store.js';
 import { hasSamples, loadSamples, removeSamples } from '../../server/samples/index.js';
 import { KINDS } from '../../server/transfer/kinds/index.js';
+import { requestActions } from '../support/requestActions.js';
 import { standInFor } from '../support/standIn.js';
 import { transferFor } from '../support/transfer.js';
 
@@ -96,24 +97,30 @@ test("removal keeps the operator's work, and copes with what shoppers did to sam
 
   const shopper = await standIn.signIn();
   const photoUrls = [(await shopper.upload(await seed.photo())).body.url];
+  const submission = { barcode: UNKNOWN, name: 'Mask', brand: 'Any', categoryId: 'sample-masks', photoUrls };
   const replies = [
     await shopper.put(`/products/${cleanser.id}/review`, { stars: 4, text: 'Gentle and fresh.' }),
     await shopper.put(`/favorites/product/${cleanser.id}`),
     await shopper.put('/favorites/article/sample-check-a-pack'),
     await shopper.post('/reports', { targetType: 'seller', targetId: 'sample-petal-row', reason: 'spam' }),
     await shopper.post('/reports', { targetType: 'product', targetId: cleanser.id, reason: 'spam' }),
-    await shopper.post('/requests', {
-      barcode: UNKNOWN,
-      name: 'Mask',
-      brand: 'Any',
-      categoryId: 'sample-masks',
-      photoUrls,
-    }),
+    await shopper.post('/requests', submission),
   ];
   assert.deepEqual(
     replies.filter(({ status }) => status >= 300),
     [],
   );
+
+  const { decide } = requestActions(standIn);
+  const moderator = await standIn.signIn({ email: 'moderator@example.com' });
+  const linked = (await shopper.post('/requests', { ...submission, barcode: seed.barcode(2) })).body;
+  await decide(moderator, linked, 'approve', {
+    productId: cleanser.id,
+    product: { imageUrls: linked.photoUrls },
+  });
+  const ticket = (await shopper.post('/tickets', { subject: 'Help', category: 'other', message: 'Hello' }))
+    .body;
+  await moderator.post(`/staff/tickets/${ticket.id}/reply`, { body: 'Answered' });
 
   assert.deepEqual((await removeSamples(context)).kept, ['Our Serum']);
   assert.equal(await hasSamples(context), false);
@@ -135,5 +142,8 @@ test("removal keeps the operator's work, and copes with what shoppers did to sam
   for (const table of ['reviews', 'favorites', 'reportCases']) {
     assert.deepEqual(await context.db.selectFrom(table).selectAll().execute(), [], table);
   }
-  assert.equal((await shopper.get('/requests')).body.items.length, 1);
+  assert.equal((await shopper.get('/requests')).body.items.length, 2);
+  assert.equal((await shopper.get(`/tickets/${ticket.id}`)).body.messages.at(-1).body, 'Answered');
+  const [photo] = linked.photoUrls;
+  assert.deepEqual([(await standIn.guest.get(photo)).status, (await shopper.get(photo)).status], [404, 200]);
 });
