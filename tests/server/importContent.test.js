@@ -90,6 +90,18 @@ test("an article's read time follows its text unless the file gives one", async 
   assert.deepEqual([set.readMinutes, set.tags], ['7', 'dry']);
 });
 
+test('an article with an id of its own never overwrites another of the same title', async (t) => {
+  const { load, list, save } = await setUp(t);
+  await load('articles', 'id,title,body\nmay,Monthly tips,May');
+  await load('articles', 'id,title,body\njune,Monthly tips,June');
+  assert.deepEqual(
+    (await list('articles')).map(({ body }) => body),
+    ['June', 'May'],
+  );
+  assert.deepEqual((await load('articles', await save('articles'))).counts, { unchanged: 2 });
+  assert.deepEqual((await load('articles', 'title,body\nNew,One\nnew,Two')).counts, { added: 1, bad: 1 });
+});
+
 test('a local video is stored and served in ranges, and another kind of file is refused', async (t) => {
   const { load, list, guest } = await setUp(t);
   const file = 'title,streamUrl,durationSec\nSteps,three-steps.mp4,12\nStill,video-cover.webp,1';

@@ -4,7 +4,7 @@ import { insertRows } from '../../db/batches.js';
 import { newId } from '../../db/ids.js';
 import { line, moment, paragraphs, tags, whole } from '../cells.js';
 import { picture, video } from '../mediaCells.js';
-import { ID_COLUMN, SAMPLE_COLUMN, givenValues, matchByIdOrLabel, pageById } from './shared.js';
+import { ID_COLUMN, SAMPLE_COLUMN, givenValues, nameKey, pageById, recordFinder } from './shared.js';
 
 const WORDS_PER_MINUTE = 200;
 
@@ -40,9 +40,12 @@ function learnKind({ singular, table, columns, ownFields, complete = (values) =>
 
     async matcher(db) {
       const rows = await db.selectFrom(table).selectAll().execute();
-      const match = matchByIdOrLabel(rows.map(toRecord), { label: 'title' });
+      const find = recordFinder(rows.map(toRecord), { label: 'title' });
       return (values) => {
-        const { keys, stored } = match(values);
+        // Two pieces may share a title, so a row that has an id is found by that alone.
+        const stored = find(values.id ? { id: values.id } : values);
+        const id = stored?.id ?? values.id;
+        const keys = [id ? `id ${id}` : `title ${nameKey(values.title ?? '')}`];
         return { keys, stored, values: complete(values, stored) };
       };
     },
