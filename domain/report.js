@@ -17,7 +17,7 @@ export const REPORT_DECISIONS = {
 
 const reason = z.enum(REPORT_REASONS);
 
-export const reportFields = { reason, note: text({ min: 0, max: REPORT_NOTE_LIMIT }).optional() };
+export const reportFields = { reason, note: text({ min: 0, max: REPORT_NOTE_LIMIT }).nullish() };
 
 export const reportInput = z.strictObject({
   targetType: z.enum(REPORT_TARGETS),

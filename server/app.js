@@ -9,6 +9,7 @@ import { Refusal } from './errors.js';
 import { guardRoutes } from './http/access.js';
 import { sendError, validatorCompiler } from './http/errorReplies.js';
 import { describeRoutes } from './http/openApi.js';
+import { allowEmptyJson } from './http/parsing.js';
 import { logRequests } from './http/requestLog.js';
 import { webApp } from './http/web.js';
 import { authRoutes } from './auth/routes.js';
@@ -75,6 +76,7 @@ async function api(app, { context }) {
   await app.register(multipart, {
     limits: { fileSize: PHOTO_LIMIT_BYTES, files: 1, fields: 4, fieldSize: 1000 },
   });
+  allowEmptyJson(app);
   guardRoutes(app, context);
   await describeRoutes(app);
 

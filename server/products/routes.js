@@ -7,16 +7,17 @@ import { browseProducts } from '../catalog/browse.js';
 import { Refusal, found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields } from '../http/paging.js';
+import { unlessBlank } from '../http/parsing.js';
 import { prepareLookup } from './lookup.js';
 import { findProduct, presentProduct } from './store.js';
 
 const productsQuery = z.strictObject({
   barcode: z.string().optional().describe('Looks up a scan. The other filters then do not apply.'),
-  symbology: z.union([symbology, z.literal('')]).optional(),
+  symbology: unlessBlank(symbology.optional()),
   q: searchText.optional(),
-  categoryId: z.union([id, z.literal('')]).optional(),
-  verified: z.stringbool().default(true).describe('false includes unverified records.'),
-  sort: z.enum(SORTS).default('new'),
+  categoryId: unlessBlank(id.optional()),
+  verified: unlessBlank(z.stringbool().default(true)).describe('false includes unverified records.'),
+  sort: unlessBlank(z.enum(SORTS).default('new')),
   ...pageFields,
 });
 

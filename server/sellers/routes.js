@@ -4,18 +4,19 @@ import { RADII_KM, offeredProductSchema, offeringSellerSchema, sellerSchema } fr
 import { found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields, pageQuery } from '../http/paging.js';
+import { unlessBlank } from '../http/parsing.js';
 import { listNearbySellers } from './nearby.js';
 import { findSeller, listOfferedProducts, listSellers, listSellersOffering, presentSeller } from './store.js';
 
-// An empty parameter would otherwise be read as zero, which is a real place.
+// White space would otherwise be read as zero, which is a real place.
 const degrees = (limit) => z.string().trim().min(1).transform(Number).pipe(z.number().min(-limit).max(limit));
 
 const sellersQuery = z
   .strictObject({
     q: searchText.optional(),
-    lat: degrees(90).optional(),
-    lng: degrees(180).optional(),
-    radiusKm: z.coerce.number().positive().max(RADII_KM.at(-1)).default(RADII_KM[0]),
+    lat: unlessBlank(degrees(90).optional()),
+    lng: unlessBlank(degrees(180).optional()),
+    radiusKm: unlessBlank(z.coerce.number().positive().max(RADII_KM.at(-1)).default(RADII_KM[0])),
     ...pageFields,
   })
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), 'give both lat and lng, or neither');

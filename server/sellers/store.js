@@ -16,7 +16,10 @@ export const presentSeller = (row) => ({
 export function listedSellers(db, q = '') {
   // Written with literals, so that both planners can use the partial indexes.
   const listed = db.selectFrom('sellers').where(sql`sellers.verified = 1 and sellers.hidden_at is null`);
-  return matchingWords(listed, queryWords(q), 'sellers.searchWords');
+  const words = queryWords(q);
+  return q && words.length === 0
+    ? listed.where(sql`1 = 0`)
+    : matchingWords(listed, words, 'sellers.searchWords');
 }
 
 export function findSeller(db, id) {
@@ -30,9 +33,11 @@ export function listSellers(db, { q, cursor, limit }) {
 export function listSellersOffering(db, { productId, cursor, limit }) {
   const offering = listedSellers(db)
     .innerJoin('offers', 'offers.sellerId', 'sellers.id')
+    .innerJoin('products', 'products.id', 'offers.productId')
     .selectAll('sellers')
     .select('offers.priceText')
-    .where('offers.productId', '=', productId);
+    .where('offers.productId', '=', productId)
+    .where('products.hiddenAt', 'is', null);
   return paginate(offering, { ...BY_NAME, cursor, limit }, presentSeller);
 }
 

@@ -80,6 +80,19 @@ test('errors have one shape, name the limit, and carry security headers', async 
   );
 });
 
+test('blank parameters, null notes and a JSON content type with no body all count as left out', async (t) => {
+  const { guest, signIn, seed } = await standInFor(t);
+  const [shopper, product] = [await signIn(), await seed.product(), await seed.product({ verified: false })];
+  assert.deepEqual((await guest.get('/products?q=&categoryId=&verified=&sort=')).body.items, [product]);
+  assert.equal((await guest.get('/sellers?q=&lat=&lng=&radiusKm=')).status, 200);
+
+  const report = { targetType: 'product', targetId: product.id, reason: 'other', note: null };
+  assert.equal((await shopper.post('/reports', report)).status, 201);
+  const json = { 'content-type': 'application/json' };
+  assert.equal((await shopper.post('/reports', undefined, json)).status, 400);
+  assert.equal((await shopper.delete('/me', undefined, json)).status, 204);
+});
+
 test('a flood from one address is told when to come back', async (t) => {
   const shopper = await (await standInFor(t, { environment: { RATE_LIMITS: 'on' } })).signIn();
   let reply;

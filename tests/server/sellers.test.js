@@ -25,6 +25,7 @@ test('only verified, unhidden sellers are listed, by name, and search covers the
   assert.deepEqual(ids(await readAllPages(guest, '/sellers', { limit: 1 })), ['eclat', 'zest']);
   assert.deepEqual(ids(await readAllPages(guest, '/sellers', { q: 'ECL orleans' })), ['eclat']);
   assert.deepEqual(ids(await readAllPages(guest, '/sellers', { lat: 0, lng: 0 })), ['eclat', 'zest']);
+  assert.deepEqual(await readAllPages(guest, '/sellers', { q: '%' }), []);
   for (const path of ['/sellers/unchecked', '/sellers/hidden', '/sellers/hidden/products']) {
     assert.equal((await guest.get(path)).status, 404, path);
   }
@@ -43,13 +44,15 @@ test('offers are read from both sides, without hidden products or unverified sel
 
   assert.deepEqual(await offers('/sellers/shop/products'), [[product.id, '£9']]);
   assert.deepEqual(await offers(`/products/${product.id}/sellers`), [['shop', '£9']]);
+  assert.deepEqual(await offers(`/products/${hidden.id}/sellers`), []);
 });
 
 test('a position needs both halves, within range, and is never logged', async (t) => {
   const { guest, logLines } = await standInFor(t, { environment: { LOG_LEVEL: 'debug' } });
   for (const query of [
     'lat=51.5074',
-    'lat=&lng=',
+    'lat=&lng=0',
+    'lat=%20&lng=%20',
     'lat=91&lng=0',
     'lat=51.5074&lng=x',
     'lat=1&lng=1&radiusKm=51',
