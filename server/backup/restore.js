@@ -2,11 +2,12 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { renewCatalogId } from '../catalogCopy/feed.js';
 import { insertRows } from '../db/batches.js';
+import { countRows } from '../db/count.js';
 import { MIGRATION_NAMES, repeatMigrations } from '../db/migrate.js';
 import { OperatorError } from '../errors.js';
 import { fileNamesOf, isPhoto, removeUnrecordedFiles } from '../media/store.js';
 import { readContents, verifyArchive } from './contents.js';
-import { countRows, describeTables } from './schema.js';
+import { describeTables } from './schema.js';
 
 const PHOTOS_AT_ONCE = 8;
 
@@ -16,7 +17,7 @@ async function assertReplaceable({ db, engine }, { tables, overwrite }) {
   }
   if (overwrite) return;
   for (const { name, seededRows } of tables) {
-    if ((await countRows(db, name)) > seededRows) {
+    if ((await countRows(db, db.selectFrom(name).limit(seededRows + 1))) > seededRows) {
       throw new OperatorError(
         'This database already holds data. Add --overwrite to replace it with the backup.',
       );

@@ -1,14 +1,10 @@
 import { sql } from 'kysely';
+import { countRows } from '../db/count.js';
 import { openDatabase } from '../db/database.js';
 import { migrate } from '../db/migrate.js';
 import { sqliteEngine } from '../db/sqlite.js';
 
 const rowsOf = async (db, query) => (await query.execute(db)).rows;
-
-/** The number of rows in a table. */
-export async function countRows(db, table) {
-  return (await db.selectFrom(table).select(db.fn.countAll().as('count')).executeTakeFirst()).count;
-}
 
 async function describeTable(db, name) {
   const columns = await rowsOf(db, sql`select name, pk from pragma_table_info(${name}) order by cid`);
@@ -20,7 +16,7 @@ async function describeTable(db, name) {
     columns: columns.map((column) => column.name),
     key: key.map((column) => column.name),
     parents: references.map(({ table }) => table),
-    seededRows: await countRows(db, name),
+    seededRows: await countRows(db, db.selectFrom(name)),
   };
 }
 

@@ -63,18 +63,20 @@ export async function attachUploads(trx, { urls, ownerId }) {
     .set({ isAttached: 1 })
     .where('name', 'in', urls.map(mediaName))
     .where('ownerId', '=', ownerId)
+    // A public photo belongs to something else, and is swept away when that lets go of it.
+    .where('isPublic', '=', 0)
     .returning('name')
     .execute();
   const missingUrls = urls.filter((url) => !kept.some(({ name }) => name === mediaName(url)));
   if (missingUrls.length > 0) throw new Refusal('upload_missing', { details: { missingUrls } });
 }
 
-/** Opens photos to everyone. Unless `keepOwner` is set, they stop being linked to whoever sent them. */
-export async function publishMedia(trx, { urls, keepOwner = false }) {
+/** Opens photos to everyone. */
+export async function publishMedia(trx, { urls }) {
   if (namesOf(urls).length === 0) return;
   await trx
     .updateTable('media')
-    .set({ isPublic: 1, isAttached: 1, ...(keepOwner ? {} : { ownerId: null }) })
+    .set({ isPublic: 1, isAttached: 1 })
     .where('name', 'in', namesOf(urls))
     .execute();
 }

@@ -3,8 +3,8 @@ import { readFile, readdir, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/limits.js';
-import { countRows } from '../../server/backup/schema.js';
 import { insertRows } from '../../server/db/batches.js';
+import { countRows } from '../../server/db/count.js';
 import { deleteAccount } from '../../server/profile/deletion.js';
 import { startUpkeep, sweep } from '../../server/upkeep/index.js';
 import { installationFor } from '../support/installation.js';
@@ -27,7 +27,11 @@ test('codes, sessions and receipts each go when their own time is up, however ma
   async function countsAfter(days) {
     advanceClock(days * DAY_MS);
     await Promise.all([sweep(context), sweep(context)]);
-    return Promise.all(['signInCodes', 'sessions', 'receipts'].map((table) => countRows(context.db, table)));
+    return Promise.all(
+      ['signInCodes', 'sessions', 'receipts'].map((table) =>
+        countRows(context.db, context.db.selectFrom(table)),
+      ),
+    );
   }
 
   assert.deepEqual(await countsAfter(0), [1, 1, 1201]);
