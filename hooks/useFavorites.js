@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { savedIdsSchema } from '../domain/favorite';
 import { articleSummarySchema } from '../domain/learn';
 import { productSchema } from '../domain/product';
+import { needsUser } from '../services/outbox/entries';
 import { apiQueryOptions } from '../services/queries';
 import { useApiList } from './useApiQuery';
 import { usePendingWrites } from './useOutbox';
@@ -14,10 +15,9 @@ const ITEM_SCHEMAS = { product: productSchema, article: articleSummarySchema };
 function usePendingChanges(targetType) {
   const entries = usePendingWrites('favorite.').filter(({ payload }) => payload.targetType === targetType);
   const latest = [...new Map(entries.map((entry) => [entry.subject, entry])).values()].reverse();
-  const isStuck = ({ state }) => state === 'failed' || state === 'stale';
   return {
-    changes: latest.filter((entry) => !isStuck(entry)).map(({ payload }) => payload),
-    stuck: entries.filter(isStuck),
+    changes: latest.filter((entry) => !needsUser(entry)).map(({ payload }) => payload),
+    stuck: entries.filter(needsUser),
   };
 }
 

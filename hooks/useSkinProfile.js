@@ -1,4 +1,5 @@
 import { skinProfileSchema } from '../domain/skinProfile';
+import { needsUser } from '../services/outbox/entries';
 import { useApiQuery } from './useApiQuery';
 import { usePendingWrites } from './useOutbox';
 
@@ -6,8 +7,6 @@ const CHANGE_OF = {
   'skin.answer': (answer) => answer,
   'skin.eraseFaceTraits': () => ({ faceTraits: null }),
 };
-
-const needsUser = ({ state }) => state === 'failed' || state === 'stale';
 
 /**
  * The user's skin profile with their unsent changes laid over it, once `query` has data.

@@ -26,3 +26,11 @@ export function watchConnection() {
     appState?.remove();
   };
 }
+
+/** Calls `listener` on reconnecting and on returning to the app. Returns a function that stops. */
+export function onWake(listener) {
+  const stops = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isOn) => isOn && listener()),
+  );
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { unwrapStored, wrapStored } from './storedFormat';
 
+const OWNERS = 'owner/';
+
 /** The key of something that belongs to one account, and is erased when they sign out. */
-export const ownerKey = (ownerId, name) => `owner/${ownerId}/${name}`;
+export const ownerKey = (ownerId, name) => `${OWNERS}${ownerId}/${name}`;
 
 /** The stored value, or null when there is none that fits `schema`. */
 export async function readStored(key, schema) {
@@ -21,7 +23,14 @@ export function storedKeys() {
   return AsyncStorage.getAllKeys();
 }
 
-export async function removeStoredOf(ownerId) {
-  const keys = (await storedKeys()).filter((key) => key.startsWith(ownerKey(ownerId, '')));
-  await Promise.all(keys.map(removeStored));
+export async function removeStoredWhere(isUnwanted) {
+  await Promise.all((await storedKeys()).filter(isUnwanted).map(removeStored));
+}
+
+export const removeStoredOf = (ownerId) => removeStoredWhere((key) => key.startsWith(ownerKey(ownerId, '')));
+
+/** Every account's drafts and writes as one text, whatever release stored them. */
+export async function readOwnersText() {
+  const pairs = await AsyncStorage.multiGet((await storedKeys()).filter((key) => key.startsWith(OWNERS)));
+  return pairs.map(([, text]) => text).join();
 }

@@ -1,6 +1,6 @@
 import { createShelf } from './createShelf.js';
 import { deliver } from './deliver.js';
-import { backoffMs, frontOfEachSubject, presentEntry, stateOf } from './entries.js';
+import { backoffMs, findSuperseded, frontOfEachSubject, presentEntry, stateOf } from './entries.js';
 
 const SENDS_AT_ONCE = 6;
 
@@ -72,9 +72,20 @@ export function createOutbox({
     if (entry.isSent) await shelf.remove((other) => other === entry);
   }
 
+  // Screens show only the latest desired state, so these would block it with nothing for the user to press.
+  function dropSuperseded() {
+    const superseded = findSuperseded(shelf.all(), commands, clock.now());
+    if (superseded.length > 0)
+      shelf
+        .remove((entry) => superseded.includes(entry))
+        .then(sendDue)
+        .catch(onError);
+  }
+
   function sendDue() {
     cancelTimer();
     if (isStopped) return;
+    dropSuperseded();
     const { token, user } = getSession();
     const now = clock.now();
     const waiting = frontOfEachSubject(shelf.all(), user?.id).filter(
@@ -111,8 +122,8 @@ export function createOutbox({
     const isOutdated = ({ record, mayHaveArrived, isSending }) =>
       record.ownerId === ownerId &&
       record.subject === subject &&
-      !isSending &&
-      (record.refusal || !mayHaveArrived);
+      (record.refusal || !mayHaveArrived) &&
+      !isSending;
     const entry = await shelf.add(
       {
         id,

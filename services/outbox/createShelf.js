@@ -1,3 +1,5 @@
+import { createTurns } from '../turns.js';
+
 /**
  * The outbox's entries, in order, each backed by one record on the device. Changes take turns and start
  * only after loading, and each reaches the disk before the list shows it.
@@ -5,24 +7,32 @@
 export function createShelf({ commands, records, photos, onChange }) {
   let entries = [];
 
-  const toEntry = (record) => ({
-    record,
-    tries: 0,
-    photoNames: commands[record.command].photos?.(record.payload) ?? [],
-  });
-
-  // A record with a command that this release does not know is left on the device for one that does.
-  let lastTurn = records.loadAll().then((stored) => {
-    const known = stored.filter((record) => commands[record.command]).sort((a, b) => a.position - b.position);
-    entries = known.map((record) => ({ ...toEntry(record), mayHaveArrived: true }));
-    onChange();
-  });
-
-  function inTurn(change) {
-    const turn = lastTurn.then(change).finally(onChange);
-    lastTurn = turn.catch(() => null);
-    return turn;
+  // The subject is worked out afresh, so that a later release can group its commands differently.
+  function toEntry(record) {
+    const command = commands[record.command];
+    return {
+      record: { ...record, subject: command.subject(record.payload) },
+      tries: 0,
+      photoNames: command.photos?.(record.payload) ?? [],
+    };
   }
+
+  // A record whose command or payload this release cannot read is left on the device for one that can.
+  function restore(record) {
+    try {
+      return [{ ...toEntry(record), mayHaveArrived: true }];
+    } catch {
+      return [];
+    }
+  }
+
+  const takeTurn = createTurns();
+  const inTurn = (change) => takeTurn(() => change().finally(onChange));
+
+  const loaded = inTurn(async () => {
+    const stored = await records.loadAll();
+    entries = stored.sort((a, b) => a.position - b.position).flatMap(restore);
+  });
 
   async function erase(entry) {
     entry.isRemoved = true;
@@ -43,7 +53,7 @@ export function createShelf({ commands, records, photos, onChange }) {
   }
 
   return {
-    loaded: lastTurn,
+    loaded,
     all: () => entries,
 
     /** Adds a record, then removes the entries that it makes needless. */

@@ -31,6 +31,22 @@ export function stateOf({ record, isSending, isSent }, nowMs) {
   return nowMs - Date.parse(record.confirmedAt) > WRITE_STALE_MS ? 'stale' : 'waiting';
 }
 
+/** Whether an entry, as screens see it, goes nowhere until the user edits, confirms or discards it. */
+export const needsUser = ({ state }) => state === 'failed' || state === 'stale';
+
+/** Entries that need the user, although a later one already says what the user now wants. */
+export function findSuperseded(entries, commands, nowMs) {
+  const replaces = ({ record: later }, { record }) =>
+    commands[later.command].replacesEarlier &&
+    later.ownerId === record.ownerId &&
+    later.subject === record.subject;
+  return entries.filter(
+    (entry, index) =>
+      needsUser({ state: stateOf(entry, nowMs) }) &&
+      entries.slice(index + 1).some((later) => replaces(later, entry)),
+  );
+}
+
 /** An owner's entries that are first in line for their subject. */
 export function frontOfEachSubject(entries, ownerId) {
   const subjects = new Set();

@@ -1,12 +1,12 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useOutboxStore } from '../../stores/outbox';
 import { useSessionStore } from '../../stores/session';
 import { createLogger } from '../../utils/logger';
 import { callApi } from '../api';
+import { onWake } from '../connection';
 import { newId } from '../ids';
 import { photoForm, removePhoto } from '../photos/kept';
 import { refreshResources } from '../queries';
-import { ownerKey, readStored, removeStored, storedKeys, writeStored } from '../storage';
+import { ownerKey, readStored, removeStoredWhere, storedKeys, writeStored } from '../storage';
 import { commands } from './commands';
 import { createOutbox } from './createOutbox';
 import { recordSchema } from './entries';
@@ -23,7 +23,8 @@ const records = {
     return (await Promise.all(keys.map((key) => readStored(key, recordSchema)))).filter(Boolean);
   },
   save: (record) => writeStored(keyOf(record), record),
-  remove: (record) => removeStored(keyOf(record)),
+  // The key of a draft that edits an entry also ends with its id, and nothing can open that draft afterwards.
+  remove: ({ id }) => removeStoredWhere((key) => key.endsWith(`/${id}`)),
 };
 
 const clock = {
@@ -61,8 +62,7 @@ export function startOutbox() {
   const { wake, stop } = outbox;
   const stops = [
     stop,
-    onlineManager.subscribe((isOnline) => isOnline && wake()),
-    focusManager.subscribe((isFocused) => isFocused && wake()),
+    onWake(wake),
     useSessionStore.subscribe((session, before) => session.token !== before.token && wake()),
   ];
   return () => stops.forEach((stopOne) => stopOne());

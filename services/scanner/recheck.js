@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { AppState } from 'react-native';
 import { describeCode, resultOfAnswer } from '../../domain/scan';
 import { summarizeResult } from '../../domain/scanHistory';
 import { t } from '../../i18n';
 import { useScanHistory } from '../../stores/scan';
 import { showToast } from '../../stores/toast';
+import { onWake } from '../connection';
 import { currentScan, retryScan } from './currentScan';
 import { loadHistory, settleScan } from './history';
 import { entryHref } from './links';
@@ -67,17 +67,12 @@ export function startRechecking() {
     });
   }
 
-  const appState = AppState.addEventListener('change', (state) => state === 'active' && checkNow());
-  const unsubscribes = [
-    onlineManager.subscribe((isOnline) => isOnline && checkNow()),
-    useScanHistory.subscribe(checkSoon),
-  ];
+  const unsubscribes = [onWake(checkNow), useScanHistory.subscribe(checkSoon)];
   checkNow();
 
   return () => {
     isStopped = true;
     clearTimeout(timer);
-    appState.remove();
     unsubscribes.forEach((unsubscribe) => unsubscribe());
   };
 }

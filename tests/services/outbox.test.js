@@ -144,6 +144,45 @@ test('a newer desired state replaces unsent ones, but follows one that may have 
   );
 });
 
+for (const [fate, befall] of [
+  ['is refused', ({ server }) => (server.refuse = ({ method }) => method === 'PUT' && { code: 'not_found' })],
+  ['has gone stale', ({ phone }) => phone.pass(2 * DAY_MS)],
+]) {
+  test(`a desired state that ${fate} does not block the newer one behind it`, async () => {
+    const { phone, server } = setUp();
+    const favorite = { targetType: 'product', targetId: 'p', target: {} };
+    server.refuse = () => OFFLINE;
+    await phone.outbox.enqueue('favorite.set', { ...favorite, isSaved: true });
+    await phone.settle();
+    phone.pass(29 * DAY_MS);
+    await phone.outbox.enqueue('favorite.set', { ...favorite, isSaved: false });
+    await phone.settle();
+
+    server.refuse = () => null;
+    befall({ phone, server });
+    phone.outbox.wake();
+    await phone.settle();
+    await phone.settle();
+    assert.deepEqual([server.calls.at(-1).method, phone.entries, phone.disk.size], ['DELETE', [], 0]);
+  });
+}
+
+test('records of another release keep their order or stay on the device, and never stop the start', async () => {
+  const { phone, server, reply } = setUp();
+  server.refuse = () => OFFLINE;
+  const { entry } = await reply('t', 'readable');
+  await phone.settle();
+  const record = JSON.parse(phone.disk.get(entry.id));
+  const store = (changes) => phone.disk.set(changes.id, JSON.stringify({ ...record, ...changes }));
+  store({ id: entry.id, subject: 'an older way to name it' });
+  store({ id: 'unknown', command: 'ticket.rate' });
+  store({ id: 'reshaped', command: 'request.create', payload: {} });
+
+  phone.kill();
+  await phone.settle();
+  assert.deepEqual([phone.entries.map(({ subject }) => subject), phone.disk.size], [['ticket:t'], 3]);
+});
+
 test("signing out erases that person's writes and nobody else's", async () => {
   const { phone, server, reply, states } = setUp();
   server.refuse = () => OFFLINE;
