@@ -43,6 +43,7 @@ export async function apiCall(
   const controller = new AbortController();
   const abort = () => controller.abort();
   const timer = setTimeout(abort, timeoutMs ?? (isForm ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS));
+  if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
 
   try {

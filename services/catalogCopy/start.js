@@ -1,12 +1,15 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { z } from 'zod';
+import { isTransient } from '../../domain/errors';
 import { DAY_MS, MINUTE_MS } from '../../domain/limits';
 import { NO_COPY, useCatalogCopyStore } from '../../stores/catalogCopy';
 import { createLogger } from '../../utils/logger';
 import { callApi } from '../api';
+import { onWake } from '../connection';
 import { fileNames, readText, removeFile, writeFile } from '../files';
 import { newId } from '../ids';
 import { readStored, writeStored } from '../storage';
+import { createTurns } from '../turns';
 import { createCatalogCopy, manifestSchema } from './createCatalogCopy';
 import { exclusively } from './exclusively';
 
@@ -30,11 +33,13 @@ export const catalogCopy = createCatalogCopy({
   onProgress: (plan) => show({ status: 'downloading', plan }),
 });
 
-let running = null;
+// An update removes the files that it does not know, so two at once would remove each other's.
+const inTurn = createTurns();
+const updatesUnderWay = new Set();
 
 async function runUpdate(options) {
   const { awaitingApproval } = await exclusively(() => catalogCopy.update(options)).catch((error) => {
-    log.warn('The update stopped', error);
+    if (!isTransient(error)) log.warn('The update stopped', error);
     return {};
   });
   const { asOf, update } = await catalogCopy.reload();
@@ -44,12 +49,16 @@ async function runUpdate(options) {
 
 /** Updates the copy, unless that is already under way. `isApproved` allows a large download. */
 export async function updateCatalogCopy({ isApproved } = {}) {
-  if (running && !isApproved) return;
-  await running?.done;
+  if (updatesUnderWay.size > 0 && !isApproved) return;
   const controller = new AbortController();
-  running = { controller, done: runUpdate({ isApproved, signal: controller.signal }).catch(log.error) };
-  await running.done;
-  running = null;
+  updatesUnderWay.add(controller);
+  await inTurn(() => runUpdate({ isApproved, signal: controller.signal })).catch(log.error);
+  updatesUnderWay.delete(controller);
+}
+
+function stopUpdates() {
+  for (const controller of updatesUnderWay) controller.abort();
+  updatesUnderWay.clear();
 }
 
 /** Keeps a large download from being offered on Home for a week. */
@@ -60,16 +69,15 @@ export function postponeCatalogCopy() {
 
 /** Stops any download and frees the copy's space. A catalog that is small enough comes back by itself. */
 export async function removeCatalogCopy() {
-  running?.controller.abort();
-  await running?.done;
-  await exclusively(catalogCopy.clear);
+  stopUpdates();
+  await inTurn(() => exclusively(catalogCopy.clear));
   await postponeCatalogCopy();
   await updateCatalogCopy();
 }
 
 async function begin() {
   const [{ asOf }, postponedAt] = await Promise.all([
-    catalogCopy.reload(),
+    inTurn(catalogCopy.reload),
     readStored(POSTPONED_KEY, z.number()),
   ]);
   show({ ...NO_COPY, asOf, isPostponed: Date.now() - postponedAt < POSTPONEMENT_MS });
@@ -78,14 +86,13 @@ async function begin() {
 
 /** Updates now, on reconnecting, on returning to the app and every few minutes. Returns a function that stops. */
 export function startCatalogCopy() {
-  const updateIf = (isWanted) => isWanted && updateCatalogCopy();
-  const timer = setInterval(() => updateIf(focusManager.isFocused()), UPDATE_INTERVAL_MS);
-  const stops = [onlineManager.subscribe(updateIf), focusManager.subscribe(updateIf)];
+  const timer = setInterval(() => focusManager.isFocused() && updateCatalogCopy(), UPDATE_INTERVAL_MS);
+  const stopWaking = onWake(updateCatalogCopy);
   begin().catch(log.error);
 
   return () => {
     clearInterval(timer);
-    stops.forEach((stop) => stop());
-    running?.controller.abort();
+    stopWaking();
+    stopUpdates();
   };
 }

@@ -26,3 +26,9 @@ test("only our API's own answer counts as one", async (t) => {
   assert.deepEqual(await failure({ kind: 'refuse', code: 'internal' }), ['internal', true]);
   assert.deepEqual(await failure({ kind: 'refuse', code: 'stale_version' }), ['stale_version', false]);
 });
+
+test('a call that was cancelled beforehand never leaves', async (t) => {
+  const { origin, calls } = await standInFor(t);
+  await assert.rejects(apiCall(`${origin}/api/v1/config`, { signal: AbortSignal.abort() }));
+  assert.deepEqual(calls, []);
+});
