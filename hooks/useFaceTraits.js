@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { offersFaceAnalysis } from '../domain/skinProfile';
 import { callApi } from '../services/api';
 import { refreshResources } from '../services/queries';
 import { useSessionStore } from '../stores/session';
+import { useAction } from './useAction';
 import { useConfig } from './useConfig';
 import { discardWrite, usePendingWrites } from './useOutbox';
 import { useSession } from './useSession';
@@ -14,13 +14,10 @@ export const useIsFaceAnalysisOffered = () => offersFaceAnalysis(useConfig(), us
 export function useSaveFaceTraits() {
   const token = useSessionStore((session) => session.token);
   const erasures = usePendingWrites('skin.eraseFaceTraits');
-  return useMutation({
-    networkMode: 'always',
-    async mutationFn(faceTraits) {
-      await callApi('/me/face-traits', { method: 'PUT', body: faceTraits, token });
-      // An erasure still waiting to be sent was meant for the traits that these replace.
-      await Promise.all(erasures.map(({ id }) => discardWrite(id)));
-      await refreshResources(['skinProfile']);
-    },
+  return useAction(async (faceTraits) => {
+    await callApi('/me/face-traits', { method: 'PUT', body: faceTraits, token });
+    // An erasure still waiting to be sent was meant for the traits that these replace.
+    await Promise.all(erasures.map(({ id }) => discardWrite(id)));
+    await refreshResources(['skinProfile']);
   });
 }

@@ -62,7 +62,11 @@ export function usePhotoSlots({ form, borrowed }) {
     return fill(slots, assets);
   });
   useEffect(() => {
-    if (recoverInto) recoverPickedPhotos().then((result) => fillRecovered(result));
+    if (!recoverInto) return;
+    recoverPickedPhotos().then(
+      (result) => fillRecovered(result),
+      () => setProblem('unreadable'),
+    );
   }, [recoverInto]);
 
   function deleteFiles(photos) {

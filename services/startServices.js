@@ -1,12 +1,17 @@
+import { createLogger } from '../utils/logger';
+import { watchDeletion } from './account';
 import { startCatalogCopy } from './catalogCopy/start';
 import { watchConnection } from './connection';
 import { eraseCameraPictures } from './face/cameraPictures';
 import { getOutbox, startOutbox } from './outbox';
+import { removeStrayPhotos } from './photos/kept';
 import { loadPreferences } from './preferences';
 import { queryClient } from './queries';
 import { keepQueriesSaved, loadQueries } from './queryCache';
 import { startScanner } from './scanner/start';
 import { loadSession } from './session';
+
+const log = createLogger('start');
 
 const stopAll = (stops) => () => stops.forEach((stop) => stop());
 
@@ -18,8 +23,13 @@ export async function startServices() {
   return stop;
 }
 
+async function removeLeftovers() {
+  eraseCameraPictures();
+  await removeStrayPhotos();
+}
+
 /** Starts the work that can wait until the first screen is up. Returns a function that stops it. */
 export function startBackgroundWork() {
-  eraseCameraPictures();
-  return stopAll([startScanner(), startCatalogCopy()]);
+  removeLeftovers().catch((error) => log.error('Leftover pictures could not be removed', error));
+  return stopAll([startScanner(), startCatalogCopy(), watchDeletion()]);
 }

@@ -1,10 +1,15 @@
 import { Directory, Paths } from 'expo-file-system';
 
+// Where expo-camera saves a picture, and expo-image-manipulator its smaller copy.
+const FOLDERS = ['Camera', 'ImageManipulator'];
+
 /**
- * Removes the folder in which expo-camera saves pictures; only face analysis takes any with it. Going by folder
- * also catches a picture whose address never reached us, because the capture failed or the app was killed.
+ * Removes a face's pictures. Going by folder also catches one whose address never reached us, because the capture
+ * failed or the app was killed.
  */
 export function eraseCameraPictures() {
-  const folder = new Directory(Paths.cache, 'Camera');
-  if (folder.exists) folder.delete();
+  for (const name of FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

@@ -1,9 +1,11 @@
 import { PHOTO_SIDE_PIXELS } from '../../domain/limits';
 import { fileNames, formPart, removeFile, writeFile } from '../files';
 import { newId } from '../ids';
+import { readOwnersText } from '../storage';
 import { shrinkPhoto } from './shrink';
 
-const prefixOf = (ownerId) => `photo-${ownerId}-`;
+const PREFIX = 'photo-';
+const prefixOf = (ownerId) => `${PREFIX}${ownerId}-`;
 
 /** Copies a picked photo to lasting storage, and returns the relative name that drafts and writes hold. */
 export async function keepPhoto(asset, ownerId) {
@@ -23,7 +25,16 @@ export async function photoForm(name) {
 
 export const removePhoto = (name) => removeFile(name);
 
+const namesFrom = async (prefix) => (await fileNames()).filter((name) => name.startsWith(prefix));
+
 export async function removePhotosOf(ownerId) {
-  const names = (await fileNames()).filter((name) => name.startsWith(prefixOf(ownerId)));
-  await Promise.all(names.map(removePhoto));
+  await Promise.all((await namesFrom(prefixOf(ownerId))).map(removePhoto));
+}
+
+/** Removes the photos that no draft or write names. For start-up, before a form can hold one that it has not saved. */
+export async function removeStrayPhotos() {
+  const names = await namesFrom(PREFIX);
+  if (names.length === 0) return;
+  const stored = await readOwnersText();
+  await Promise.all(names.filter((name) => !stored.includes(name)).map(removePhoto));
 }

@@ -20,12 +20,12 @@ async function render(uri, sidePixels) {
 }
 
 /** A picked or taken photo as upright JPEG bytes with no metadata. Its temporary files are deleted, whatever happens. */
-export async function shrinkPhoto({ uri }, sidePixels) {
+export async function shrinkPhoto({ uri }, sidePixels, quality = JPEG_QUALITY) {
   const temporary = [uri];
   try {
     const image = await render(uri, sidePixels);
     const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
       .finally(() => image.release());
     temporary.push(saved.uri);
     return await readTemporary(saved.uri);

@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { refreshResources } from '../../services/queries';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { ownerKey, writeStored } from '../../services/storage';
+import { currentPath, openApp, press, restartApp, setOnline } from '../support/app';
 import { disk } from '../support/device/fileSystem';
 import { picker } from '../support/device/pictures';
 import { keychain } from '../support/device/secureStore';
 import { signInThroughScreen } from '../support/signInScreen';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const onServer = (shopper, fields) =>
   waitFor(async () => expect((await shopper.get('/me')).body).toMatchObject(fields));
 const storedText = async () =>
@@ -30,7 +30,7 @@ test('a name and photo changed offline show at once, survive a restart and then 
   await press('Edit profile');
   picker.isCameraAllowed = false;
   await press('Take photo');
-  await screen.findByText(/The camera is off/);
+  await screen.findByText('Camera access is off');
   picker.assets = [await standIn.seed.photo()];
   await press('Choose photo');
   await screen.findByRole('button', { name: 'Remove photo' });
@@ -127,4 +127,26 @@ test('deletion is confirmed and clears the device, even when its reply is lost',
   expect(clearDiskCache).toHaveBeenCalled();
   await press('Go to Home');
   await waitFor(() => expect(currentPath()).toBe('/'));
+});
+
+test('a deletion that is never answered clears the device at the next start, if it went through', async () => {
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  const shopper = await standIn.signIn();
+  async function askThenRestart(...faults) {
+    for (const fault of faults) standIn.faults.add({ method: 'DELETE', times: 1, ...fault });
+    await press('Delete my account');
+    await press('Delete for good');
+    await screen.findByText(/couldn't reach the server/);
+    await restartApp('/profile/delete');
+  }
+  await writeStored(ownerKey(shopper.user.id, 'draft/ticket'), 'Private words');
+  await openApp('/profile/delete', { as: shopper });
+
+  await askThenRestart({ kind: 'offline', times: 2 });
+  await waitFor(async () => expect(await storedText()).not.toContain('unansweredDeletion'));
+  expect(await storedText()).toContain('Private words');
+
+  await askThenRestart({ kind: 'loseReply' }, { kind: 'offline' });
+  await waitFor(async () => expect(await storedText()).not.toContain(shopper.user.id));
 });

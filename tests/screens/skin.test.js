@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { currentPath, openApp, press, restartApp, setOnline } from '../support/app';
 import { camera } from '../support/device/camera';
 import { disk } from '../support/device/fileSystem';
 import { network } from '../support/device/network';
@@ -13,8 +13,6 @@ jest.mock('../../services/face/loadAnalyzer', () => ({
   loadAnalyzer: async () => jest.requireActual('../../services/face/analyzer'),
 }));
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 const profileOf = async (shopper) => (await shopper.get('/me/skin-profile')).body;
 
 async function signIn(config, region = 'US') {
@@ -78,6 +76,12 @@ describe('skin profile', () => {
 });
 
 describe('face analysis', () => {
+  // Loaded ahead, since Babel can take longer over TensorFlow.js than a screen is waited for.
+  beforeAll(() => {
+    jest.requireActual('../../services/face/tensorflow').tf.env().set('PROD', true);
+    jest.requireActual('../../services/face/analyzer');
+  });
+
   const filesOnDevice = () => [...disk.keys()].filter((uri) => uri.endsWith('.jpg'));
   const writesSent = () =>
     network.requests
@@ -178,8 +182,8 @@ describe('face analysis', () => {
 
     const brokenCopy = new File(Paths.cache, 'ImageManipulator', 'copy.jpg');
     const saveAsync = async () => (brokenCopy.write('not a JPEG'), brokenCopy);
-    const rendering = { renderAsync: async () => ({ saveAsync, release() {} }) };
-    jest.spyOn(ImageManipulator, 'manipulate').mockReturnValueOnce({ resize: () => rendering, release() {} });
+    const renderAsync = async () => ({ width: 1, height: 1, saveAsync, release() {} });
+    jest.spyOn(ImageManipulator, 'manipulate').mockReturnValueOnce({ renderAsync, release() {} });
     await press('Take photo');
     await expectFailure(/SOI not found/);
     logError.mockRestore();

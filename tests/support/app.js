@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
@@ -35,3 +35,9 @@ export async function restartApp(path = '/') {
 export const setOnline = (isOnline) => act(async () => network.setOnline(isOnline));
 
 export const currentPath = () => store.getRouteInfo().pathname;
+
+/** Presses a control as soon as it is there and enabled. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

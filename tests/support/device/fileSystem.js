@@ -95,9 +95,9 @@ export const fileSystemModule = {
 
 let temporaryCount = 0;
 
-/** Puts bytes in the cache folder, as the camera, the picker and the manipulator do, and returns the uri. */
-export function writeTemporary(bytes) {
-  const file = new File(fileSystemModule.Paths.cache, `${(temporaryCount += 1)}.jpg`);
+/** Puts bytes in a folder of the cache, as the camera, the picker and the manipulator do, and returns the uri. */
+export function writeTemporary(bytes, folder = 'ImagePicker') {
+  const file = new File(fileSystemModule.Paths.cache, folder, `${(temporaryCount += 1)}.jpg`);
   file.write(bytes);
   return file.uri;
 }

@@ -16,12 +16,26 @@ export const pickerModule = {
   requestCameraPermissionsAsync: async () => ({ granted: picker.isCameraAllowed }),
   launchCameraAsync: jest.fn(async () => take('assets')),
   launchImageLibraryAsync: jest.fn(async () => take('assets')),
-  getPendingResultAsync: async () => take('pending'),
+  getPendingResultAsync: async () => (picker.pending.length > 0 ? take('pending') : null),
 };
+
+// A native object cannot be used once it is released.
+function sharedObject(members) {
+  let isReleased = false;
+  return new Proxy(
+    { ...members, release: () => void (isReleased = true) },
+    {
+      get(object, name) {
+        if (isReleased && name in members) throw new Error(`${name} was used after release()`);
+        return object[name];
+      },
+    },
+  );
+}
 
 function manipulate(uri) {
   let size;
-  const context = {
+  const context = sharedObject({
     resize(newSize) {
       size = newSize;
       return context;
@@ -35,15 +49,14 @@ function manipulate(uri) {
         .toBuffer({ resolveWithObject: true });
       const { width, height } = info;
       const saveAsync = async ({ base64 } = {}) => ({
-        uri: writeTemporary(data),
+        uri: writeTemporary(data, 'ImageManipulator'),
         width,
         height,
         base64: base64 ? data.toString('base64') : undefined,
       });
-      return { width, height, saveAsync, release() {} };
+      return sharedObject({ width, height, saveAsync });
     },
-    release() {},
-  };
+  });
   return context;
 }
 

@@ -25,5 +25,5 @@ export const mapsModule = {
 
 /** Stands in for `Asset.fromModule` where a module is a file's path: the file is copied to the cache, as on a phone. */
 export const bundledAsset = (file) => ({
-  downloadAsync: async () => ({ localUri: writeTemporary(readFileSync(path.resolve(file))) }),
+  downloadAsync: async () => ({ localUri: writeTemporary(readFileSync(path.resolve(file)), 'assets') }),
 });
