@@ -29,8 +29,7 @@ export function useApproval(request) {
   const holder = request.listings.find((listing) => listing.barcode === barcode);
   const target = holder ?? linked;
   const original = editableValues(target ?? request);
-  const imageUrls = target?.imageUrls.length ? [] : request.photoUrls.slice(0, 1);
-  const form = useSchemaForm(formSchema, { values: { ...original, imageUrls, note: '' } });
+  const form = useSchemaForm(formSchema, { values: { ...original, imageUrls: [], note: '' } });
 
   function toBody({ note, imageUrls: published, ...fields }) {
     const changes = listChanges(original, fields, Object.keys(fields));

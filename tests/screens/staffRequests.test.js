@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { currentPath, openApp, setOnline } from '../support/app';
+import { currentPath, openApp, press, setOnline, type } from '../support/app';
 import { TWO_WAY, requestActions } from '../support/requestActions';
-import { press, type } from '../support/requestScreens';
 
 let shopper;
 let moderator;
@@ -34,6 +33,8 @@ test('acceptance check 4: each decision leads to the next, until the queue is cl
   await press(/^Calm Cream/);
   await type('Ingredients', 'Aqua');
   await press('Redness', 'checkbox');
+  expect(screen.getByRole('checkbox', { name: 'Publish photo 1' })).not.toBeChecked();
+  await press('Publish photo 1', 'checkbox');
   await press('Approve');
   await press('Link to Night Oil, Fernleaf');
   await heading('Night oil 30 ml');
