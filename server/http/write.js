@@ -32,13 +32,16 @@ async function replay(trx, { userId, idempotencyKey, fingerprint }) {
  * A route handler that runs `change({ trx, user, params, body, now })` in one transaction, holding the
  * user's row so that their writes take turns. The receipt for an `Idempotency-Key` commits with the
  * change, and a repeat gets the first reply. A change that returns nothing answers 204.
+ * `lockFirst(trx)` takes a lock that comes before users' rows in the order: the request queue, users, the
+ * catalog, products. Keeping to that order keeps PostgreSQL from stalling on a deadlock.
  */
-export function write({ transact, now }, change, { status = 200 } = {}) {
+export function write({ transact, now }, change, { status = 200, lockFirst } = {}) {
   return async (request, reply) => {
     const { user, params, body } = request;
     const receipt = receiptOf(request);
 
     const json = await transact(async (trx) => {
+      await lockFirst?.(trx);
       if (!(await lockUser(trx, user.id))) throw new Refusal('unauthorized');
       const earlier = receipt ? await replay(trx, receipt) : undefined;
       if (earlier !== undefined) return earlier;

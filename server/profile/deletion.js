@@ -5,17 +5,20 @@ import { Refusal } from '../errors.js';
 import { eraseFavoritesOf } from '../favorites/erasure.js';
 import { releaseMedia } from '../media/store.js';
 import { removeReleased } from '../media/takeDown.js';
+import { lockCatalog } from '../products/writer.js';
 import { eraseReportsOf } from '../reports/erasure.js';
 import { eraseRequestsOf } from '../requests/erasure.js';
+import { lockQueue } from '../requests/groups.js';
 import { eraseReviewsOf } from '../reviews/erasure.js';
 import { eraseSkinOf } from '../skin/erasure.js';
 import { eraseTicketsOf } from '../tickets/erasure.js';
 
 const ERASERS = [
   eraseRequestsOf,
-  eraseReportsOf,
   eraseReviewsOf,
   eraseFavoritesOf,
+  // After the products, which is the order in which a moderator's decision locks them.
+  eraseReportsOf,
   eraseTicketsOf,
   eraseSkinOf,
   eraseSignInsOf,
@@ -55,7 +58,10 @@ function removeMedia(context, names) {
 /** Erases an account in one transaction, then removes its photos and revokes its Apple tokens. */
 export async function deleteAccount(context, { userId, deleteReviews }) {
   const { mediaNames, grants } = await context.transact(async (trx) => {
+    await lockQueue(trx);
     if (!(await lockUser(trx, userId))) throw new Refusal('unauthorized');
+    // This and an import each hold many products at once, so they take turns.
+    await lockCatalog(trx);
     const erasure = { userId, deleteReviews, now: context.now() };
     for (const erase of ERASERS) await erase(trx, erasure);
     const abandoned = await abandonMedia(trx, userId);

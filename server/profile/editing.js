@@ -10,7 +10,7 @@ async function adoptAvatar(trx, { userId, url }) {
     throw new Refusal('upload_missing', { details: { missingUrls: [url] } });
   }
   await attachUploads(trx, { urls: [url], ownerId: userId });
-  await publishMedia(trx, { urls: [url], keepOwner: true });
+  await publishMedia(trx, { urls: [url] });
 }
 
 /** Applies `changes` to the user's name, region and picture, and returns the user. */

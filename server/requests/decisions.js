@@ -3,13 +3,12 @@ import { lockUser } from '../accounts/users.js';
 import { recordAudit } from '../audit.js';
 import { found } from '../errors.js';
 import { awardPoints } from '../points/ledger.js';
-import { lockQueue, regroup } from './groups.js';
+import { regroup } from './groups.js';
 import { listProduct } from './listing.js';
 import { changeRequest, findOpenRequests, findRequest } from './store.js';
 import { checkTransition } from './transition.js';
 
 async function beginDecision({ trx, user, params, body, now }, action) {
-  await lockQueue(trx);
   const request = found(await findRequest(trx, params.id));
   const status = checkTransition(request, { action, version: body.version });
   await recordAudit(trx, {
@@ -33,12 +32,11 @@ export async function decideWithNote(call, action) {
   return { ...decided, decidedCount: 1 };
 }
 
-// A shopper's write holds their row and then waits for the queue. Taking the rows that points will need
-// before the queue, in the same order, keeps PostgreSQL from having to break a deadlock.
-async function lockSenders(trx, requestId) {
-  const keys = keysOfRequest(found(await findRequest(trx, requestId)));
-  const userIds = (await findOpenRequests(trx, { keys })).map((request) => request.userId);
-  for (const userId of userIds.sort()) await lockUser(trx, userId);
+// Points need the senders' rows, which come before the catalog in the order of locks.
+async function lockSenders(trx, request) {
+  for (const { userId } of await findOpenRequests(trx, { keys: keysOfRequest(request) })) {
+    await lockUser(trx, userId);
+  }
 }
 
 async function rewardSender(trx, { userId, id }, now) {
@@ -70,9 +68,9 @@ async function approveOne(trx, { request, listing, note, now }) {
  * so they get a note with the product. The moderator's note is meant for one person and goes to no other.
  */
 export async function approveRequest(call) {
-  const { trx, user, params, body, now } = call;
-  await lockSenders(trx, params.id);
+  const { trx, user, body, now } = call;
   const { request } = await beginDecision(call, 'approve');
+  await lockSenders(trx, request);
   const listing = await listProduct(trx, { request, approval: body, moderatorId: user.id, now });
   const approved = await approveOne(trx, { request, listing, note: body.note, now });
 

@@ -1,8 +1,7 @@
-import { lockQueue, regroup } from './groups.js';
+import { regroup } from './groups.js';
 
-/** Removes a user's requests and timelines. Other people's requests for the same barcodes keep their turn. */
+/** Removes a user's requests and timelines, under the queue's lock. Other people's requests keep their turn. */
 export async function eraseRequestsOf(trx, { userId }) {
-  await lockQueue(trx);
   // Closing them first takes them out of their groups, which refer to them.
   const closed = await trx
     .updateTable('requests')

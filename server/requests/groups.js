@@ -2,7 +2,7 @@ import { OPEN_STATUSES } from '../../domain/request.js';
 import { countRows } from '../db/count.js';
 
 /**
- * Holds the queue until the transaction ends. Every change to a request takes it before reading the request,
+ * Holds the queue until the transaction ends. Every change to a request takes it before any other lock,
  * so decisions happen one at a time and the groups and totals stay exact.
  */
 export function lockQueue(trx) {

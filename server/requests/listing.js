@@ -71,7 +71,7 @@ export async function listProduct(trx, { request, approval, moderatorId, now }) 
   const save = target ? linkProduct : createProduct;
   const { id, action, changes } = await save(trx, { request, target, corrections, keys, photos, now });
 
-  await publishMedia(trx, { urls: photos, keepOwner: true });
+  await publishMedia(trx, { urls: photos });
   const details = { requestId: request.id, changes, publishedUrls: photos };
   await recordAudit(trx, { moderatorId, action, targetType: 'product', targetId: id, details, now });
   return { productId: id, keys };

@@ -1,6 +1,7 @@
 import { idParams, pageOf } from '../../domain/fields.js';
 import { reasonInputSchema, reasonSchema } from '../../domain/moderation.js';
 import { write } from '../http/write.js';
+import { lockQueue } from './groups.js';
 import { deleteReason, listReasons, saveReason } from './reasons.js';
 
 export function reasonRoutes(app, context) {
@@ -13,7 +14,7 @@ export function reasonRoutes(app, context) {
   app.post(
     '/staff/reasons',
     { schema: { summary: 'Save a reason', body: reasonInputSchema, response: { 201: reasonSchema } } },
-    write(context, saveReason, { status: 201 }),
+    write(context, saveReason, { status: 201, lockFirst: lockQueue }),
   );
 
   app.delete(

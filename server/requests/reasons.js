@@ -1,7 +1,6 @@
 import { SAVED_REASON_LIMIT } from '../../domain/moderation.js';
 import { newId } from '../db/ids.js';
 import { Refusal } from '../errors.js';
-import { lockQueue } from './groups.js';
 
 /** The notes that the team keeps for reuse, oldest first. */
 export function listReasons(db) {
@@ -10,7 +9,6 @@ export function listReasons(db) {
 
 /** Keeps a note for reuse. Saving the same one again changes nothing. */
 export async function saveReason({ trx, body, now }) {
-  await lockQueue(trx);
   const reasons = await listReasons(trx);
   const same = reasons.find(({ decision, text }) => decision === body.decision && text === body.text);
   if (same) return same;

@@ -10,6 +10,7 @@ import {
 import { found } from '../errors.js';
 import { pageFields } from '../http/paging.js';
 import { write } from '../http/write.js';
+import { lockQueue } from './groups.js';
 import { detailForOwner } from './queue.js';
 import { reasonRoutes } from './reasonRoutes.js';
 import { staffRequestRoutes } from './staffRoutes.js';
@@ -29,7 +30,7 @@ export function requestRoutes(app, context) {
         response: { 201: requestDetailSchema },
       },
     },
-    write(context, submitRequest, { status: 201 }),
+    write(context, submitRequest, { status: 201, lockFirst: lockQueue }),
   );
 
   app.get(
@@ -73,7 +74,7 @@ export function requestRoutes(app, context) {
         response: { 200: requestDetailSchema },
       },
     },
-    write(context, editRequest),
+    write(context, editRequest, { lockFirst: lockQueue }),
   );
 
   app.put(

@@ -15,6 +15,7 @@ import { found } from '../errors.js';
 import { pageFields } from '../http/paging.js';
 import { write } from '../http/write.js';
 import { approveRequest, decideWithNote } from './decisions.js';
+import { lockQueue } from './groups.js';
 import { findLikelyMatches } from './matches.js';
 import { checkPhotos } from './photoCheck.js';
 import { detailForStaff, listQueue, readQueueCounts } from './queue.js';
@@ -107,7 +108,7 @@ export function staffRequestRoutes(app, context) {
     app.post(
       `/staff/requests/:id/${action}`,
       { schema: { ...schema, params: idParams, response: { 200: decisionSchema } } },
-      write(context, decide),
+      write(context, decide, { lockFirst: lockQueue }),
     );
   }
 }

@@ -4,7 +4,7 @@ import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
 import { attachUploads } from '../media/store.js';
 import { findByBarcodes, presentProduct } from '../products/store.js';
-import { lockQueue, regroup } from './groups.js';
+import { regroup } from './groups.js';
 import { detailForOwner } from './queue.js';
 import {
   changeRequest,
@@ -43,7 +43,6 @@ export async function submitRequest({ trx, user, body, now }) {
   const { name, brand, categoryId, photoUrls } = body;
   const fields = { ...codeFields(body), userId: user.id, name, brand, categoryId, photoUrls };
 
-  await lockQueue(trx);
   await assertMayAsk(trx, { keys: keysOfRequest(fields), userId: user.id });
   if ((await countOpenRequests(trx, user.id)) >= OPEN_REQUEST_LIMIT) {
     throw new Refusal('too_many_open_requests');
@@ -58,7 +57,6 @@ export async function submitRequest({ trx, user, body, now }) {
 
 /** Answers a moderator's question with corrections, a reply or both. The request regains its old place. */
 export async function editRequest({ trx, user, params, body, now }) {
-  await lockQueue(trx);
   const request = found(await findOwnRequest(trx, { id: params.id, userId: user.id }));
   const status = checkTransition(request, { action: 'edit', version: body.version });
 

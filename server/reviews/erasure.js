@@ -4,18 +4,10 @@ import { removeReview, updateReview } from './writer.js';
 
 /** Cuts every link between a person and their reviews, which stay anonymised unless `deleteReviews`. */
 export async function eraseReviewsOf(trx, { userId, deleteReviews, now }) {
-  // Two deletions at once then lock their products in the same order.
-  const own = await trx
-    .selectFrom('reviews')
-    .select('id')
-    .where('userId', '=', userId)
-    .orderBy('productId')
-    .execute();
+  const own = await trx.selectFrom('reviews').select('id').where('userId', '=', userId).execute();
 
   for (const { id } of own) {
     const review = await lockReview(trx, id);
-    // Its product may have been removed while the lock was awaited.
-    if (!review) continue;
     if (deleteReviews || review.status === 'deleted') {
       await removeReview(trx, review, now);
     } else {

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/limits.js';
 import { sweep } from '../../server/upkeep/index.js';
-import { requestDesk } from '../support/requests.js';
+import { refusalOf, requestDesk } from '../support/requests.js';
 import { transferFor } from '../support/transfer.js';
 
 async function setUp(t) {
@@ -54,6 +54,13 @@ test("an import that replaces a shopper's photo makes it private again", async (
   assert.deepEqual(await statusesOf(photo, [guest]), [200]);
   await load('products', file, { overwrite: true });
   assert.deepEqual(await statusesOf(photo, [guest, ana]), [404, 200]);
+});
+
+test('an avatar cannot double as the photo of a request, which replacing it would delete', async (t) => {
+  const { ana, submit, upload } = await requestDesk(t);
+  const avatarUrl = await upload(ana);
+  await ana.patch('/me', { avatarUrl });
+  assert.deepEqual(refusalOf(await submit(ana, { photoUrls: [avatarUrl] })), [400, 'upload_missing']);
 });
 
 test('a file that an import replaces is removed once no record shows it', async (t) => {
