@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { colors, radii, sizes, space } from '../utils/theme';
-import { typography } from '../utils/typography';
+import { TEXT_SCALE_LIMITS, typography } from '../utils/typography';
 
 /** The bordered input inside TextField and SearchField. `variant` is a type style, such as `code`. */
 export default function InputBox({
@@ -29,6 +29,7 @@ export default function InputBox({
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         aria-invalid={invalid}
+        maxFontSizeMultiplier={TEXT_SCALE_LIMITS[variant]}
         placeholderTextColor={colors.placeholder}
         selectionColor={colors.rose}
         onFocus={trackFocus(true, onFocus)}
@@ -62,5 +63,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     color: colors.heading,
   },
-  multiline: { minHeight: 112, maxHeight: 220, paddingTop: space.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 220,
+    paddingTop: space.md,
+    textAlignVertical: 'top',
+    // Grows with its text, as it does on a phone.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 });

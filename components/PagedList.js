@@ -3,6 +3,7 @@ import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'r
 import { useScreenPadding } from '../hooks/useClearance';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { t } from '../i18n';
+import { keyboardScrolling } from '../utils/focus';
 import { colors, space } from '../utils/theme';
 import LoadError from './LoadError';
 import QueryView from './QueryView';
@@ -66,6 +67,7 @@ export default function PagedList({
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...refresh} progressViewOffset={padding?.paddingTop} />}
       keyboardShouldPersistTaps="handled"
+      {...keyboardScrolling(padding)}
       contentContainerStyle={padding}
       {...list}
     />

@@ -35,7 +35,13 @@ export default function Pill({ label, icon, count, selected, role, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touch, maxWidth: '100%', justifyContent: 'center', borderRadius: radii.pill },
+  target: {
+    minHeight: sizes.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radii.xl,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.xl,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,

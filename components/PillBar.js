@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { space } from '../utils/theme';
 import Pill from './Pill';
 import Rail from './Rail';
@@ -11,6 +12,8 @@ const ROLES = {
 
 /** Pills for `options` of `{ value, label, icon?, count? }`. In `multiple` mode `value` is an array. */
 export default function PillBar({ label, options, value, onChange, mode = 'single', wrap = false }) {
+  // With large text a tab could lie wholly off the screen, with nothing to hint at it.
+  const isWrapped = (useIsCramped() && mode === 'tabs') || wrap;
   const isChosen = (option) => (mode === 'multiple' ? value.includes(option) : value === option);
 
   function choose(option) {
@@ -19,7 +22,7 @@ export default function PillBar({ label, options, value, onChange, mode = 'singl
   }
 
   const pills = (
-    <View role={ROLES[mode].group} aria-label={label} style={[styles.pills, wrap && styles.wrap]}>
+    <View role={ROLES[mode].group} aria-label={label} style={[styles.pills, isWrapped && styles.wrap]}>
       {options.map(({ value: option, ...pill }) => (
         <Pill
           key={String(option)}
@@ -31,10 +34,10 @@ export default function PillBar({ label, options, value, onChange, mode = 'singl
       ))}
     </View>
   );
-  return wrap ? pills : <Rail>{pills}</Rail>;
+  return isWrapped ? pills : <Rail>{pills}</Rail>;
 }
 
 const styles = StyleSheet.create({
   pills: { flexDirection: 'row', columnGap: space.sm },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { maxWidth: '100%', flexWrap: 'wrap' },
 });

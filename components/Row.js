@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { t } from '../i18n';
 import { sizes, space } from '../utils/theme';
 import CountBadge from './CountBadge';
@@ -20,18 +21,21 @@ export default function Row({
   label,
   ...props
 }) {
+  const isCramped = useIsCramped();
+  const valueText = value !== undefined && (
+    <Text variant="supporting" style={!isCramped && styles.value}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconWell icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Text color={tone === 'failed' ? 'danger' : 'heading'}>{title}</Text>
         {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        {isCramped && valueText}
       </View>
-      {value !== undefined && (
-        <Text variant="supporting" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isCramped && valueText}
       <CountBadge count={count} />
       {trailing}
     </>
@@ -63,5 +67,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   text: { flex: 1 },
-  value: { maxWidth: '55%' },
+  value: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -4,6 +4,7 @@ import { ScreenPaddingContext, useClearance } from '../hooks/useClearance';
 import { useDocumentTitle } from '../hooks/useDocumentTitle';
 import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { keyboardScrolling } from '../utils/focus';
 import { colors, radii, sizes, space, surfaces } from '../utils/theme';
 import ErrorBoundary from './ErrorBoundary';
 import Header from './frame/Header';
@@ -58,6 +59,7 @@ export default function Screen({
               refreshControl={
                 onRefresh && <RefreshControl {...refresh} progressViewOffset={padding.paddingTop} />
               }
+              {...keyboardScrolling(padding)}
               contentContainerStyle={[styles.content, padding]}
               {...scrollProps}
             >

@@ -11,10 +11,12 @@ export default function Section({ title, icon, action, card = false, style, chil
   return (
     <Surface style={[styles.section, style]}>
       <View style={styles.heading}>
-        {icon && <IconWell icon={icon} />}
-        <Text variant="strong" heading={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.name}>
+          {icon && <IconWell icon={icon} />}
+          <Text variant="strong" heading={2} style={styles.title}>
+            {title}
+          </Text>
+        </View>
         {action && <Button variant="quiet" compact style={styles.action} {...action} />}
       </View>
       {children}
@@ -24,7 +26,8 @@ export default function Section({ title, icon, action, card = false, style, chil
 
 const styles = StyleSheet.create({
   section: { gap: space.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flexShrink: 1 },
   action: { marginVertical: -space.sm, marginRight: -space.sm },
 });

@@ -6,6 +6,9 @@ export const SERIF_FAMILY = 'CormorantGaramond';
 /** Bars have a fixed height, so their labels follow the system text size only this far. */
 export const BAR_TEXT_SCALE = 1.3;
 
+/** Type that starts large grows less, as the system's own titles do, so that a word still fits on a line. */
+export const TEXT_SCALE_LIMITS = { display: 1.5, serifTitle: 1.5, figure: 1.5, serifHeading: 1.7, code: 1.5 };
+
 // No fontWeight here: iOS would thicken the bundled face instead of using it as drawn.
 const serif = (fontSize, lineHeight) => ({
   fontFamily: Platform.select({ web: `${SERIF_FAMILY}, Georgia, serif`, default: SERIF_FAMILY }),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import AdBanner from '../../components/ads/AdBanner';
 import EmptyState from '../../components/EmptyState';
 import LessonCard from '../../components/learn/LessonCard';
@@ -7,6 +8,7 @@ import PageTitle from '../../components/PageTitle';
 import PillBar from '../../components/PillBar';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
+import { useGridColumns } from '../../hooks/useGridColumns';
 import { useLessons } from '../../hooks/useLearn';
 import { t } from '../../i18n';
 
@@ -14,6 +16,8 @@ const ICONS = { articles: 'book-outline', videos: 'play-circle-outline' };
 
 export default function LearnScreen() {
   const [kind, setKind] = useState('articles');
+  // A lesson's card is as wide as two of a product's.
+  const columns = Math.max(1, Math.floor(useGridColumns() / 2));
   const tabs = Object.entries(ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -24,7 +28,8 @@ export default function LearnScreen() {
     <Screen documentTitle={t('learn.title')} header={<TabHeader />} layout="list">
       <PagedList
         query={useLessons(kind)}
-        renderItem={(lesson) => <LessonCard lesson={lesson} />}
+        columns={columns}
+        renderItem={(lesson) => <LessonCard lesson={lesson} style={styles.card} />}
         header={
           <>
             <PageTitle title={t('learn.title')} subtitle={t('learn.subtitle')} />
@@ -44,3 +49,7 @@ export default function LearnScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+});

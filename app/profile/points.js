@@ -1,23 +1,28 @@
 import EmptyState from '../../components/EmptyState';
 import PointsHistory from '../../components/profile/PointsHistory';
+import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SignInPrompt from '../../components/SignInPrompt';
-import { useConfig } from '../../hooks/useConfig';
+import { useConfigQuery } from '../../hooks/useConfig';
 import { useMe } from '../../hooks/useMe';
 import { t } from '../../i18n';
 
 export default function PointsScreen() {
   const { user } = useMe();
-  const { pointsActive } = useConfig();
+  const config = useConfigQuery();
 
-  if (!pointsActive) {
+  if (!config.data?.pointsActive) {
     return (
       <Screen title={t('profile.title')} backTo="/profile">
-        <EmptyState
-          icon="pause-outline"
-          title={t('profile.points.off')}
-          message={t('profile.points.offHint')}
-        />
+        <QueryView query={config}>
+          {() => (
+            <EmptyState
+              icon="pause-outline"
+              title={t('profile.points.off')}
+              message={t('profile.points.offHint')}
+            />
+          )}
+        </QueryView>
       </Screen>
     );
   }

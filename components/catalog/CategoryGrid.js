@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_KINDS } from '../../domain/product';
 import { useCategories } from '../../hooks/useCategories';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Button from '../Button';
@@ -21,6 +22,7 @@ const SHOWN_OF_A_KIND = 6;
 export default function CategoryGrid({ onChoose }) {
   const { items } = useCategories();
   const [isExpanded, setExpanded] = useState(false);
+  const tile = [styles.tile, useIsCramped() && styles.wide];
   const groups = CATEGORY_KINDS.map((kind) => ({
     kind,
     categories: items.filter((category) => category.kind === kind),
@@ -38,7 +40,7 @@ export default function CategoryGrid({ onChoose }) {
             </Text>
             <View style={styles.tiles}>
               {categories.slice(0, isExpanded ? undefined : SHOWN_OF_A_KIND).map(({ id, name }) => (
-                <Card key={id} row label={name} onPress={() => onChoose(id)} style={styles.tile}>
+                <Card key={id} row label={name} onPress={() => onChoose(id)} style={tile}>
                   <IconWell icon={ICONS[kind]} />
                   <Text variant="label" color="heading" style={styles.name}>
                     {name}
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
   group: { gap: space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: { flexBasis: '40%', flexGrow: 1, padding: 10, gap: space.sm },
+  wide: { flexBasis: '100%' },
   name: { flex: 1 },
 });

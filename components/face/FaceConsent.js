@@ -1,9 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useOnline } from '../../hooks/useOnline';
 import { t } from '../../i18n';
-import { canOpenDeviceSettings, openDeviceSettings } from '../../services/deviceSettings';
 import Button from '../Button';
-import Notice from '../Notice';
+import CameraOffNotice from '../CameraOffNotice';
 import PageTitle from '../PageTitle';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
@@ -35,16 +34,7 @@ export default function FaceConsent({ onAgreed }) {
       }
     >
       {!isOnline && <ConnectionNotice />}
-      {permission?.granted === false && (
-        <Notice
-          tone="failed"
-          title={t('face.camera.deniedTitle')}
-          message={t(canOpenDeviceSettings ? 'face.camera.deniedInSettings' : 'face.camera.deniedInBrowser')}
-          action={
-            canOpenDeviceSettings && { title: t('face.camera.openSettings'), onPress: openDeviceSettings }
-          }
-        />
-      )}
+      {permission?.granted === false && <CameraOffNotice />}
       <PageTitle title={t('face.consent.title')} subtitle={t('face.consent.message')} />
       <RowGroup>
         {Object.entries(PROMISES).map(([name, icon]) => (

@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { radii, sizes, space } from '../../utils/theme';
 import Card from '../Card';
 import VerdictLine from '../catalog/VerdictLine';
+import ItemLine from '../ItemLine';
 import Picture from '../Picture';
 import Text from '../Text';
 import FavoriteButton from './FavoriteButton';
@@ -20,15 +21,17 @@ export default function FavoriteRow({ targetType, target }) {
   const { title, detail, url } = SUMMARIES[targetType](target);
   return (
     <View style={styles.frame}>
-      <Card row href={`/${targetType}/${target.id}`} label={`${title}, ${detail}`} style={styles.card}>
-        <Picture url={url} thumbnail size={72} radius={radii.md} />
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
+      <Card href={`/${targetType}/${target.id}`} label={`${title}, ${detail}`} style={styles.card}>
+        <ItemLine
+          leading={<Picture url={url} thumbnail size={72} radius={radii.md} />}
+          title={title}
+          opens={false}
+        >
+          <Text variant="caption" numberOfLines={1}>
+            {detail}
           </Text>
-          <Text variant="caption">{detail}</Text>
           {targetType === 'product' && <VerdictLine product={target} />}
-        </View>
+        </ItemLine>
       </Card>
       <FavoriteButton targetType={targetType} target={target} style={styles.heart} />
     </View>
@@ -38,6 +41,5 @@ export default function FavoriteRow({ targetType, target }) {
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
   card: { padding: space.md, paddingRight: sizes.touch + space.sm },
-  words: { flex: 1, gap: space.xxs },
   heart: { position: 'absolute', right: space.sm },
 });

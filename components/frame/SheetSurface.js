@@ -1,17 +1,21 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
 import { colors, radii, sizes, space } from '../../utils/theme';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
 const HEIGHT_SHARE = 0.86;
-const BACKDROP_PROPS = { 'aria-hidden': true, accessible: false, tabIndex: -1 };
+// With any tab index, even -1, a browser's focus trap would stop on the backdrop.
+const BACKDROP_PROPS = { 'aria-hidden': true, accessible: false, tabIndex: null };
 
 export default function SheetSurface({ visible, onClose, onHidden, eyebrow, title, footer, children }) {
   const sheet = useRef(null);
   const { width, height } = useWindowDimensions();
+  // Pinned under large text, the buttons would leave the body no room.
+  const isFooterPinned = !useIsCramped();
   const [hideCount, setHideCount] = useState(0);
 
   // The library keeps the callbacks of its first render, so they reach the current ones through a ref and state.
@@ -64,7 +68,7 @@ export default function SheetSurface({ visible, onClose, onHidden, eyebrow, titl
         <View style={styles.header}>
           <View style={styles.titles}>
             {Boolean(eyebrow) && <Text variant="eyebrow">{eyebrow}</Text>}
-            <Text variant="serifTitle" heading={2}>
+            <Text variant="serifTitle" heading={2} numberOfLines={3}>
               {title}
             </Text>
           </View>
@@ -76,8 +80,9 @@ export default function SheetSurface({ visible, onClose, onHidden, eyebrow, titl
           contentContainerStyle={styles.body}
         >
           {children}
+          {footer && !isFooterPinned && <View style={styles.actions}>{footer}</View>}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && isFooterPinned && <View style={[styles.actions, styles.footer]}>{footer}</View>}
       </View>
     </ActionSheet>
   );
@@ -101,5 +106,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: space.xxs },
   scroll: { flexGrow: 0, flexShrink: 1 },
   body: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.md },
-  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.md },
+  actions: { gap: space.sm },
+  footer: { paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.md },
 });

@@ -2,8 +2,10 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClearance } from '../../hooks/useClearance';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
 import { savePreferences } from '../../services/preferences';
+import { keyboardScrolling } from '../../utils/focus';
 import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -38,6 +40,7 @@ const CARDS = [
 /** Three cards about the app, then the medical disclaimer. */
 export default function Onboarding() {
   const { top, bottom, side } = useClearance();
+  const isCramped = useIsCramped();
   const [position, setPosition] = useState(0);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { words, ...picture } = CARDS[position];
@@ -70,8 +73,8 @@ export default function Onboarding() {
       <View style={styles.logo}>
         <Logo />
       </View>
-      <ScrollView aria-live="polite" contentContainerStyle={styles.card}>
-        <Illustration {...picture} />
+      <ScrollView aria-live="polite" {...keyboardScrolling()} contentContainerStyle={styles.card}>
+        {!isCramped && <Illustration {...picture} />}
         <PageTitle
           align="center"
           eyebrow={t(`${words}.eyebrow`)}
@@ -92,7 +95,12 @@ export default function Onboarding() {
       {hasSaveFailed && <Notice tone="failed" message={t('onboarding.saveFailed')} />}
       <ButtonRow>
         {position > 0 && (
-          <Button variant="secondary" title={t('common.back')} onPress={() => setPosition(position - 1)} />
+          <Button
+            grow={isCramped}
+            variant="secondary"
+            title={t('common.back')}
+            onPress={() => setPosition(position - 1)}
+          />
         )}
         <Button grow {...forward} />
       </ButtonRow>

@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { chooseAvatar, removeAvatar } from '../../hooks/useProfile';
 import { describeError, t } from '../../i18n';
-import { canOpenDeviceSettings, openDeviceSettings } from '../../services/deviceSettings';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import CameraOffNotice from '../CameraOffNotice';
 import Card from '../Card';
 import Notice from '../Notice';
 
@@ -30,16 +30,7 @@ export default function AvatarEditor({ avatar }) {
       </ButtonRow>
       {Boolean(avatar.url || avatar.source) && <Button variant="quiet" {...buttonFor('remove')} />}
       {changing.error && <Notice tone="failed" message={describeError(changing.error)} />}
-      {changing.data === 'denied' && (
-        <Notice
-          tone="waiting"
-          icon="camera-outline"
-          message={t('profile.edit.cameraDenied')}
-          action={
-            canOpenDeviceSettings && { title: t('profile.edit.openSettings'), onPress: openDeviceSettings }
-          }
-        />
-      )}
+      {changing.data === 'denied' && <CameraOffNotice hasLibrary />}
     </Card>
   );
 }

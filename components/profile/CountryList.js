@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useScreenPadding } from '../../hooks/useClearance';
 import { t } from '../../i18n';
 import { countryName, findCountries } from '../../utils/countries';
+import { keyboardScrolling } from '../../utils/focus';
 import { sizes, space } from '../../utils/theme';
 import Divider from '../Divider';
 import EmptyState from '../EmptyState';
@@ -62,6 +63,7 @@ export default function CountryList({ chosen, onChoose }) {
         />
       }
       keyboardShouldPersistTaps="handled"
+      {...keyboardScrolling(padding)}
       contentContainerStyle={padding}
     />
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useUnreadRequestCount } from '../../hooks/useUnreadRequestCount';
 import { useUnreadTicketCount } from '../../hooks/useUnreadTicketCount';
 import { t } from '../../i18n';
@@ -8,14 +9,10 @@ import CountBadge from '../CountBadge';
 import IconWell from '../IconWell';
 import Text from '../Text';
 
-function Tile({ name, icon, count }) {
+function Tile({ name, icon, count, style }) {
   const title = t(`profile.links.${name}`);
   return (
-    <Card
-      href={`/${name}`}
-      label={count ? t('profile.withUpdates', { title, count }) : title}
-      style={styles.tile}
-    >
+    <Card href={`/${name}`} label={count ? t('profile.withUpdates', { title, count }) : title} style={style}>
       <View style={styles.top}>
         <IconWell icon={icon} size={40} />
         <CountBadge count={count} />
@@ -32,16 +29,19 @@ function Tile({ name, icon, count }) {
 
 /** The two places where staff answer the shopper, each with its unread marker. */
 export default function FollowUpTiles() {
+  const isCramped = useIsCramped();
+  const tile = !isCramped && styles.tile;
   return (
-    <View style={styles.tiles}>
-      <Tile name="requests" icon="shield-checkmark-outline" count={useUnreadRequestCount()} />
-      <Tile name="tickets" icon="chatbubbles-outline" count={useUnreadTicketCount()} />
+    <View style={[styles.tiles, !isCramped && styles.row]}>
+      <Tile name="requests" icon="shield-checkmark-outline" count={useUnreadRequestCount()} style={tile} />
+      <Tile name="tickets" icon="chatbubbles-outline" count={useUnreadTicketCount()} style={tile} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: space.md },
+  tiles: { gap: space.md },
+  row: { flexDirection: 'row' },
   tile: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
 });

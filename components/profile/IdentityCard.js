@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useShownProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';
@@ -10,14 +11,17 @@ import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
 import UnsentChanges from './UnsentChanges';
 
+const LONG_NAME = 16;
+
 export default function IdentityCard({ user }) {
   const { displayName, avatar, changes } = useShownProfile(user);
+  const isCramped = useIsCramped();
   return (
     <>
-      <Card row>
+      <Card row={!isCramped}>
         <Avatar size={76} {...avatar} />
-        <View style={styles.words}>
-          <Text variant="serifTitle" heading={2} numberOfLines={3}>
+        <View style={[styles.words, !isCramped && styles.fill]}>
+          <Text variant={displayName.length > LONG_NAME ? 'serifHeading' : 'serifTitle'} heading={2}>
             {displayName}
           </Text>
           <Text variant="caption">{t('profile.memberSince', { date: formatDate(user.createdAt) })}</Text>
@@ -35,6 +39,7 @@ export default function IdentityCard({ user }) {
           icon="create-outline"
           label={t('profile.edit.title')}
           href="/profile/edit"
+          style={isCramped && styles.corner}
         />
       </Card>
       <UnsentChanges entries={changes} />
@@ -43,5 +48,7 @@ export default function IdentityCard({ user }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: space.xxs },
+  words: { gap: space.xxs },
+  fill: { flex: 1 },
+  corner: { position: 'absolute', top: space.lg, right: space.lg },
 });

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePendingDecision } from '../../hooks/useReports';
 import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
-import { sizes, space } from '../../utils/theme';
+import { sizes } from '../../utils/theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import CapsuleRow from '../CapsuleRow';
 import Card from '../Card';
-import Icon from '../Icon';
 import IconWell from '../IconWell';
+import ItemLine from '../ItemLine';
 import PendingWrite from '../PendingWrite';
 import Pressable from '../Pressable';
 import StatusCapsule from '../StatusCapsule';
@@ -32,14 +33,11 @@ export default function ReportCaseCard({ reportCase, onDecide }) {
   return (
     <Card role="article">
       <Pressable label={`${title}, ${age}`} href={href} style={styles.heading}>
-        <IconWell icon={ICONS[targetType]} size={40} />
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
+        <ItemLine leading={<IconWell icon={ICONS[targetType]} size={40} />} title={title}>
           <Text variant="caption">{age}</Text>
-        </View>
-        <Icon name="chevron-forward" size={18} color="chevron" />
+        </ItemLine>
       </Pressable>
-      <View style={styles.reasons}>
+      <CapsuleRow>
         {autoHidden && (
           <StatusCapsule tone="failed" icon="eye-off-outline" label={t('reports.queue.autoHidden')} />
         )}
@@ -50,7 +48,7 @@ export default function ReportCaseCard({ reportCase, onDecide }) {
             label={t('reports.queue.reasonCount', { reason: reasonName(reason), count })}
           />
         ))}
-      </View>
+      </CapsuleRow>
       <ReportedContent reportCase={reportCase} />
       {notes.map((report) => (
         <Text key={report.id} variant="note">
@@ -78,7 +76,5 @@ export default function ReportCaseCard({ reportCase, onDecide }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  heading: { minHeight: sizes.touch },
 });

@@ -1,9 +1,10 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
-import { canOpenDeviceSettings, openDeviceSettings } from '../../services/deviceSettings';
 import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';
+import CameraOffNotice from '../CameraOffNotice';
 import FieldError from '../FieldError';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
@@ -23,7 +24,7 @@ const PROMPTS = [
 function Slot({ prompt, photo, isBusy, onTake, onRemove }) {
   const slot = t(`requests.form.slots.${prompt.name}`);
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, useIsCramped() && styles.halfWidth]}>
       {photo ? (
         <>
           <RequestPhoto photo={photo} label={t('requests.form.takenPhoto', { slot })} style={styles.tile} />
@@ -56,10 +57,6 @@ function Slot({ prompt, photo, isBusy, onTake, onRemove }) {
 /** The form's four photo tiles. `slots` comes from `usePhotoSlots`. */
 export default function PhotoSlots({ control, slots }) {
   const { field, fieldState } = useController({ control, name: 'photos' });
-  const settings = canOpenDeviceSettings && {
-    title: t('requests.form.settings'),
-    onPress: openDeviceSettings,
-  };
 
   return (
     <Section card icon="camera-outline" title={t('requests.fields.photoUrls')}>
@@ -78,9 +75,7 @@ export default function PhotoSlots({ control, slots }) {
       </View>
       <FieldError message={fieldState.error && t('requests.form.photosMissing')} />
       {slots.problem === 'unreadable' && <Notice tone="failed" message={t('errors.not_an_image')} />}
-      {slots.problem === 'denied' && (
-        <Notice tone="failed" message={t('requests.form.cameraDenied')} action={settings} />
-      )}
+      {slots.problem === 'denied' && <CameraOffNotice hasLibrary />}
       {field.value.includes(null) && (
         <Button
           compact
@@ -96,8 +91,9 @@ export default function PhotoSlots({ control, slots }) {
 }
 
 const styles = StyleSheet.create({
-  slots: { flexDirection: 'row', gap: space.sm },
-  slot: { flex: 1, gap: space.xs },
+  slots: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  slot: { flexGrow: 1, flexBasis: '20%', gap: space.xs },
+  halfWidth: { flexBasis: '40%' },
   tile: { aspectRatio: 1, borderRadius: radii.md },
   empty: {
     alignItems: 'center',

@@ -4,7 +4,6 @@ import { formatAge, formatDate } from '../../utils/dates';
 import { space } from '../../utils/theme';
 import Card from '../Card';
 import Divider from '../Divider';
-import Icon from '../Icon';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
 import RequestHeading from './RequestHeading';
@@ -17,9 +16,7 @@ export default function RequestCard({ request }) {
 
   return (
     <Card href={`/requests/${id}`} label={label.join(', ')}>
-      <RequestHeading photo={photoUrls[0]} name={name} caption={`${brand} · ${sentOn}`}>
-        <Icon name="chevron-forward" size={18} color="chevron" />
-      </RequestHeading>
+      <RequestHeading photo={photoUrls[0]} name={name} brand={brand} caption={sentOn} />
       <Divider />
       <View style={styles.footer}>
         <RequestStatus status={status} />

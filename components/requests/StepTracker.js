@@ -5,6 +5,8 @@ import Icon from '../Icon';
 import Text from '../Text';
 
 const DOT = 26;
+// Three labels share one line, and the timeline below says the same at full size.
+const LABEL_SCALE = 1.6;
 const SENT = { label: 'steps.sent', icon: 'checkmark', fill: colors.primary };
 const REVIEWED = { label: 'steps.review', icon: 'checkmark', fill: colors.primary };
 const UNDECIDED = { label: 'steps.decision' };
@@ -40,7 +42,11 @@ export default function StepTracker({ status }) {
             </View>
             <Link leadsTo={steps[index + 1]} isShown={index < steps.length - 1} />
           </View>
-          <Text variant={index === current ? 'labelSmall' : 'caption'} align="center">
+          <Text
+            variant={index === current ? 'labelSmall' : 'caption'}
+            align="center"
+            maxFontSizeMultiplier={LABEL_SCALE}
+          >
             {t(`requests.${step.label}`)}
           </Text>
         </View>

@@ -11,7 +11,13 @@ export default function UnsentRequestCard({ entry }) {
     entry.command === 'request.edit' ? `/requests/${id}/edit` : `/requests/new?entry=${entry.id}`;
   return (
     <Card>
-      <RequestHeading photo={photos[0]} name={name} caption={`${brand} · ${formatDate(entry.createdAt)}`} />
+      <RequestHeading
+        photo={photos[0]}
+        name={name}
+        brand={brand}
+        caption={formatDate(entry.createdAt)}
+        opens={false}
+      />
       <PendingWrite entry={entry} onEdit={() => router.push(formHref)} />
     </Card>
   );

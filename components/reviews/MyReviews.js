@@ -23,7 +23,7 @@ export default function MyReviews({ header }) {
           editLabel={t('reviews.mine.editLabel', { name: product.name })}
           heading={
             <Pressable
-              label={[product.brand, product.name].filter(Boolean).join(', ')}
+              label={[product.name, product.brand].filter(Boolean).join(', ')}
               href={`/product/${product.id}`}
               style={styles.product}
             >

@@ -8,6 +8,9 @@ import { sizes, space } from '../../utils/theme';
 import Button from '../Button';
 import FormField from '../FormField';
 
+// All thirteen digits stay in view beside the button.
+const DIGITS_SCALE = 1.3;
+
 const schema = z.object({ barcode: barcodeText });
 
 /** Manual entry. `onCode` hears only of valid codes, so an invalid one costs no request. */
@@ -30,6 +33,7 @@ export default function BarcodeForm({ digits = '', label, autoFocus, onCode }) {
         label={label}
         hideLabel
         placeholder={t('scan.manual.placeholder')}
+        maxFontSizeMultiplier={DIGITS_SCALE}
         inputMode="numeric"
         returnKeyType="done"
         autoComplete="off"

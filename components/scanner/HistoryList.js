@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import { useScreenPadding } from '../../hooks/useClearance';
 import { t } from '../../i18n';
+import { keyboardScrolling } from '../../utils/focus';
 import { space } from '../../utils/theme';
 import CatalogCopyCard from '../catalogCopy/CatalogCopyCard';
 import EmptyState from '../EmptyState';
@@ -24,6 +25,7 @@ export default function HistoryList({ entries, isLoaded }) {
       renderItem={({ item }) => <HistoryRow entry={item} />}
       ListHeaderComponent={<CatalogCopyCard />}
       ListEmptyComponent={isLoaded ? empty : <SkeletonCards />}
+      {...keyboardScrolling(padding)}
       contentContainerStyle={[styles.list, padding]}
     />
   );

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { entryHref } from '../../services/scanner/links';
 import { formatAge } from '../../utils/dates';
 import { radii, space } from '../../utils/theme';
+import CapsuleRow from '../CapsuleRow';
 import Card from '../Card';
-import Icon from '../Icon';
+import ItemLine from '../ItemLine';
 import Picture from '../Picture';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
@@ -17,25 +18,23 @@ export default function HistoryRow({ entry }) {
   const label = [name ?? digits, t(`scan.outcomes.${outcome}`), news, when].filter(Boolean).join(', ');
 
   return (
-    <Card row label={label} href={entryHref(entry)} style={styles.row}>
-      <Picture url={imageUrl} thumbnail size={60} radius={radii.md} fallbackIcon="barcode-outline" />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {name ?? digits}
-        </Text>
-        <View style={styles.capsules}>
+    <Card label={label} href={entryHref(entry)} style={styles.row}>
+      <ItemLine
+        title={name ?? digits}
+        leading={
+          <Picture url={imageUrl} thumbnail size={60} radius={radii.md} fallbackIcon="barcode-outline" />
+        }
+      >
+        <CapsuleRow>
           <OutcomeCapsule outcome={outcome} />
-          {news && <StatusCapsule plain tone="ink" label={news} />}
-        </View>
+          {news && <StatusCapsule tone="ink" icon="notifications" label={news} />}
+        </CapsuleRow>
         <Text variant="caption">{when}</Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      </ItemLine>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { padding: space.md },
-  words: { flex: 1, gap: space.xs },
-  capsules: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

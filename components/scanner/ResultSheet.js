@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { VERDICTS, narrowCode } from '../../domain/scan';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
 import { retryScan, startScan } from '../../services/scanner/currentScan';
 import { colors, space } from '../../utils/theme';
@@ -87,12 +88,13 @@ export default function ResultSheet({ scan, result, visible, onDismiss, onClosed
 }
 
 function Explanation({ outcome }) {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.line}>
       {outcome === 'loading' ? (
         <ActivityIndicator aria-hidden color={colors.accent} />
       ) : (
-        <IconWell round size={48} {...OUTCOME_LOOKS[outcome]} />
+        !isCramped && <IconWell round size={48} {...OUTCOME_LOOKS[outcome]} />
       )}
       <Text variant="supporting" role="status" style={styles.fill}>
         {t(`scan.sheet.${outcome}.message`)}

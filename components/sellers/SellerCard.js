@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
-import { radii, space } from '../../utils/theme';
+import { radii } from '../../utils/theme';
+import CapsuleRow from '../CapsuleRow';
 import Card from '../Card';
-import Icon from '../Icon';
+import ItemLine from '../ItemLine';
 import Picture from '../Picture';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
@@ -13,21 +13,22 @@ export default function SellerCard({ seller }) {
   const note = distanceKm === undefined ? priceText : t('sellers.distance', { km: distanceKm.toFixed(1) });
 
   return (
-    <Card row href={`/seller/${id}`} label={[name, addressText, note].filter(Boolean).join(', ')}>
-      <Picture url={logoUrl} thumbnail size={44} radius={radii.md} fallbackIcon="storefront-outline" />
-      <View style={styles.words}>
-        <Text variant="strong">{name}</Text>
+    <Card href={`/seller/${id}`} label={[name, addressText, note].filter(Boolean).join(', ')}>
+      <ItemLine
+        title={name}
+        leading={
+          <Picture url={logoUrl} thumbnail size={44} radius={radii.md} fallbackIcon="storefront-outline" />
+        }
+      >
         <Text variant="caption" numberOfLines={2}>
           {addressText}
         </Text>
-        {Boolean(note) && <StatusCapsule plain tone="accent" label={note} style={styles.note} />}
-      </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+        {Boolean(note) && (
+          <CapsuleRow>
+            <StatusCapsule plain tone="accent" label={note} />
+          </CapsuleRow>
+        )}
+      </ItemLine>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1, gap: space.xxs },
-  note: { marginTop: space.xs },
-});

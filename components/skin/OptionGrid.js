@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { colors, radii, space, surfaces } from '../../utils/theme';
 import Icon from '../Icon';
 import Pressable from '../Pressable';
@@ -6,6 +7,7 @@ import Text from '../Text';
 
 /** Any number of answers out of `options` of `{ value, label, icon }`, as tiles in two columns. */
 export default function OptionGrid({ label, options, value, onChange }) {
+  const isCramped = useIsCramped();
   const toggle = (option) =>
     onChange(value.includes(option) ? value.filter((other) => other !== option) : [...value, option]);
 
@@ -21,7 +23,7 @@ export default function OptionGrid({ label, options, value, onChange }) {
             checked={isChosen}
             haptic="tick"
             onPress={() => toggle(option.value)}
-            style={[styles.tile, isChosen && styles.chosen]}
+            style={[styles.tile, isCramped && styles.wide, isChosen && styles.chosen]}
           >
             <Icon name={option.icon} size={28} color={isChosen ? 'accent' : 'supporting'} />
             <Text variant="label" align="center" color={isChosen ? 'accent' : 'heading'}>
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 2,
   },
+  wide: { flexBasis: '100%' },
   chosen: { borderColor: colors.primary, backgroundColor: colors.accentWash },
   mark: { position: 'absolute', top: space.sm, right: space.sm },
 });

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
 import { countAnswers, isComplete } from '../../domain/skinProfile';
 import { useSkinProfile } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
-import { space } from '../../utils/theme';
+import CapsuleRow from '../CapsuleRow';
 import Card from '../Card';
-import Icon from '../Icon';
 import IconWell from '../IconWell';
+import ItemLine from '../ItemLine';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
 import { chosenOptions, describeProgress, describeSkinType, optionLabel } from './answerText';
@@ -25,25 +24,17 @@ export default function SkinSummary() {
   );
 
   return (
-    <Card row href="/skin" label={[t('skin.title'), state, ...concerns].filter(Boolean).join(', ')}>
-      <IconWell icon="sparkles-outline" size={40} />
-      <View style={styles.words}>
-        <Text variant="strong">{t('skin.title')}</Text>
+    <Card href="/skin" label={[t('skin.title'), state, ...concerns].filter(Boolean).join(', ')}>
+      <ItemLine leading={<IconWell icon="sparkles-outline" size={40} />} title={t('skin.title')}>
         {state && <Text variant="caption">{state}</Text>}
         {concerns.length > 0 && (
-          <View style={styles.concerns}>
+          <CapsuleRow>
             {concerns.map((concern) => (
               <StatusCapsule key={concern} plain tone="accent" label={concern} />
             ))}
-          </View>
+          </CapsuleRow>
         )}
-      </View>
-      <Icon name="chevron-forward" size={18} color="chevron" />
+      </ItemLine>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1, gap: space.xxs },
-  concerns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
-});

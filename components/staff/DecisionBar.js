@@ -18,6 +18,7 @@ export default function DecisionBar({ isBusy, onApprove, onNote }) {
 
   const noteButton = (decision, variant) => (
     <Button
+      grow
       variant={variant}
       title={t(`staff.decision.${decision}`)}
       disabled={isBusy}

@@ -6,7 +6,6 @@ import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
-import Icon from '../Icon';
 import PagedList from '../PagedList';
 import RequestHeading from '../requests/RequestHeading';
 import StatusCapsule from '../StatusCapsule';
@@ -26,10 +25,9 @@ function QueueCard({ request, filters }) {
       <RequestHeading
         photo={photoUrls[0]}
         name={name}
-        caption={`${brand}\n${printedBarcode(barcode, symbology)} · ${age}`}
-      >
-        <Icon name="chevron-forward" size={18} color="chevron" />
-      </RequestHeading>
+        brand={brand}
+        caption={`${printedBarcode(barcode, symbology)} · ${age}`}
+      />
       {peopleCount > 1 && <StatusCapsule tone="accent" icon="people" label={people} />}
     </Card>
   );

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
-import { space } from '../../utils/theme';
+import CapsuleRow from '../CapsuleRow';
 import Card from '../Card';
-import Icon from '../Icon';
 import IconWell from '../IconWell';
+import ItemLine from '../ItemLine';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
 import { describeCategory } from './categories';
@@ -20,26 +19,16 @@ export default function TicketCard({
   const spoken = [subject, status && describeStatus(status), isUnread && t('tickets.unread'), ...details];
 
   return (
-    <Card row {...(href && { href, label: spoken.filter(Boolean).join(', ') })}>
-      <IconWell icon={icon} size={44} />
-      <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
-          {subject}
-        </Text>
+    <Card {...(href && { href, label: spoken.filter(Boolean).join(', ') })}>
+      <ItemLine leading={<IconWell icon={icon} size={44} />} title={subject} opens={Boolean(href)}>
         <Text variant="caption">{details.join(' · ')}</Text>
         {status && (
-          <View style={styles.states}>
+          <CapsuleRow>
             <TicketStatus status={status} />
-            {isUnread && <StatusCapsule tone="ink" label={t('tickets.unread')} />}
-          </View>
+            {isUnread && <StatusCapsule tone="ink" icon="notifications" label={t('tickets.unread')} />}
+          </CapsuleRow>
         )}
-      </View>
-      {href && <Icon name="chevron-forward" size={18} color="chevron" />}
+      </ItemLine>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1, gap: space.xxs },
-  states: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
-});
