@@ -1,21 +1,12 @@
-import path from 'node:path';
-import { ROOT } from '../scripts/support.js';
-import { listFiles } from '../scripts/web/sources.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
+import { ROUTES } from './support/routes.js';
 
 const tab = (page, name) => page.getByRole('tablist', { name: 'Main' }).getByRole('tab', { name });
 
 /** The address of every file in app/, with a made-up id wherever one is needed. */
-const ADDRESSES = listFiles(path.join(ROOT, 'app'))
-  .map((file) => path.relative(path.join(ROOT, 'app'), file).replaceAll(path.sep, '/'))
-  .filter((file) => !/(^|\/)[_+]/.test(file))
-  .map(
-    (file) =>
-      `/${file}`
-        .replace('/(tabs)', '')
-        .replace(/(\/index)?\.js$/, '')
-        .replace(/\[\w+\]/g, 'none') || '/',
-  );
+const ADDRESSES = ROUTES.filter((route) => route !== '/+not-found').map((route) =>
+  route.replace('[id]', 'none'),
+);
 
 test.describe('a first visit', () => {
   test.use({ onboarded: false, sample: false });

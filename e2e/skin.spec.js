@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { launchOptions } from './support/browser.js';
+import { fakeCameraArguments, launchOptions } from './support/browser.js';
 import { expect, expectAccessible, screenshot, test as base } from './support/fixtures.js';
 
 const DRAWN_FACE = 'tests/fixtures/drawnFace.svg';
@@ -13,12 +13,7 @@ const test = base.extend({
     await provide(async (image) => {
       const clip = testInfo.outputPath('camera.mjpeg');
       await writeFile(clip, await image.jpeg({ quality: 95 }).toBuffer());
-      const args = [
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-        `--use-file-for-fake-video-capture=${clip}`,
-      ];
-      browser = await chromium.launch(launchOptions({ args }));
+      browser = await chromium.launch(launchOptions({ args: fakeCameraArguments(clip) }));
       const page = await openPage({ browser });
       const requests = [];
       page.on('request', (request) => requests.push(request));

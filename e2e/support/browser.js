@@ -23,6 +23,13 @@ export function launchOptions({ args = [] } = {}) {
   return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...args] };
 }
 
+/** Chromium's arguments for a camera that plays the file `film`, or to which access `isDenied`. */
+export const fakeCameraArguments = (film, { isDenied = false } = {}) => [
+  '--use-fake-device-for-media-stream',
+  `--use-fake-ui-for-media-stream${isDenied ? '=deny' : ''}`,
+  `--use-file-for-fake-video-capture=${film}`,
+];
+
 /** Resolves once the page has fetched every screen, after which it can be taken offline. */
 export async function routesLoaded(page) {
   await page.waitForFunction(() => performance.getEntriesByName('routes-loaded').length > 0);

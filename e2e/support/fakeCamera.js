@@ -4,7 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
 import { drawBarcode } from '../../tests/support/barcodePhotos.js';
-import { launchOptions } from './browser.js';
+import { fakeCameraArguments, launchOptions } from './browser.js';
 
 const WIDTH = 640;
 const HEIGHT = 480;
@@ -57,11 +57,7 @@ export async function launchFakeCamera({ isDenied = false } = {}) {
   }
 
   await show();
-  const args = [
-    '--use-fake-device-for-media-stream',
-    `--use-fake-ui-for-media-stream${isDenied ? '=deny' : ''}`,
-    `--use-file-for-fake-video-capture=${film}`,
-  ];
+  const args = fakeCameraArguments(film, { isDenied });
   const browser = await chromium.launch(launchOptions({ args }));
 
   async function close() {
