@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { PHOTO_LIMIT_BYTES } from '../../domain/limits.js';
 import { Refusal } from '../errors.js';
 
-const UPLOADS_AT_ONCE = 8;
+// This bounds the wait for the decoder.
+const UPLOADS_AT_ONCE = 32;
 // An upload is held in memory until it is decoded. Memory belongs to the process, so all routes share this.
 const HELD_LIMIT_BYTES = 2.5 * PHOTO_LIMIT_BYTES;
 let heldBytes = 0;

@@ -159,6 +159,8 @@ for (const engine of ['sqlite', 'postgres']) {
           String(statuses),
         );
       }
+      const ordinary = await testPhoto({ width: 2000, height: 1500 });
+      await Promise.all(Array.from({ length: 30 }, () => succeeding(person.upload(ordinary))));
       const peak = peakMemory();
       t.diagnostic(`peak ${peak} MB`);
       assert.ok(peak > 50 && peak < MEMORY_LIMIT_MB, `${peak} MB`);
