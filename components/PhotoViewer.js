@@ -4,6 +4,9 @@ import { mediaSource } from '../services/media';
 import { colors } from '../utils/theme';
 import PhotoViewerBar from './frame/PhotoViewerBar';
 
+// Android's Image sends `headers` only from a list of sources, while the viewer measures by `uri` and `headers`.
+const viewerSource = (source) => Object.assign([source], source);
+
 /** Full-screen photos with pinch and swipe. Open while `index` is a position in `urls`. */
 export default function PhotoViewer({ urls, index, isPrivate = false, onClose }) {
   const count = urls.length;
@@ -16,7 +19,7 @@ export default function PhotoViewer({ urls, index, isPrivate = false, onClose })
   return (
     <ImageViewing
       visible
-      images={urls.map((url) => mediaSource(url, { isPrivate }))}
+      images={urls.map((url) => viewerSource(mediaSource(url, { isPrivate })))}
       keyExtractor={(_, position) => String(position)}
       imageIndex={index}
       backgroundColor={colors.ink}

@@ -1,5 +1,7 @@
 import { useEvent } from 'expo';
+import { useIsFocused } from 'expo-router';
 import { VideoView, useVideoPlayer } from 'expo-video';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMediaSource } from '../../hooks/useMediaSource';
 import { t } from '../../i18n';
@@ -10,6 +12,12 @@ import Notice from '../Notice';
 export default function VideoPlayer({ video, onRetry }) {
   const player = useVideoPlayer(useMediaSource(video.streamUrl));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  // A covered screen stays mounted, and its sound would go on.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   if (status === 'error') {
     return (

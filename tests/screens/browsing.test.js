@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { router } from 'expo-router';
+import { currentPath, openApp, press, restartApp, setOnline } from '../support/app';
 import { disk } from '../support/device/fileSystem';
 import { bundledAsset, location } from '../support/device/places';
 import { video } from '../support/device/video';
@@ -12,7 +13,6 @@ import { signInThroughScreen } from '../support/signInScreen';
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
 const MANHATTAN = { id: 'manhattan', name: 'Corner Shop', lat: 40.73, lng: -73.99, hours: 'Daily 9–5' };
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 let content;
 
 beforeEach(async () => {
@@ -160,7 +160,7 @@ test('an article shows markup as text, opens only safe links, and reads offline'
   expect(await screen.findByText('gently')).toBeOnTheScreen();
 });
 
-test('a video streams from our API, and one that fails can be tried again', async () => {
+test('a video streams from our API, can be tried again after failing, and pauses when covered', async () => {
   await content.seedVideo(standIn.context, { id: 'clip', title: 'A clip' });
   video.status = 'error';
   await openApp('/learn');
@@ -172,4 +172,8 @@ test('a video streams from our API, and one that fails can be tried again', asyn
   await press('Try again');
   expect(screen.queryByText("Couldn't play this video")).toBeNull();
   expect(video.sources.at(-1)).toEqual({ uri: `${standIn.origin}/api/v1/media/test.mp4` });
+
+  expect(video.pauses).toBe(0);
+  act(() => router.push('/history'));
+  await waitFor(() => expect(video.pauses).toBe(1));
 });

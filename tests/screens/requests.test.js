@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { Image } from 'react-native';
+import { currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
 import { disk } from '../support/device/fileSystem';
 import { network } from '../support/device/network';
 import { picker } from '../support/device/pictures';
 import { requestActions } from '../support/requestActions';
-import { expectPhotoCount, fillSubmission, press, type } from '../support/requestScreens';
+import { expectPhotoCount, fillSubmission } from '../support/requestScreens';
 import { signInThroughScreen } from '../support/signInScreen';
 
 const BARCODE = '036000291452';
@@ -71,6 +72,21 @@ test('acceptance check 3: a second attempt opens the first, from a rescan or fro
   await arriveAt(`/requests/${first.id}`);
 });
 
+test("the full-screen viewer gives its owner's token in the form that both systems send", async () => {
+  const request = await actions.open(shopper);
+  await openApp(`/requests/${request.id}`, { as: shopper });
+  const measure = jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
+  await press('Photo 1');
+
+  const source = {
+    uri: standIn.origin + request.photoUrls[0],
+    headers: { authorization: `Bearer ${shopper.token}` },
+  };
+  expect(measure.mock.calls[0].slice(0, 2)).toEqual([source.uri, source.headers]);
+  const drawn = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source[0]);
+  expect(drawn).toContainEqual(source);
+});
+
 test('an offline request keeps its photos through a restart and a lost reply, and arrives once', async () => {
   await submitOffline(4);
   await restartApp('/');
@@ -134,6 +150,7 @@ test('the draft outlasts a bad photo, a refused camera and Android closing the a
   await openApp(FORM, { as: shopper });
   await fillSubmission(1);
   picker.assets = [new Uint8Array([1, 2, 3])];
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await press('Take photo: Barcode');
   await screen.findByText(/isn't a photo we can read/);
   picker.isCameraAllowed = false;

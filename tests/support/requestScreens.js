@@ -1,14 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, type } from './app';
 import { picker } from './device/pictures';
-
-/** Presses a control as soon as it is there and enabled. */
-export async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export const expectPhotoCount = (count) =>
   waitFor(() => expect(screen.queryAllByRole('button', { name: /^Remove photo/ })).toHaveLength(count));
