@@ -1,28 +1,29 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
-import { useSessionStore } from '../stores/session';
+import { useIsFocused, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useWantedReport } from '../stores/report';
+import { useSelection } from './useSelection';
 import { useSignInGate } from './useSignInGate';
 
-const isSignedIn = () => Boolean(useSessionStore.getState().user);
-
-/** Whether a Report sheet is open. A guest is sent to sign in first, and finds it open on coming back. */
-export function useReportSheet() {
+/** A screen's Report sheet for one type of target. A guest signs in first, and finds it open on coming back. */
+export function useReportSheet(targetType) {
   const gate = useSignInGate();
-  const [isOpen, setIsOpen] = useState(false);
-  const isAwaitingSignIn = useRef(false);
+  const { selected, isOpen, open, close } = useSelection();
+  const wanted = useWantedReport((state) => state.wanted);
+  const pathname = usePathname();
+  const isWantedHere = useIsFocused() && wanted?.targetType === targetType && wanted.from === pathname;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isAwaitingSignIn.current && isSignedIn()) setIsOpen(true);
-      isAwaitingSignIn.current = false;
-    }, []),
-  );
+  const openWanted = useEffectEvent(() => {
+    open(wanted.targetId);
+    useWantedReport.setState({ wanted: null });
+  });
+  useEffect(() => {
+    if (isWantedHere) openWanted();
+  }, [isWantedHere]);
 
-  function open() {
-    if (isSignedIn()) return setIsOpen(true);
-    isAwaitingSignIn.current = true;
-    return gate({});
-  }
-
-  return { isOpen, open, close: () => setIsOpen(false) };
+  return {
+    targetId: selected,
+    isOpen,
+    close,
+    open: (targetId) => gate({ report: { targetType, targetId } }),
+  };
 }

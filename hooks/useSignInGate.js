@@ -1,34 +1,36 @@
 import { router, usePathname } from 'expo-router';
+import { SIGN_IN_PATH } from '../domain/signIn';
 import { describeError } from '../i18n';
 import { clearIntent, readIntent, saveIntent } from '../services/intent';
 import { saveSession } from '../services/session';
+import { useWantedReport } from '../stores/report';
 import { useSessionStore } from '../stores/session';
 import { showToast } from '../stores/toast';
+import { goBack } from '../utils/navigation';
 import { queueWrite } from './useOutbox';
 
-async function act({ href, write }) {
+async function act({ from, href, write, report }) {
   if (write) await queueWrite(write.command, write.payload).catch((error) => showToast(describeError(error)));
   if (href) router.push(href);
+  if (report) useWantedReport.setState({ wanted: { ...report, from } });
 }
 
 /**
- * `gate({ href })` opens a screen and `gate({ write: { command, payload } })` queues a write: at once
- * for a signed-in user, and after sign-in for a guest. `gate({})` only signs in.
+ * `gate({ href })` opens a screen, `gate({ write: { command, payload } })` queues a write and `gate({ report })`
+ * opens a Report sheet: at once for a signed-in user, and after sign-in for a guest. `gate({})` only signs in.
  */
 export function useSignInGate() {
   const from = usePathname();
-  return async ({ href, write } = {}) => {
-    if (useSessionStore.getState().user) return act({ href, write });
+  return async (action = {}) => {
+    const intent = { from, ...action };
+    if (useSessionStore.getState().user) return act(intent);
     // An action that was interrupted by a restart is still wanted.
-    if (href || write || !(await readIntent())) await saveIntent({ from, href, write });
-    router.navigate('/auth/sign-in');
+    if (Object.values(action).some(Boolean) || !(await readIntent())) await saveIntent(intent);
+    router.navigate(SIGN_IN_PATH);
   };
 }
 
-function leaveSignIn(intent) {
-  if (router.canGoBack()) router.back();
-  else router.replace(intent?.from ?? '/');
-}
+const leaveSignIn = (intent) => goBack(intent?.from);
 
 async function takeIntent() {
   const intent = await readIntent();
@@ -38,8 +40,9 @@ async function takeIntent() {
 
 const signInExit = {
   async finish(session) {
-    const intent = await takeIntent();
+    // In this order, a keychain that refuses the session leaves the action for the next try.
     await saveSession(session);
+    const intent = await takeIntent();
     leaveSignIn(intent);
     if (intent) await act(intent);
   },

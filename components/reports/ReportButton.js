@@ -8,7 +8,7 @@ import ReportSheet from './ReportSheet';
 
 /** Reports a product or a seller. */
 export default function ReportButton({ targetType, targetId }) {
-  const sheet = useReportSheet();
+  const sheet = useReportSheet(targetType);
   return (
     <View style={styles.report}>
       <PendingReport targetId={targetId} />
@@ -18,7 +18,7 @@ export default function ReportButton({ targetType, targetId }) {
         icon="flag-outline"
         title={t('reports.action')}
         label={t(`reports.title.${targetType}`)}
-        onPress={sheet.open}
+        onPress={() => sheet.open(targetId)}
       />
       <ReportSheet targetType={targetType} targetId={targetId} sheet={sheet} />
     </View>

@@ -10,13 +10,20 @@ import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
 
 /** What a reader can do about a review. A list has one of these, since its rows come and go under an open sheet. */
-export default function ReviewOptions({ review, visible, onClose }) {
-  const reportSheet = useReportSheet();
+export default function ReviewOptions({ review, ...menu }) {
+  const sheet = useReportSheet('review');
+  return (
+    <>
+      {review && <Menu review={review} onReport={() => sheet.open(review.id)} {...menu} />}
+      <ReportSheet key={sheet.targetId} targetType="review" targetId={sheet.targetId} sheet={sheet} />
+    </>
+  );
+}
+
+function Menu({ review, visible, onClose, onReport }) {
   const { user } = useSession();
   const setReviewerHidden = useSetReviewerHidden();
   const chosen = useRef(null);
-  if (!review) return null;
-
   const name = review.displayName ?? t('reviews.formerUser');
 
   async function hide() {
@@ -38,26 +45,23 @@ export default function ReviewOptions({ review, visible, onClose }) {
   }
 
   return (
-    <>
-      <Sheet visible={visible} title={t('reviews.menu.title', { name })} onClose={onClose} onClosed={finish}>
-        <RowGroup>
+    <Sheet visible={visible} title={t('reviews.menu.title', { name })} onClose={onClose} onClosed={finish}>
+      <RowGroup>
+        <Row
+          icon="flag-outline"
+          title={t('reviews.menu.report')}
+          subtitle={t('reviews.menu.reportHint')}
+          onPress={() => choose(onReport)}
+        />
+        {Boolean(review.userId) && (
           <Row
-            icon="flag-outline"
-            title={t('reviews.menu.report')}
-            subtitle={t('reviews.menu.reportHint')}
-            onPress={() => choose(reportSheet.open)}
+            icon="eye-off-outline"
+            title={t('reviews.menu.hide')}
+            subtitle={t('reviews.menu.hideHint')}
+            onPress={() => choose(hide)}
           />
-          {Boolean(review.userId) && (
-            <Row
-              icon="eye-off-outline"
-              title={t('reviews.menu.hide')}
-              subtitle={t('reviews.menu.hideHint')}
-              onPress={() => choose(hide)}
-            />
-          )}
-        </RowGroup>
-      </Sheet>
-      <ReportSheet key={review.id} targetType="review" targetId={review.id} sheet={reportSheet} />
-    </>
+        )}
+      </RowGroup>
+    </Sheet>
   );
 }

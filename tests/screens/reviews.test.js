@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
 import { REVIEW_TEXT, reviewActions } from '../support/reviews';
-import { signInThroughScreen } from '../support/signInScreen';
+import { askForCode, signInThroughScreen, typeCode } from '../support/signInScreen';
 
 let product;
 let actions;
@@ -11,8 +11,6 @@ beforeEach(async () => {
   actions = reviewActions(standIn);
 });
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 const arriveAt = (path) => waitFor(() => expect(currentPath()).toBe(path));
 
@@ -45,6 +43,20 @@ test('acceptance check 6: a third report takes the review off Product Detail', a
   await press('Send report');
 
   await gone(REVIEW_TEXT);
+  expect(await screen.findByText('No ratings yet')).toBeOnTheScreen();
+});
+
+test("a guest's Report opens after signing in, although the app was ended meanwhile", async () => {
+  await actions.reportBy(2, await actions.post(product, { displayName: 'Mara' }));
+  await openApp(`/product/${product.id}`);
+  await press('Options for the review by Mara');
+  await press(/^Report review/);
+  await askForCode('ada@example.com');
+  await restartApp('/');
+  await typeCode(standIn.lastCode('ada@example.com'));
+
+  await press('Spam', 'radio');
+  await press('Send report');
   expect(await screen.findByText('No ratings yet')).toBeOnTheScreen();
 });
 
