@@ -1,7 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { currentPath, openApp, restartApp } from '../support/app';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+import { screen } from '@testing-library/react-native';
+import { currentPath, openApp, press, restartApp } from '../support/app';
 
 async function readTheCards() {
   for (const title of ['Check before you buy', 'Not listed? Send it in', 'Find what suits you']) {

@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import PhotoScanButton from '../../components/photoScan/PhotoScanButton';
+import { press } from '../support/app';
 import { disk } from '../support/device/fileSystem';
 import { picker } from '../support/device/pictures';
 
@@ -11,7 +12,6 @@ const OTHER_CODE = '3337875597197';
 const onCode = jest.fn();
 const onActiveChange = jest.fn();
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const uploads = () => standIn.calls.filter(({ url }) => url.endsWith('/barcodes/read'));
 
 async function openSheet() {

@@ -7,7 +7,7 @@ import { Linking, Platform } from 'react-native';
 import appConfig from '../../app.config';
 import { APP_RETURN_URL, SIGN_IN_PATH } from '../../domain/signIn';
 import { readIntent, saveIntent } from '../../services/intent';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { currentPath, openApp, press, restartApp, setOnline } from '../support/app';
 import { keychain } from '../support/device/secureStore';
 import { askForCode, signInClosed, signInThroughScreen, typeCode } from '../support/signInScreen';
 
@@ -20,7 +20,6 @@ jest.mock('expo-apple-authentication', () => ({
 
 const EMAIL = 'ada@example.com';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const signedInUser = () => JSON.parse(keychain.get('session') ?? '{}').user;
 
 // Opens sign-in from Profile, with an action waiting that shows when it has run.

@@ -1,11 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { currentPath, openApp, restartApp, setOnline } from '../support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
 
 const FORM = { subject: 'Wrong brand', category: 'content', message: 'The brand is misspelled.' };
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function fillForm() {
   await type('Subject', FORM.subject);
