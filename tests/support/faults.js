@@ -24,6 +24,7 @@ const BEFORE_THE_ROUTE = {
  */
 export function addFaultLayer(app) {
   let faults = [];
+  let isClosed = false;
   const losing = new WeakSet();
 
   app.addHook('onRequest', async (request, reply) => {
@@ -35,6 +36,12 @@ export function addFaultLayer(app) {
     fault.times -= 1;
     if (fault.kind === 'loseReply') losing.add(request);
     else await BEFORE_THE_ROUTE[fault.kind](request, reply, fault);
+    // A slowed request can outlast its test, and the database with it.
+    if (isClosed) reply.hijack();
+  });
+
+  app.addHook('onClose', async () => {
+    isClosed = true;
   });
 
   app.addHook('onSend', async (request) => {
