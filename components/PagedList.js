@@ -53,14 +53,14 @@ export default function PagedList({
         </View>
       }
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton} showStale={false}>
+        <QueryView query={query} compact={Boolean(header)} skeleton={skeleton} showStale={false}>
           {() => empty}
         </QueryView>
       }
       ListFooterComponent={
         <View style={styles.stack}>
           <NextPage query={query} />
-          {footer}
+          {Boolean(pages) && footer}
         </View>
       }
       onEndReached={loadMore}

@@ -43,8 +43,14 @@ export default function SheetSurface({ visible, onClose, onHidden, eyebrow, titl
     setHideCount((count) => count + 1);
   }
 
-  // The library passes no label to its modal, and a browser's dialog needs one.
-  const nameDialog = (node) => node?.closest?.('[aria-modal]')?.setAttribute('aria-label', title);
+  // In a browser the library's dialog has no name, and takes the focus itself because it opens empty.
+  function adoptDialog(node) {
+    const dialog = node?.closest?.('[aria-modal]');
+    if (!dialog) return;
+    dialog.setAttribute('aria-label', title);
+    if (node.ownerDocument.activeElement.contains(node))
+      node.querySelector('button').focus({ preventScroll: true });
+  }
 
   return (
     <ActionSheet
@@ -61,7 +67,7 @@ export default function SheetSurface({ visible, onClose, onHidden, eyebrow, titl
       onClose={finishHiding}
     >
       <View
-        ref={(node) => void nameDialog(node)}
+        ref={adoptDialog}
         onAccessibilityEscape={requestClose}
         style={[styles.frame, { maxHeight: height * HEIGHT_SHARE }]}
       >

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Card from '../Card';
@@ -7,13 +8,14 @@ import Text from '../Text';
 
 /** The balance. With `href` it leads to the history. */
 export default function PointsCard({ points: count, href }) {
+  const isCramped = useIsCramped();
   const link = href && {
     href,
     label: t('profile.points.open', { balance: t('profile.points.balance', { count }) }),
   };
   return (
-    <Card row tone="accent" {...link}>
-      <Icon name="sparkles" size={26} />
+    <Card row={!isCramped} tone="accent" {...link}>
+      {!isCramped && <Icon name="sparkles" size={26} />}
       <View style={styles.balance}>
         <Text variant="figure">{count.toLocaleString('en')}</Text>
         <Text variant="supporting">{t('profile.points.unit', { count })}</Text>
@@ -31,6 +33,13 @@ export default function PointsCard({ points: count, href }) {
 }
 
 const styles = StyleSheet.create({
-  balance: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  balance: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

@@ -48,7 +48,7 @@ export default function Histogram({ counts, selected, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexGrow: 1, flexBasis: STARS.length * sizes.touch, flexDirection: 'row' },
+  bars: { flexGrow: 1, flexShrink: 1, flexBasis: STARS.length * sizes.touch, flexDirection: 'row' },
   bar: {
     flex: 1,
     alignItems: 'center',
