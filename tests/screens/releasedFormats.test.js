@@ -6,9 +6,8 @@ import { retryWrite } from '../../hooks/useOutbox';
 import { useOutboxStore } from '../../stores/outbox';
 // Written by the release that introduced this format. Add a fixture for a new format; never rewrite one.
 import formatOne from '../fixtures/format-1/phone.json';
-import { openApp, restartApp, setOnline } from '../support/app';
+import { openApp, press, restartApp, setOnline, type } from '../support/app';
 import { keychain } from '../support/device/secureStore';
-import { press, type } from '../support/requestScreens';
 
 async function putOnPhone(fixture, { user, token }) {
   const phone = JSON.parse(
