@@ -1,6 +1,8 @@
+import DataLoader from 'dataloader';
 import { PRODUCT_FIELDS, presentProduct } from './store.js';
 
 const FIELDS = [...PRODUCT_FIELDS, 'barcode', 'categoryName'];
+const KEYS_PER_QUERY = 32;
 
 function toRow(values) {
   const row = {};
@@ -10,10 +12,11 @@ function toRow(values) {
 
 /**
  * The scan's look-up: a function from keys to the products they find, each under the key that found it.
- * The query is compiled and prepared once, and nothing is cached, so a withdrawn badge is gone at once.
+ * Scans that arrive together share one prepared query, which costs far less than one each. Nothing is
+ * cached, so a withdrawn badge is gone at once.
  */
 export function prepareLookup({ db, engine }) {
-  const { sql } = db
+  const { sql, parameters: blanks } = db
     .selectFrom('productBarcodes')
     .innerJoin('products', 'products.number', 'productBarcodes.productNumber')
     .leftJoin('categories', 'categories.id', 'products.categoryId')
@@ -22,17 +25,23 @@ export function prepareLookup({ db, engine }) {
       'productBarcodes.barcode',
       'categories.name',
     ])
-    .where('productBarcodes.barcode', '=', '')
+    .where('productBarcodes.barcode', 'in', Array(KEYS_PER_QUERY).fill(null))
     .compile();
-  const findByKey = engine.prepare(sql);
+  const query = engine.prepare(sql);
+
+  async function findEach(keys) {
+    const rows = await query(blanks.map((blank, index) => keys[index] ?? blank));
+    const products = new Map(rows.map(toRow).map((row) => [row.barcode, presentProduct(row)]));
+    return keys.map((key) => products.get(key) ?? null);
+  }
+  const loader = new DataLoader(findEach, {
+    cache: false,
+    maxBatchSize: KEYS_PER_QUERY,
+    batchScheduleFn: setImmediate,
+  });
 
   return async (keys) => {
-    const products = [];
-    for (const key of keys) {
-      const [values] = await findByKey([key]);
-      const product = values && presentProduct(toRow(values));
-      if (product && product.id !== products[0]?.id) products.push(product);
-    }
-    return products;
+    const [first, second] = await Promise.all(keys.map((key) => loader.load(key)));
+    return [first, second?.id === first?.id ? null : second].filter(Boolean);
   };
 }

@@ -70,3 +70,15 @@ test('a withdrawn badge and a hidden listing show on the very next look-up', asy
   assert.deepEqual([verified, withdrawn, brand, ingredients, rest.name], [false, true, '', null, name]);
   assert.equal((await guest.get(`/products?barcode=${barcode}`)).headers.get('cache-control'), 'no-store');
 });
+
+test('scans that arrive together each get their own answer', async (t) => {
+  const { seed, guest } = await standInFor(t);
+  for (let n = 0; n < 40; n += 2) await seed.product({ barcode: seed.barcode(n), name: `Product ${n}` });
+  const wanted = Array.from({ length: 100 }, (_, index) => index % 40);
+
+  const answers = await Promise.all(wanted.map((n) => lookUp(guest, { barcode: seed.barcode(n) })));
+  assert.deepEqual(
+    answers.map((items) => items.map(({ name }) => name)),
+    wanted.map((n) => (n % 2 === 0 ? [`Product ${n}`] : [])),
+  );
+});
