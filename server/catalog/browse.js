@@ -3,7 +3,7 @@ import { barcodeKeys } from '../../domain/barcode.js';
 import { queryWords } from '../../domain/search.js';
 import { afterCursor, toPage } from '../http/paging.js';
 import { findByBarcodes, presentProduct, selectProducts } from '../products/store.js';
-import { findCandidates, matchingWords } from '../search/wordSearch.js';
+import { COUNT_CAP, findCandidates, matchingWords } from '../search/wordSearch.js';
 import { expireRecentReviews } from './popularity.js';
 
 const ORDERS = {
@@ -56,12 +56,19 @@ function amongCandidates(db, { sides, categoryId, by, cursor }, { numbers, words
   return afterCursor(matchingWords(query, words), { by, cursor }).limit(size).execute();
 }
 
+// A walk fills a page only if the candidates are a large enough share of the catalog.
+async function isWorthWalking(db, count, size) {
+  if (count <= FEW_CANDIDATES) return false;
+  const { lastNumber } = await db.selectFrom('catalogState').select('lastNumber').executeTakeFirst();
+  return count >= COUNT_CAP || (count / lastNumber) * WALK_LENGTH > size;
+}
+
 async function findRows(db, filters, { words, size }) {
   const eachSide = (read) => Promise.all(filters.sides.map((verified) => read({ ...filters, verified })));
   if (words.length === 0) return (await eachSide((side) => listed(db, side).limit(size).execute())).flat();
 
   const { numbers, count } = await findCandidates(db, words);
-  if (count > FEW_CANDIDATES) {
+  if (await isWorthWalking(db, count, size)) {
     const walked = await eachSide((side) => walk(db, side, { words, size }));
     if (!walked.includes(null)) return walked.flat();
   }

@@ -5,7 +5,7 @@ import { signatureOf } from './signature.js';
 
 const LAST_CHARACTER = '\u{10FFFF}';
 // Counting stops here, so that learning that a word is common stays cheap.
-const COUNT_CAP = 20_000;
+export const COUNT_CAP = 20_000;
 
 const postingsOf = (db, word) =>
   db

@@ -5,6 +5,7 @@ import { listedSellers, presentSeller } from './store.js';
 
 const BY_DISTANCE = { distanceKm: 'number', id: 'text' };
 const MOST_CELLS = 24;
+const INNER_SHARE = 0.2;
 // The width and height in degrees of a geohash cell of 5, 4, 3, 2 and 1 characters.
 const CELL_SIZES = [5, 4, 3, 2, 1].map((length) => ({
   length,
@@ -43,17 +44,21 @@ async function sellersIn(db, box, q) {
 
 const nearerFirst = (a, b) => a.distanceKm - b.distanceKm || Number(a.id > b.id) - Number(a.id < b.id);
 
+async function sellersWithin(db, { place, radiusKm, q, last }) {
+  const inBoxes = await Promise.all(boxesAround(place, radiusKm).map((box) => sellersIn(db, box, q)));
+  return inBoxes
+    .flat()
+    .map((seller) => ({ id: seller.id, distanceKm: distanceKm(place, seller) }))
+    .filter((seller) => seller.distanceKm <= radiusKm && nearerFirst(seller, last) > 0);
+}
+
 /** A page of the sellers within `radiusKm` of a position, nearest first. The position is not kept. */
 export async function listNearbySellers(db, { lat, lng, radiusKm, q, cursor, limit }) {
   const [lastDistance, lastId] = cursor ? readCursor(cursor, BY_DISTANCE) : [-1, ''];
-  const inBoxes = await Promise.all(boxesAround({ lat, lng }, radiusKm).map((box) => sellersIn(db, box, q)));
-  const nearby = inBoxes
-    .flat()
-    .map((seller) => ({ id: seller.id, distanceKm: distanceKm({ lat, lng }, seller) }))
-    .filter(
-      (seller) =>
-        seller.distanceKm <= radiusKm && nearerFirst(seller, { distanceKm: lastDistance, id: lastId }) > 0,
-    );
+  const search = { place: { lat, lng }, q, last: { distanceKm: lastDistance, id: lastId } };
+  // In a crowded town a small circle already fills the page.
+  const inner = await sellersWithin(db, { ...search, radiusKm: radiusKm * INNER_SHARE });
+  const nearby = inner.length > limit ? inner : await sellersWithin(db, { ...search, radiusKm });
 
   const { items, nextCursor } = toPage(nearby.sort(nearerFirst), { by: BY_DISTANCE, limit });
   if (items.length === 0) return { items, nextCursor };
