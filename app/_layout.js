@@ -8,7 +8,7 @@ import { warmUp } from '../components/frame/warmUp';
 import Onboarding from '../components/onboarding/Onboarding';
 import RequestWatcher from '../components/requests/RequestWatcher';
 import Toast from '../components/Toast';
-import { useAppFonts } from '../hooks/useAppFonts';
+import { useAppFonts } from '../hooks/useScreen';
 import { usePreferences } from '../stores/preferences';
 import { colors } from '../utils/theme';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/useScreen';
 import { space } from '../utils/theme';
 import Icon from './Icon';
 import Text from './Text';

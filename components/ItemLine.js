@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsCramped } from '../hooks/useLayout';
 import { space } from '../utils/theme';
 import Icon from './Icon';
 import Text from './Text';

@@ -1,4 +1,4 @@
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '../hooks/useApi';
 import { describeError, t } from '../i18n';
 import EmptyState from './EmptyState';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/useScreen';
 import { radii, space, tones } from '../utils/theme';
 import Button from './Button';
 import ButtonRow from './ButtonRow';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { useScreenPadding } from '../hooks/useClearance';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../hooks/useApi';
+import { useScreenPadding } from '../hooks/useLayout';
 import { t } from '../i18n';
 import { keyboardScrolling } from '../utils/focus';
 import { colors, space } from '../utils/theme';

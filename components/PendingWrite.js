@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '../hooks/useApi';
 import { discardWrite, retryWrite } from '../hooks/useOutbox';
 import { describeError, t } from '../i18n';
 import ConfirmSheet from './ConfirmSheet';

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMediaSource } from '../hooks/useMediaSource';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '../hooks/useApi';
+import { useMediaSource } from '../hooks/usePhotos';
 import { colors } from '../utils/theme';
 import Icon from './Icon';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '../hooks/useApi';
 import { t } from '../i18n';
 import LoadError from './LoadError';
 import SkeletonCards from './SkeletonCards';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../hooks/useIsCramped';
+import { useIsCramped } from '../hooks/useLayout';
 import { t } from '../i18n';
 import { sizes, space } from '../utils/theme';
 import CountBadge from './CountBadge';

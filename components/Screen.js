@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { ScreenPaddingContext, useClearance } from '../hooks/useClearance';
-import { useDocumentTitle } from '../hooks/useDocumentTitle';
-import { useKeyboardOpen } from '../hooks/useKeyboardOpen';
-import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../hooks/useApi';
+import { ScreenPaddingContext, useClearance, useKeyboardOpen } from '../hooks/useLayout';
+import { useDocumentTitle } from '../hooks/useScreen';
 import { keyboardScrolling } from '../utils/focus';
 import { colors, radii, sizes, space, surfaces } from '../utils/theme';
 import ErrorBoundary from './ErrorBoundary';

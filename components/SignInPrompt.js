@@ -1,4 +1,4 @@
-import { useSignInGate } from '../hooks/useSignInGate';
+import { useSignInGate } from '../hooks/useSignIn';
 import { t } from '../i18n';
 import EmptyState from './EmptyState';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useOnline } from '../hooks/useOnline';
+import { useOnline } from '../hooks/useApi';
 import { t } from '../i18n';
 import { space } from '../utils/theme';
 import Button from './Button';

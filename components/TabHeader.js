@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useUnreadRequests } from '../hooks/useRequests';
 import { useSession } from '../hooks/useSession';
-import { useUnreadRequestCount } from '../hooks/useUnreadRequestCount';
-import { useUnreadTicketCount } from '../hooks/useUnreadTicketCount';
+import { useUnreadTicketCount } from '../hooks/useTickets';
 import { t } from '../i18n';
 import { colors, radii, sizes, space, surfaces } from '../utils/theme';
 import Avatar from './Avatar';
@@ -13,7 +13,7 @@ import Pressable from './Pressable';
 /** The header of a tab: the logo, Favorites, and the way to Profile. */
 export default function TabHeader() {
   const { user } = useSession();
-  const count = useUnreadRequestCount() + useUnreadTicketCount();
+  const count = useUnreadRequests().count + useUnreadTicketCount();
   return (
     <View style={styles.bar}>
       <Logo />

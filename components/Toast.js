@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useClearance } from '../hooks/useClearance';
+import { useClearance } from '../hooks/useLayout';
+import { useAnnouncement } from '../hooks/useScreen';
 import { hideToast, useToast } from '../stores/toast';
 import { colors, radii, shadows, sizes, space } from '../utils/theme';
 import Button from './Button';

@@ -1,4 +1,4 @@
-import { codeOfRead } from './scan.js';
+import { codeOfRead } from './scannedCode.js';
 
 /** How long a first read waits for a second that agrees. */
 export const AGREEMENT_MS = 2000;

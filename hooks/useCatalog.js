@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { railsSchema } from '../domain/catalog';
 import { pageOf } from '../domain/fields';
-import { productSchema } from '../domain/product';
-import { useApiList, useApiQuery } from './useApiQuery';
-import { useSkinTags } from './useSkinTags';
+import { categorySchema, productSchema } from '../domain/product';
+import { apiQueryOptions } from '../services/queries';
+import { useApiList, useApiQuery } from './useApi';
+import { useSkinTags } from './useSkinProfile';
 
 const RAIL_LENGTH = 12;
 const productPage = pageOf(productSchema);
@@ -37,4 +39,14 @@ export function useRecommendedProducts() {
     enabled: tags.length > 0,
   });
   return data?.items ?? [];
+}
+
+const schema = pageOf(categorySchema);
+const NONE = [];
+
+export function useCategories() {
+  const query = useQuery(
+    apiQueryOptions({ resource: 'categories', path: '/categories', schema, persist: true }),
+  );
+  return { ...query, items: query.data?.items ?? NONE };
 }

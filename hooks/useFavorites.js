@@ -4,9 +4,9 @@ import { articleSummarySchema } from '../domain/learn';
 import { productSchema } from '../domain/product';
 import { needsUser } from '../services/outbox/entries';
 import { apiQueryOptions } from '../services/queries';
-import { useApiList } from './useApiQuery';
+import { useApiList } from './useApi';
 import { usePendingWrites } from './useOutbox';
-import { useSignInGate } from './useSignInGate';
+import { useSignInGate } from './useSignIn';
 
 const READ = { resource: 'favorites', isPrivate: true, persist: true };
 const ITEM_SCHEMAS = { product: productSchema, article: articleSummarySchema };

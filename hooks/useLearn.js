@@ -1,6 +1,6 @@
 import { articleSchema, articleSummarySchema, videoSchema } from '../domain/learn';
-import { useApiList, useApiQuery } from './useApiQuery';
-import { useSkinTags } from './useSkinTags';
+import { useApiList, useApiQuery } from './useApi';
+import { useSkinTags } from './useSkinProfile';
 
 const LISTED = { articles: articleSummarySchema, videos: videoSchema };
 

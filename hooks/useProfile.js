@@ -3,9 +3,9 @@ import { keepPhoto } from '../services/photos/kept';
 import { pickPhotos } from '../services/photos/picker';
 import { savePreferences } from '../services/preferences';
 import { useSessionStore } from '../stores/session';
-import { useApiList } from './useApiQuery';
-import { useKeptPhoto } from './useKeptPhoto';
+import { useApiList } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
+import { useKeptPhoto } from './usePhotos';
 
 /** The user's name and picture with unsent changes laid over them. `avatar` holds Avatar's props. */
 export function useShownProfile(user) {

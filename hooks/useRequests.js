@@ -10,7 +10,7 @@ import {
   unreadRequestsSchema,
 } from '../domain/request';
 import { createLogger } from '../utils/logger';
-import { useApiList, useApiQuery } from './useApiQuery';
+import { useApiList, useApiQuery } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
 
 const log = createLogger('requests');

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { reviewFields } from '../domain/review';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from './useForms';
 import { deleteReview, saveReview } from './useReviews';
 
 const formSchema = z.object(reviewFields);

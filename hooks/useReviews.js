@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
+import { PAGE_LIMIT } from '../domain/limits';
 import {
+  hiddenReviewerSchema,
   myReviewSchema,
   ownReviewStateSchema,
   reviewSchema,
@@ -6,9 +9,10 @@ import {
   writingTime,
 } from '../domain/review';
 import { refreshResources } from '../services/queries';
-import { useApiList, useApiQuery } from './useApiQuery';
+import { useApiList, useApiQuery } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
 import { useSession } from './useSession';
+import { useSignInGate } from './useSignIn';
 
 const READ = { resource: 'reviews', refreshOnFocus: true };
 
@@ -90,3 +94,60 @@ export function saveReview({ product, values, seen }) {
 }
 
 export const deleteReview = (product) => queueWrite('review.delete', about(product));
+
+/** Everybody whose reviews the user has hidden, with changes that are not yet sent already applied. */
+export function useHiddenReviewers() {
+  const query = useApiList({
+    resource: 'hiddenReviewers',
+    path: '/me/hidden-reviewers',
+    query: { limit: PAGE_LIMIT },
+    item: hiddenReviewerSchema,
+    isPrivate: true,
+    persist: true,
+  });
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // Review lists are filtered by this one, so it has to be whole.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage({ cancelRefetch: false });
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+
+  const reviewers = new Map(query.items.map((reviewer) => [reviewer.id, reviewer]));
+  for (const { payload } of usePendingWrites('reviewer.')) {
+    if (payload.isHidden) reviewers.set(payload.reviewer.id, payload.reviewer);
+    else reviewers.delete(payload.reviewer.id);
+  }
+  return { query, reviewers: [...reviewers.values()] };
+}
+
+/** `(reviewer, isHidden)`: hides or shows a person's reviews, after sign-in for a guest. */
+export function useSetReviewerHidden() {
+  const gate = useSignInGate();
+  return (reviewer, isHidden) =>
+    gate({ write: { command: 'reviewer.setHidden', payload: { reviewer, isHidden } } });
+}
+
+const passes = (review, { stars, skinType }) =>
+  (!stars || review.stars === stars) && (!skinType || review.skinType === skinType);
+
+/**
+ * A product's reviews as this reader sees them: their `own` `{ review, pending }` to pin first, and the `others`
+ * without people whom they have hidden.
+ */
+export function useReviewFeed(productId, filter) {
+  const { user } = useSession();
+  const query = useProductReviews(productId, filter);
+  const { query: ownQuery, review, pending } = useOwnReview(productId);
+  const hiddenIds = new Set(useHiddenReviewers().reviewers.map((reviewer) => reviewer.id));
+
+  const isOwn = (listed) => Boolean(user) && listed.userId === user.id;
+  const ownReview = ownQuery.data || pending ? review : query.items.find(isOwn);
+  const notOwn = query.items.filter((listed) => !isOwn(listed));
+  const others = notOwn.filter((listed) => !hiddenIds.has(listed.userId));
+
+  return {
+    query,
+    own: ownReview && passes(ownReview, filter) ? { review: ownReview, pending } : null,
+    others,
+    hasHiddenPeople: others.length < notOwn.length,
+  };
+}

@@ -6,9 +6,9 @@ import { recordScan } from '../services/scanner/history';
 import { productHref } from '../services/scanner/links';
 import { useCurrentScan } from '../stores/scan';
 import { haptics } from '../utils/haptics';
-import { useAnnouncement } from './useAnnouncement';
-import { useHasLasted } from './useHasLasted';
-import { useScanResult } from './useScanResult';
+import { useAnnouncement } from './useScreen';
+import { useHasLasted } from './useTimers';
+import { useScanResult } from './useVerdicts';
 
 // An answer this quick opens its screen directly. A card that came and went before it would only flicker.
 const INSTANT_MS = 100;

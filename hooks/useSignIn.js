@@ -1,14 +1,67 @@
-import { useLocalSearchParams, useNavigation, useRoute } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { router, useLocalSearchParams, useNavigation, usePathname, useRoute } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { SIGN_IN_PATH } from '../domain/signIn';
+import { describeError } from '../i18n';
+import { clearIntent, readIntent, saveIntent } from '../services/intent';
+import { saveSession } from '../services/session';
 import { redeemCode, requestCode } from '../services/signIn/codes';
 import { abandonSignIn, clearAwaitedCode, clearProgress, readAwaitedCode } from '../services/signIn/progress';
 import { beginProviderSignIn, redeemHandoff } from '../services/signIn/providers';
 import { usePreferences } from '../stores/preferences';
+import { useWantedReport } from '../stores/report';
+import { useSessionStore } from '../stores/session';
+import { showToast } from '../stores/toast';
 import { haptics } from '../utils/haptics';
-import { useAction } from './useAction';
+import { goBack } from '../utils/navigation';
+import { useAction } from './useApi';
+import { useRegion } from './useConfig';
 import { queueWrite } from './useOutbox';
-import { useRegion } from './useRegion';
-import { useSignInExit } from './useSignInGate';
+import { useSession } from './useSession';
+
+async function act({ from, href, write, report }) {
+  if (write) await queueWrite(write.command, write.payload).catch((error) => showToast(describeError(error)));
+  if (href) router.push(href);
+  if (report) useWantedReport.setState({ wanted: { ...report, from } });
+}
+
+/**
+ * `gate({ href })` opens a screen, `gate({ write: { command, payload } })` queues a write and `gate({ report })`
+ * opens a Report sheet: at once for a signed-in user, and after sign-in for a guest. `gate({})` only signs in.
+ */
+export function useSignInGate() {
+  const from = usePathname();
+  return async (action = {}) => {
+    const intent = { from, ...action };
+    if (useSessionStore.getState().user) return act(intent);
+    // An action that was interrupted by a restart is still wanted.
+    if (Object.values(action).some(Boolean) || !(await readIntent())) await saveIntent(intent);
+    router.navigate(SIGN_IN_PATH);
+  };
+}
+
+const leaveSignIn = (intent) => goBack(intent?.from);
+
+async function takeIntent() {
+  const intent = await readIntent();
+  await clearIntent();
+  return intent;
+}
+
+const signInExit = {
+  async finish(session) {
+    // In this order, a keychain that refuses the session leaves the action for the next try.
+    await saveSession(session);
+    const intent = await takeIntent();
+    leaveSignIn(intent);
+    if (intent) await act(intent);
+  },
+  cancel: async () => leaveSignIn(await takeIntent()),
+};
+
+/** The two ways out of the sign-in screen. Both return to where the guest came from. */
+export function useSignInExit() {
+  return signInExit;
+}
 
 function useCompletion() {
   const { finish } = useSignInExit();
@@ -91,4 +144,18 @@ export function useProviderSignIn() {
     isFinishing: redeeming.isPending,
     error: beginning.error ?? redeeming.error ?? reportedError,
   };
+}
+
+/** Reopens sign-in, over the screen it came from, when the app was ended while the shopper fetched their code. */
+export function useResumeSignIn() {
+  const { user } = useSession();
+  const pathname = usePathname();
+
+  const resume = useEffectEvent(async () => {
+    if (user || pathname !== '/' || !(await readAwaitedCode())) return;
+    const from = (await readIntent())?.from;
+    if (from && from !== pathname) router.navigate(from);
+    router.push(SIGN_IN_PATH);
+  });
+  useEffect(() => void resume(), []);
 }

@@ -1,6 +1,8 @@
-import { skinProfileSchema } from '../domain/skinProfile';
+import { useMemo } from 'react';
+import { skinProfileSchema, skinTags } from '../domain/skinProfile';
+import { SKIN_TYPES } from '../domain/tags';
 import { needsUser } from '../services/outbox/entries';
-import { useApiQuery } from './useApiQuery';
+import { useApiQuery } from './useApi';
 import { usePendingWrites } from './useOutbox';
 
 const CHANGE_OF = {
@@ -29,4 +31,17 @@ export function useSkinProfile() {
     profile: query.data && Object.assign({}, query.data, ...changes),
     stuckWrites: writes.filter(needsUser),
   };
+}
+
+/** The tags that rank the user's recommendations. Empty for a guest. */
+export function useSkinTags() {
+  const { skinType, concerns } = useSkinProfile().profile ?? {};
+  return useMemo(() => skinTags({ skinType, concerns }), [skinType, concerns]);
+}
+
+/** The skin types to offer, led by the user's own when their skin profile has one. */
+export function useSkinTypes() {
+  const ownSkinType = useSkinTags().find((tag) => SKIN_TYPES.includes(tag));
+  const others = SKIN_TYPES.filter((skinType) => skinType !== ownSkinType);
+  return { ownSkinType, skinTypes: ownSkinType ? [ownSkinType, ...others] : others };
 }

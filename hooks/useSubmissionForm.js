@@ -4,8 +4,8 @@ import { printedBarcode } from '../domain/barcode';
 import { REQUEST_PHOTO_LIMIT, optionalNote, photoList, submissionFields } from '../domain/request';
 import { describeError } from '../i18n';
 import { haptics } from '../utils/haptics';
-import { usePhotoSlots } from './usePhotoSlots';
-import { useSchemaForm } from './useSchemaForm';
+import { useSchemaForm } from './useForms';
+import { usePhotoSlots } from './usePhotos';
 
 const slots = z.array(z.string().nullable());
 const formSchema = z.object({

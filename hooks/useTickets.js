@@ -1,14 +1,21 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { staffThreadSchema, staffTicketSchema, threadSchema, ticketSchema } from '../domain/ticket';
+import {
+  staffThreadSchema,
+  staffTicketSchema,
+  threadSchema,
+  ticketCountSchema,
+  ticketSchema,
+} from '../domain/ticket';
 import { createLogger } from '../utils/logger';
-import { useApiList, useApiQuery } from './useApiQuery';
+import { useApiList, useApiQuery } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
+import { useSession } from './useSession';
 
 const log = createLogger('tickets');
 const THREAD_REFRESH_MS = 20_000;
 
-export const TICKET_READS = { resource: 'tickets', isPrivate: true, refreshOnFocus: true };
+const TICKET_READS = { resource: 'tickets', isPrivate: true, refreshOnFocus: true };
 
 /** The entries whose result is not among `records` yet. */
 const notYetIn = (records, entries) =>
@@ -58,3 +65,21 @@ export function useTicket(id) {
 /** Any ticket, for a moderator. It holds a shopper's words, so it is not kept on the device. */
 export const useStaffTicket = (id) =>
   useThread({ id, folder: '/staff/tickets', replyCommand: 'ticket.answer', schema: staffThreadSchema });
+
+/** How many of the user's tickets hold a reply that they have not read. */
+export function useUnreadTicketCount() {
+  const { data } = useApiQuery({ ...TICKET_READS, path: '/tickets/unread-count', schema: ticketCountSchema });
+  return data?.count ?? 0;
+}
+
+/** How many tickets wait for staff. Zero for anyone but a moderator. */
+export function useTicketQueueCount() {
+  const { user } = useSession();
+  const { data } = useApiQuery({
+    ...TICKET_READS,
+    path: '/staff/tickets/count',
+    schema: ticketCountSchema,
+    enabled: Boolean(user?.isModerator),
+  });
+  return data?.count ?? 0;
+}

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import TabBar from '../../components/frame/TabBar';
 import TabScene from '../../components/frame/TabScene';
-import { useResumeSignIn } from '../../hooks/useResumeSignIn';
+import { useResumeSignIn } from '../../hooks/useSignIn';
 import { colors } from '../../utils/theme';
 
 const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.page } };

@@ -9,7 +9,7 @@ import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { SORTS } from '../../domain/catalog';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useGridColumns } from '../../hooks/useGridColumns';
+import { useGridColumns } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 
 export default function CatalogScreen() {

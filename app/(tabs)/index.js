@@ -11,14 +11,14 @@ import RecentScans from '../../components/scanner/RecentScans';
 import Screen from '../../components/Screen';
 import StaleNotice from '../../components/StaleNotice';
 import TabHeader from '../../components/TabHeader';
+import { refreshAll } from '../../hooks/useApi';
 import { useRails } from '../../hooks/useCatalog';
-import { useRefreshAll } from '../../hooks/useRefreshAll';
 import { t } from '../../i18n';
 
 export default function HomeScreen() {
   const rails = useRails();
   return (
-    <Screen documentTitle={t('home.title')} header={<TabHeader />} onRefresh={useRefreshAll()}>
+    <Screen documentTitle={t('home.title')} header={<TabHeader />} onRefresh={refreshAll}>
       <StaleNotice query={rails} />
       <ScanInvitation />
       <RequestUpdates />

@@ -8,7 +8,7 @@ import PageTitle from '../../components/PageTitle';
 import PillBar from '../../components/PillBar';
 import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
-import { useGridColumns } from '../../hooks/useGridColumns';
+import { useGridColumns } from '../../hooks/useLayout';
 import { useLessons } from '../../hooks/useLearn';
 import { t } from '../../i18n';
 

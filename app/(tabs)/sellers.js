@@ -9,8 +9,7 @@ import NearbyControls from '../../components/sellers/NearbyControls';
 import NoSellers from '../../components/sellers/NoSellers';
 import SellerCard from '../../components/sellers/SellerCard';
 import TabHeader from '../../components/TabHeader';
-import { useNearby } from '../../hooks/useNearby';
-import { useSellers } from '../../hooks/useSellers';
+import { useNearby, useSellers } from '../../hooks/useSellers';
 import { t } from '../../i18n';
 
 export default function SellersScreen() {

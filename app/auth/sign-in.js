@@ -3,7 +3,7 @@ import { useState } from 'react';
 import SignInSteps from '../../components/auth/SignInSteps';
 import Screen from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
-import { useSignInExit } from '../../hooks/useSignInGate';
+import { useSignInExit } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 
 export default function SignInScreen() {

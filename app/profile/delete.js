@@ -2,7 +2,7 @@ import DeletionDone from '../../components/profile/DeletionDone';
 import DeletionForm from '../../components/profile/DeletionForm';
 import Screen from '../../components/Screen';
 import SignInPrompt from '../../components/SignInPrompt';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useApi';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { deleteAccount } from '../../services/account';

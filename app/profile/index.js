@@ -10,7 +10,7 @@ import Screen from '../../components/Screen';
 import SignInPrompt from '../../components/SignInPrompt';
 import SkinSummary from '../../components/skin/SkinSummary';
 import { useConfig } from '../../hooks/useConfig';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { refreshResources } from '../../services/queries';
 

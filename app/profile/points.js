@@ -4,7 +4,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SignInPrompt from '../../components/SignInPrompt';
 import { useConfigQuery } from '../../hooks/useConfig';
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/useSession';
 import { t } from '../../i18n';
 
 export default function PointsScreen() {

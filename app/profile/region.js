@@ -1,8 +1,8 @@
 import CountryList from '../../components/profile/CountryList';
 import Screen from '../../components/Screen';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useApi';
+import { useRegion } from '../../hooks/useConfig';
 import { saveRegion } from '../../hooks/useProfile';
-import { useRegion } from '../../hooks/useRegion';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import { goBack } from '../../utils/navigation';

@@ -4,7 +4,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SkinSignIn from '../../components/skin/SkinSignIn';
 import { useConfigQuery } from '../../hooks/useConfig';
-import { useIsFaceAnalysisOffered } from '../../hooks/useFaceTraits';
+import { useIsFaceAnalysisOffered } from '../../hooks/useFaceAnalysis';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 

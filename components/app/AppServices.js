@@ -1,8 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { useConfig } from '../../hooks/useConfig';
-import { useUserQuery } from '../../hooks/useMe';
+import { useUserQuery } from '../../hooks/useSession';
 import { queryClient } from '../../services/queries';
 import { startBackgroundWork, startServices } from '../../services/startServices';
 

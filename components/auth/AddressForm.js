@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ADDRESS_FIELDS } from '../../domain/signIn';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/useForms';
 import { describeError, t } from '../../i18n';
 import Button from '../Button';
 import Card from '../Card';

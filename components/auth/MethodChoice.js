@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CODE_CHANNELS, PROVIDERS } from '../../domain/signIn';
+import { useOnline } from '../../hooks/useApi';
 import { useConfig } from '../../hooks/useConfig';
-import { useOnline } from '../../hooks/useOnline';
 import { describeError, t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Button from '../Button';

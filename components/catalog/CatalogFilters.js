@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SORTS } from '../../domain/catalog';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import PageTitle from '../PageTitle';

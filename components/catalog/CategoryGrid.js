@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_KINDS } from '../../domain/product';
-import { useCategories } from '../../hooks/useCategories';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useCategories } from '../../hooks/useCatalog';
+import { useIsCramped } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Button from '../Button';

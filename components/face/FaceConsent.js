@@ -1,13 +1,13 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/useApi';
 import { t } from '../../i18n';
 import Button from '../Button';
 import CameraOffNotice from '../CameraOffNotice';
+import MedicalDisclaimer from '../MedicalDisclaimer';
 import PageTitle from '../PageTitle';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Screen from '../Screen';
-import MedicalDisclaimer from '../MedicalDisclaimer';
 import ConnectionNotice from './ConnectionNotice';
 
 const PROMISES = {

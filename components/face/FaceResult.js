@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FACE_TRAITS } from '../../domain/skinProfile';
-import { useSaveFaceTraits } from '../../hooks/useFaceTraits';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/useApi';
+import { useSaveFaceTraits } from '../../hooks/useFaceAnalysis';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import { haptics } from '../../utils/haptics';

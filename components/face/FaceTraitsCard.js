@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FACE_TRAITS, TRAIT_LEVELS } from '../../domain/skinProfile';
-import { useIsFaceAnalysisOffered } from '../../hooks/useFaceTraits';
+import { useIsFaceAnalysisOffered } from '../../hooks/useFaceAnalysis';
 import { queueWrite } from '../../hooks/useOutbox';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';

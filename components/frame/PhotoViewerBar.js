@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useClearance } from '../../hooks/useClearance';
+import { useClearance } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { sizes } from '../../utils/theme';
 import IconButton from '../IconButton';

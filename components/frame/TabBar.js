@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useClearance } from '../../hooks/useClearance';
+import { useClearance } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { colors, radii, shadows, sizes, space, surfaces } from '../../utils/theme';

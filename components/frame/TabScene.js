@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { Platform, StyleSheet, View } from 'react-native';
-import { InTabsContext } from '../../hooks/useClearance';
+import { InTabsContext } from '../../hooks/useLayout';
 
 /** Wraps each tab. A browser would otherwise let the keyboard reach the tabs that lie behind the current one. */
 export default function TabScene({ children }) {

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { VideoView, useVideoPlayer } from 'expo-video';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMediaSource } from '../../hooks/useMediaSource';
+import { useMediaSource } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import { colors, radii } from '../../utils/theme';
 import Notice from '../Notice';

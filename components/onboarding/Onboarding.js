@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useClearance } from '../../hooks/useClearance';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useClearance, useIsCramped } from '../../hooks/useLayout';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import { savePreferences } from '../../services/preferences';
 import { keyboardScrolling } from '../../utils/focus';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { printedBarcode } from '../../domain/barcode';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Card from '../Card';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { usePhotoScan } from '../../hooks/usePhotoScan';
+import { usePhotoScan } from '../../hooks/useCamera';
 import { t } from '../../i18n';
 import Button from '../Button';
 import Sheet from '../Sheet';

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/useApi';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { describeError, t } from '../../i18n';
 import { colors, space } from '../../utils/theme';
 import EmptyState from '../EmptyState';

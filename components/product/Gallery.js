@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useClearance } from '../../hooks/useClearance';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useClearance } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { colors, radii } from '../../utils/theme';
 import PhotoViewer from '../PhotoViewer';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useApi';
 import { chooseAvatar, removeAvatar } from '../../hooks/useProfile';
 import { describeError, t } from '../../i18n';
 import Avatar from '../Avatar';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useScreenPadding } from '../../hooks/useClearance';
+import { useScreenPadding } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { countryName, findCountries } from '../../utils/countries';
 import { keyboardScrolling } from '../../utils/focus';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import EmptyState from '../EmptyState';
 

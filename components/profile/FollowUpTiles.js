@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../../hooks/useIsCramped';
-import { useUnreadRequestCount } from '../../hooks/useUnreadRequestCount';
-import { useUnreadTicketCount } from '../../hooks/useUnreadTicketCount';
+import { useIsCramped } from '../../hooks/useLayout';
+import { useUnreadRequests } from '../../hooks/useRequests';
+import { useUnreadTicketCount } from '../../hooks/useTickets';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Card from '../Card';
@@ -33,7 +33,7 @@ export default function FollowUpTiles() {
   const tile = !isCramped && styles.tile;
   return (
     <View style={[styles.tiles, !isCramped && styles.row]}>
-      <Tile name="requests" icon="shield-checkmark-outline" count={useUnreadRequestCount()} style={tile} />
+      <Tile name="requests" icon="shield-checkmark-outline" count={useUnreadRequests().count} style={tile} />
       <Tile name="tickets" icon="chatbubbles-outline" count={useUnreadTicketCount()} style={tile} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/useLayout';
 import { useShownProfile } from '../../hooks/useProfile';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';

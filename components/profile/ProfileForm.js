@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
 import { DISPLAY_NAME_LIMIT, displayName as nameField } from '../../domain/profile';
+import { useSchemaForm } from '../../hooks/useForms';
 import { saveName, useShownProfile } from '../../hooks/useProfile';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError, t } from '../../i18n';
 import { goBack } from '../../utils/navigation';
 import Button from '../Button';

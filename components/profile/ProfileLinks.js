@@ -1,4 +1,4 @@
-import { useRegion } from '../../hooks/useRegion';
+import { useRegion } from '../../hooks/useConfig';
 import { t } from '../../i18n';
 import { countryName } from '../../utils/countries';
 import Row from '../Row';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useReportSheet } from '../../hooks/useReportSheet';
+import { useReportSheet } from '../../hooks/useReports';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Button from '../Button';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWriteDone } from '../../hooks/useOutbox';
 import { decideCase, useReportCases } from '../../hooks/useReports';
-import { useSelection } from '../../hooks/useSelection';
+import { useSelection } from '../../hooks/useScreen';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import EmptyState from '../EmptyState';

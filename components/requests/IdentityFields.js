@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
 import { sizes, space } from '../../utils/theme';
 import FieldError from '../FieldError';

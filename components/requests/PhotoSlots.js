@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCramped } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useOwnRequestFor } from '../../hooks/useRequests';
-import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSignInGate } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 import Button from '../Button';
 import Notice from '../Notice';

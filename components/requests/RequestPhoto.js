@@ -1,4 +1,4 @@
-import { useKeptPhoto } from '../../hooks/useKeptPhoto';
+import { useKeptPhoto } from '../../hooks/usePhotos';
 import { isOnDevice } from '../../services/outbox/commands/request';
 import { radii } from '../../utils/theme';
 import Picture from '../Picture';

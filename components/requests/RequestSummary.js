@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { printedBarcode } from '../../domain/barcode';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { space } from '../../utils/theme';
 import Card from '../Card';
 import Text from '../Text';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { useWriteDone } from '../../hooks/useOutbox';
-import { usePickerReturn } from '../../hooks/usePickerReturn';
+import { usePickerReturn } from '../../hooks/usePhotos';
 import { describeError } from '../../i18n';
 import { refreshResources } from '../../services/queries';
 import { showToast } from '../../stores/toast';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useDraft } from '../../hooks/useDraft';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/useApi';
+import { useDraft } from '../../hooks/useForms';
 import { submissionDraftSchema, useSubmissionForm } from '../../hooks/useSubmissionForm';
 import { t } from '../../i18n';
 import { haptics } from '../../utils/haptics';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { printedBarcode } from '../../domain/barcode';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../utils/theme';
 import IconWell from '../IconWell';

@@ -1,4 +1,4 @@
-import { useHiddenReviewers, useSetReviewerHidden } from '../../hooks/useHiddenReviewers';
+import { useHiddenReviewers, useSetReviewerHidden } from '../../hooks/useReviews';
 import { t } from '../../i18n';
 import Avatar from '../Avatar';
 import Button from '../Button';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useReviewFeed } from '../../hooks/useReviewFeed';
-import { useSelection } from '../../hooks/useSelection';
+import { useReviewFeed } from '../../hooks/useReviews';
+import { useSelection } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import Button from '../Button';
 import QueryView from '../QueryView';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatAverage, ratingOf } from '../../domain/review';
 import { useSkinRatings } from '../../hooks/useReviews';
-import { useSkinTypes } from '../../hooks/useSkinTypes';
+import { useSkinTypes } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import Pill from '../Pill';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { REVIEW_SORTS } from '../../domain/review';
-import { useReviewFeed } from '../../hooks/useReviewFeed';
-import { refreshReviews } from '../../hooks/useReviews';
-import { useSelection } from '../../hooks/useSelection';
+import { refreshReviews, useReviewFeed } from '../../hooks/useReviews';
+import { useSelection } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import Card from '../Card';
 import PagedList from '../PagedList';

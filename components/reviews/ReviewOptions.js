@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { useSetReviewerHidden } from '../../hooks/useHiddenReviewers';
-import { useReportSheet } from '../../hooks/useReportSheet';
+import { useReportSheet } from '../../hooks/useReports';
+import { useSetReviewerHidden } from '../../hooks/useReviews';
 import { useSession } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import { showToast } from '../../stores/toast';

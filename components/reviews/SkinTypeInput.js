@@ -1,4 +1,4 @@
-import { useSkinTypes } from '../../hooks/useSkinTypes';
+import { useSkinTypes } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
 import PillBar from '../PillBar';
 import Section from '../Section';

@@ -1,5 +1,5 @@
 import { useOwnReview } from '../../hooks/useReviews';
-import { useSignInGate } from '../../hooks/useSignInGate';
+import { useSignInGate } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 import Button from '../Button';
 

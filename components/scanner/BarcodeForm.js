@@ -1,8 +1,8 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { barcodeText } from '../../domain/fields';
-import { describeCode } from '../../domain/scan';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { describeCode } from '../../domain/scannedCode';
+import { useSchemaForm } from '../../hooks/useForms';
 import { t } from '../../i18n';
 import { sizes, space } from '../../utils/theme';
 import Button from '../Button';

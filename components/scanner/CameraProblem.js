@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import { canOpenDeviceSettings, openDeviceSettings } from '../../services/deviceSettings';
 import { space } from '../../utils/theme';

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { useScreenPadding } from '../../hooks/useClearance';
+import { useScreenPadding } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { keyboardScrolling } from '../../utils/focus';
 import { space } from '../../utils/theme';

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { VERDICTS, narrowCode } from '../../domain/scan';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { VERDICTS } from '../../domain/scan';
+import { narrowCode } from '../../domain/scannedCode';
+import { useIsCramped } from '../../hooks/useLayout';
 import { t } from '../../i18n';
 import { retryScan, startScan } from '../../services/scanner/currentScan';
 import { colors, space } from '../../utils/theme';

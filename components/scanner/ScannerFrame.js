@@ -1,9 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useClearance } from '../../hooks/useClearance';
-import { useDocumentTitle } from '../../hooks/useDocumentTitle';
-import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useClearance, useKeyboardOpen } from '../../hooks/useLayout';
+import { useDocumentTitle } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import { colors, radii, sizes, space } from '../../utils/theme';
 import { BAR_TEXT_SCALE } from '../../utils/typography';

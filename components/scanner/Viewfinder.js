@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useHasLasted } from '../../hooks/useHasLasted';
+import { useAnnouncement } from '../../hooks/useScreen';
+import { useHasLasted } from '../../hooks/useTimers';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useClearance } from '../../hooks/useClearance';
-import { useCities, useTiles } from '../../hooks/useMap';
+import { useClearance } from '../../hooks/useLayout';
+import { useCities, useTiles } from '../../hooks/useSellers';
 import { t } from '../../i18n';
 import { cityLabels } from '../../services/map/cities';
 import { colors, radii, space } from '../../utils/theme';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCities } from '../../hooks/useMap';
+import { useCities } from '../../hooks/useSellers';
 import { t } from '../../i18n';
 import { cityTitle, searchCities } from '../../services/map/cities';
 import QueryView from '../QueryView';

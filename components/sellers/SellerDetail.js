@@ -1,4 +1,4 @@
-import { useGridColumns } from '../../hooks/useGridColumns';
+import { useGridColumns } from '../../hooks/useLayout';
 import { useOfferedProducts } from '../../hooks/useSellers';
 import { t } from '../../i18n';
 import ProductCard from '../catalog/ProductCard';

@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import ChoiceList from '../ChoiceList';
 import PageTitle from '../PageTitle';

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { REQUEST_PHOTO_LIMIT, isOpen } from '../../domain/request';
-import { useApproval } from '../../hooks/useApproval';
-import { useReadAhead } from '../../hooks/useStaffRequests';
-import { useStaffWrite } from '../../hooks/useStaffWrite';
+import { useStaffWrite } from '../../hooks/useStaffProduct';
+import { useApproval, useReadAhead } from '../../hooks/useStaffRequests';
 import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
 import { goBack } from '../../utils/navigation';

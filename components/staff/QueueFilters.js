@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCategories } from '../../hooks/useCategories';
+import { useCategories } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
 import ChoiceList from '../ChoiceList';

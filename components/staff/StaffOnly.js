@@ -1,4 +1,4 @@
-import { useMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/useSession';
 import { t } from '../../i18n';
 import EmptyState from '../EmptyState';
 import Screen from '../Screen';

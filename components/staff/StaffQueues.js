@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useReportQueueCount } from '../../hooks/useReportQueueCount';
+import { useReportQueueCount } from '../../hooks/useReports';
 import { useRequestQueueCounts } from '../../hooks/useStaffRequests';
-import { useTicketQueueCount } from '../../hooks/useTicketQueueCount';
+import { useTicketQueueCount } from '../../hooks/useTickets';
 import { t } from '../../i18n';
 import PageTitle from '../PageTitle';
 import PillBar from '../PillBar';

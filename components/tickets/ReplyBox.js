@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MESSAGE_LIMIT, newMessageSchema } from '../../domain/ticket';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/useForms';
 import { describeError, t } from '../../i18n';
 import { sizes, space } from '../../utils/theme';
 import FormField from '../FormField';

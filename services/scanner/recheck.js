@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { describeCode, resultOfAnswer } from '../../domain/scan';
+import { resultOfAnswer } from '../../domain/scan';
+import { describeCode } from '../../domain/scannedCode';
 import { summarizeResult } from '../../domain/scanHistory';
 import { t } from '../../i18n';
 import { useScanHistory } from '../../stores/scan';

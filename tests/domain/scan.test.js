@@ -3,7 +3,8 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { SYMBOLOGIES } from '../../domain/barcode.js';
 import { ABSENCE_MS, AGREEMENT_MS, createReadGate } from '../../domain/readGate.js';
-import { describeCode, narrowCode, resultOfAnswer, resultOfSaved } from '../../domain/scan.js';
+import { resultOfAnswer, resultOfSaved } from '../../domain/scan.js';
+import { describeCode, narrowCode } from '../../domain/scannedCode.js';
 import { HISTORY_LIMIT, withEntry } from '../../domain/scanHistory.js';
 
 describe('a code', () => {

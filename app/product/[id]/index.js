@@ -6,8 +6,7 @@ import ProductSkeleton from '../../../components/product/ProductSkeleton';
 import QueryView from '../../../components/QueryView';
 import WriteReviewButton from '../../../components/reviews/WriteReviewButton';
 import Screen from '../../../components/Screen';
-import { useProduct } from '../../../hooks/useProduct';
-import { useProductVerdict } from '../../../hooks/useProductVerdict';
+import { useProduct, useProductVerdict } from '../../../hooks/useProduct';
 import { t } from '../../../i18n';
 
 export default function ProductScreen() {

@@ -4,7 +4,7 @@ import ReviewForm from '../../../components/reviews/ReviewForm';
 import Screen from '../../../components/Screen';
 import SignInPrompt from '../../../components/SignInPrompt';
 import SkeletonCards from '../../../components/SkeletonCards';
-import { useDraft } from '../../../hooks/useDraft';
+import { useDraft } from '../../../hooks/useForms';
 import { useProduct } from '../../../hooks/useProduct';
 import { reviewDraftSchema } from '../../../hooks/useReviewEditor';
 import { useOwnReview } from '../../../hooks/useReviews';

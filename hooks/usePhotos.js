@@ -1,11 +1,44 @@
 import { useLocalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { z } from 'zod';
+import { openFileUri } from '../services/files';
+import { mediaSource } from '../services/media';
 import { isOnDevice } from '../services/outbox/commands/request';
 import { keepPhoto, removePhoto } from '../services/photos/kept';
 import { pickPhotos, recoverPickedPhotos } from '../services/photos/picker';
 import { createLogger } from '../utils/logger';
-import { usePickerReturn } from './usePickerReturn';
+import { useDraft } from './useForms';
 import { useSession } from './useSession';
+
+/** A source that stays the same object between renders, since a new one makes the picture load again. */
+export function useMediaSource(url, { thumbnail, isPrivate } = {}) {
+  return useMemo(() => mediaSource(url, { thumbnail, isPrivate }), [url, thumbnail, isPrivate]);
+}
+
+/** An address that shows a photo kept on the device, or null until it is known. */
+export function useKeptPhoto(name) {
+  const [opened, setOpened] = useState({});
+
+  useEffect(() => {
+    if (!name) return undefined;
+    const opening = openFileUri(name);
+    opening.then(({ uri }) => setOpened({ name, uri }));
+    return () => void opening.then(({ release }) => release());
+  }, [name]);
+
+  return name && opened.name === name ? opened.uri : null;
+}
+
+const addressSchema = z.object({ pathname: z.string(), params: z.record(z.string(), z.string()) });
+
+/**
+ * The form to go back to if Android closes the app behind the photo picker. It is stored only while a picker
+ * is open, so an `address` at start-up means that this happened.
+ */
+export function usePickerReturn() {
+  const { draft, saveDraft, clearDraft } = useDraft('picker-return', addressSchema);
+  return { address: draft, remember: saveDraft, forget: clearDraft };
+}
 
 const log = createLogger('photos');
 
