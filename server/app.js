@@ -6,49 +6,13 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { JSON_LIMIT_BYTES, MINUTE_MS, PHOTO_LIMIT_BYTES } from '../domain/limits.js';
 import { API_PREFIX } from '../domain/media.js';
 import { Refusal } from './errors.js';
+import { FEATURES } from './features.js';
 import { guardRoutes } from './http/access.js';
 import { sendError, validatorCompiler } from './http/errorReplies.js';
 import { describeRoutes } from './http/openApi.js';
 import { allowEmptyJson } from './http/parsing.js';
 import { logRequests } from './http/requestLog.js';
 import { webApp } from './http/web.js';
-import { authRoutes } from './auth/routes.js';
-import { barcodeRoutes } from './barcodes/routes.js';
-import { catalogRoutes } from './catalog/routes.js';
-import { catalogCopyRoutes } from './catalogCopy/routes.js';
-import { configRoutes } from './config/routes.js';
-import { favoriteRoutes } from './favorites/routes.js';
-import { learnRoutes } from './learn/routes.js';
-import { mediaRoutes } from './media/routes.js';
-import { productRoutes } from './products/routes.js';
-import { profileRoutes } from './profile/routes.js';
-import { reportRoutes } from './reports/routes.js';
-import { requestRoutes } from './requests/routes.js';
-import { reviewRoutes } from './reviews/routes.js';
-import { sellerRoutes } from './sellers/routes.js';
-import { skinRoutes } from './skin/routes.js';
-import { staffProductRoutes } from './staffProducts/routes.js';
-import { ticketRoutes } from './tickets/routes.js';
-
-const FEATURES = [
-  authRoutes,
-  barcodeRoutes,
-  catalogRoutes,
-  catalogCopyRoutes,
-  configRoutes,
-  favoriteRoutes,
-  learnRoutes,
-  mediaRoutes,
-  productRoutes,
-  profileRoutes,
-  reportRoutes,
-  requestRoutes,
-  reviewRoutes,
-  sellerRoutes,
-  skinRoutes,
-  staffProductRoutes,
-  ticketRoutes,
-];
 
 // Generous, because a mobile carrier puts many shoppers behind one address.
 const CALLS_PER_MINUTE = 1200;

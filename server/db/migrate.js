@@ -13,6 +13,12 @@ import * as skin from './migrations/010-skin.js';
 import * as tickets from './migrations/011-tickets.js';
 import * as samples from './migrations/012-samples.js';
 import * as reports from './migrations/013-reports.js';
+import * as verdicts from './migrations/014-verdicts.js';
+import * as mail from './migrations/015-mail.js';
+import * as decisions from './migrations/016-decisions.js';
+import * as moderation from './migrations/017-moderation.js';
+import * as search from './migrations/018-search.js';
+import * as operations from './migrations/019-operations.js';
 
 const MIGRATIONS = {
   '001-accounts': accounts,
@@ -28,6 +34,12 @@ const MIGRATIONS = {
   '011-tickets': tickets,
   '012-samples': samples,
   '013-reports': reports,
+  '014-verdicts': verdicts,
+  '015-mail': mail,
+  '016-decisions': decisions,
+  '017-moderation': moderation,
+  '018-search': search,
+  '019-operations': operations,
 };
 
 // SQLite gives up on another process's migration after five seconds, so this waits for ten minutes.
