@@ -10,6 +10,10 @@ export const configSchema = z.object({
   adTitle: z.string(),
   adText: z.string(),
   adLink: z.string(),
+  // Empty until the operator sets them. A 0.1.0 server sends none of the three.
+  privacyUrl: z.string().default(''),
+  termsUrl: z.string().default(''),
+  supportEmail: z.string().default(''),
 });
 
 /** What holds until the operator says otherwise, and on a phone that has not yet seen the config. */
@@ -21,4 +25,7 @@ export const DEFAULT_CONFIG = {
   adTitle: '',
   adText: '',
   adLink: '',
+  privacyUrl: '',
+  termsUrl: '',
+  supportEmail: '',
 };
