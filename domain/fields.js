@@ -3,20 +3,25 @@ import { SYMBOLOGIES, barcodeKeys } from './barcode.js';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair cannot be encoded as UTF-8.
 const UNSTORABLE = /[\0\p{Cs}]/u;
+// Anything that leaves a mark. The last two exceptions are the blank braille cell and the null notehead.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1d159}]/u;
+
+// Invisible characters stay beside visible ones, since emoji and several scripts are spelled with them.
+const trimmed = (value) => (VISIBLE.test(value) ? value.trim() : '');
 
 /** Options for `refine` that make a failure carry one of the API's error codes. */
 export const failsAs = (code) => ({ params: { code } });
 
-/** Length as people count it: code points, without the surrounding white space. */
+/** Length as people count it: code points, without the surrounding white space. Invisible text has none. */
 export function countCharacters(value) {
-  return [...value.trim()].length;
+  return [...trimmed(value)].length;
 }
 
 /** Text that a person types: trimmed, and limited by `countCharacters`. */
 export function text({ min = 1, max }) {
   return z
     .string()
-    .trim()
+    .overwrite(trimmed)
     .check(({ value: input, issues }) => {
       const length = countCharacters(input);
       const bound = { origin: 'string', inclusive: true, input };
