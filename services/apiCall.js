@@ -3,11 +3,14 @@ import { UNREACHABLE } from '../domain/errors.js';
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** A failed call. `code` is one of the API's, or `unreachable` when the answer was not our API's. */
+/**
+ * A failed call. `code` is one of the API's, or `unreachable` when the answer was not our API's.
+ * `retryAfterMs` is how long the server asked the app to wait before trying again, if it did.
+ */
 export class ApiError extends Error {
-  constructor({ code, message = code, status, details = {} }) {
+  constructor({ code, message = code, status, details = {}, retryAfterMs }) {
     super(message);
-    Object.assign(this, { code, status, details });
+    Object.assign(this, { code, status, details, retryAfterMs });
   }
 }
 
@@ -23,21 +26,24 @@ async function readReply(response, schema) {
   const json = await response.json();
   if (response.ok) return schema ? schema.parse(json) : json;
   const { error, ...details } = json;
+  const waitSeconds = Number(response.headers.get('retry-after'));
   throw new ApiError({
     code: error.code ?? UNREACHABLE,
     message: error.message,
     status: response.status,
     details,
+    retryAfterMs: waitSeconds > 0 ? waitSeconds * 1000 : undefined,
   });
 }
 
 /**
  * One HTTP call, with a time limit that covers the whole reply. Anything that is not our API's own
  * answer (no network, a timeout, a captive portal's page, a proxy's error page) is `unreachable`.
+ * `onHeaders(headers)` hears of any response, a refusal too, before its body is read.
  */
 export async function apiCall(
   url,
-  { method, query, body, schema, token, idempotencyKey, signal, timeoutMs },
+  { method, query, body, schema, token, idempotencyKey, signal, timeoutMs, onHeaders },
 ) {
   const isForm = body instanceof FormData;
   const controller = new AbortController();
@@ -57,6 +63,7 @@ export async function apiCall(
       body: isForm ? body : JSON.stringify(body),
       signal: controller.signal,
     });
+    onHeaders?.(response.headers);
     return await readReply(response, schema);
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError({ code: UNREACHABLE, message: error.message });

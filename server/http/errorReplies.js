@@ -7,6 +7,7 @@ const FRAMEWORK_CODES = {
   FST_INVALID_MULTIPART_CONTENT_TYPE: 'unsupported_media_type',
 };
 const MESSAGE_LIMIT = 300;
+const BUSY_RETRY_SECONDS = 2;
 
 /** Fastify's validator for zod schemas. The first problem becomes the reply. */
 export function validatorCompiler({ schema, httpPart }) {
@@ -35,6 +36,7 @@ export function sendError(error, request, reply) {
   if (code === 'internal' && !(error instanceof Refusal)) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   }
+  if (code === 'busy') reply.header('retry-after', BUSY_RETRY_SECONDS);
   // Sent as text, so that a schema documenting this status cannot drop or reject part of it.
   reply
     .code(statusCode)

@@ -32,3 +32,17 @@ test('a call that was cancelled beforehand never leaves', async (t) => {
   await assert.rejects(apiCall(`${origin}/api/v1/config`, { signal: AbortSignal.abort() }));
   assert.deepEqual(calls, []);
 });
+
+test('a busy server says when to come back, and the headers of any reply are passed on', async (t) => {
+  const { origin, faults } = await standInFor(t);
+  const waits = [];
+  const call = () =>
+    apiCall(`${origin}/api/v1/config`, { onHeaders: (headers) => waits.push(headers.get('retry-after')) });
+
+  faults.add({ kind: 'refuse', code: 'busy', times: 1 });
+  await assert.rejects(call(), { code: 'busy', retryAfterMs: 2000 });
+  faults.add({ kind: 'refuse', code: 'internal', times: 1 });
+  await assert.rejects(call(), { code: 'internal', retryAfterMs: undefined });
+  await call();
+  assert.deepEqual(waits, ['2', null, null]);
+});
