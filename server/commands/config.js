@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { SIGN_IN_METHODS } from '../../domain/config.js';
-import { text } from '../../domain/fields.js';
-import { offeredMethods } from '../auth/methods.js';
+import { email, text } from '../../domain/fields.js';
 import { country } from '../config/country.js';
+import { offeredMethods } from '../config/signInMethods.js';
 import { readConfig, saveConfig } from '../config/store.js';
 import { OperatorError } from '../errors.js';
 import { withContext } from './withContext.js';
@@ -20,6 +20,10 @@ const listOf = (item) =>
     .transform((items) => [...new Set(items)]);
 
 const REGIONS = { schema: listOf(country), expects: 'two-letter country codes, such as US,GB' };
+const PAGE_ADDRESS = {
+  schema: z.union([z.url({ protocol: /^https$/ }), z.literal('')]),
+  expects: 'an https:// address',
+};
 const KEYS = {
   signInMethods: { schema: listOf(z.enum(SIGN_IN_METHODS)), expects: `any of ${SIGN_IN_METHODS.join(',')}` },
   nearbyRegions: REGIONS,
@@ -31,6 +35,9 @@ const KEYS = {
     schema: z.union([z.url({ protocol: /^https$/ }), z.string().regex(/^(\/(?!\/)\S*)?$/)]),
     expects: 'an https:// address, or a path in the app such as /learn',
   },
+  privacyUrl: PAGE_ADDRESS,
+  termsUrl: PAGE_ADDRESS,
+  supportEmail: { schema: z.union([z.literal(''), email]), expects: 'an email address' },
 };
 
 function knownKey(typed) {

@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import { offeredMethods } from '../auth/methods.js';
+import { offeredMethods } from '../config/signInMethods.js';
 import { readConfig } from '../config/store.js';
 import { openContext } from '../context.js';
 import { OperatorError } from '../errors.js';

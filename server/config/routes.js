@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { configSchema } from '../../domain/config.js';
-import { offeredMethods } from '../auth/methods.js';
 import { PUBLIC } from '../http/access.js';
+import { offeredMethods } from './signInMethods.js';
 import { readConfig } from './store.js';
 
 export function configRoutes(app, { db, settings }) {
