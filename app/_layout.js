@@ -4,13 +4,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import AppServices from '../components/app/AppServices';
 import ErrorBoundary from '../components/ErrorBoundary';
-import { warmUp } from '../components/frame/warmUp';
 import Onboarding from '../components/onboarding/Onboarding';
 import RequestWatcher from '../components/requests/RequestWatcher';
 import Toast from '../components/Toast';
 import { useAppFonts } from '../hooks/useScreen';
 import { usePreferences } from '../stores/preferences';
+import { createLogger } from '../utils/logger';
 import { colors } from '../utils/theme';
+
+const log = createLogger('start');
 
 SplashScreen.preventAutoHideAsync();
 
@@ -36,7 +38,8 @@ function Screens() {
   const disclaimerAck = usePreferences((preferences) => preferences.disclaimerAck);
   useEffect(() => {
     SplashScreen.hide();
-    warmUp();
+    // In a browser, the service worker keeps the app so that it opens offline. A phone has none.
+    if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(log.warn);
   }, []);
   if (!disclaimerAck) return <Onboarding />;
   return (

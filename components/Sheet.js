@@ -1,5 +1,5 @@
-import { Suspense, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { SheetSurface } from './frame/sheetLoader';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import SheetSurface from './frame/SheetSurface';
 
 /**
  * A bottom sheet that is open while `visible`. Every way of dismissing it only calls `onClose`, so its owner can
@@ -17,9 +17,5 @@ export default function Sheet({ visible, onClosed, ...props }) {
   }, [isMounted]);
 
   if (!isMounted) return null;
-  return (
-    <Suspense>
-      <SheetSurface visible={visible} onHidden={() => setIsMounted(false)} {...props} />
-    </Suspense>
-  );
+  return <SheetSurface visible={visible} onHidden={() => setIsMounted(false)} {...props} />;
 }

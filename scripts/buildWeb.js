@@ -2,13 +2,15 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import lockfile from 'proper-lockfile';
 import { resolveInstalled, ROOT, runExpo } from './support.js';
 import { compressFolder } from './web/compress.js';
-import { withLock } from './web/lock.js';
-import { deferCommonChunk } from './web/page.js';
 import { fingerprintSources } from './web/sources.js';
 
 const STAMP = '.build.json';
+// A second build waits up to half an hour for the first. A lock that a killed build left is taken over once stale.
+const LOCK = { realpath: false, stale: 30_000, retries: { retries: 1800, factor: 1, minTimeout: 1000 } };
+
 const webDir = path.resolve(ROOT, process.env.WEB_DIR ?? 'dist/web');
 const stampFile = path.join(webDir, STAMP);
 const requestedAt = Date.now();
@@ -21,6 +23,7 @@ async function isFresh() {
 }
 
 async function build() {
+  console.log('Building the web app. The first build takes a minute or two.');
   const stamp = { startedAt: Date.now(), fingerprint: fingerprintSources() };
   const next = `${webDir}.next`;
   const previous = `${webDir}.previous`;
@@ -36,7 +39,6 @@ async function build() {
     resolveInstalled('zxing-wasm/reader/zxing_reader.wasm'),
     path.join(next, 'zxing_reader.wasm'),
   );
-  await deferCommonChunk(next);
   await writeServiceWorker(next);
   await compressFolder(next);
   await writeFile(path.join(next, STAMP), JSON.stringify(stamp));
@@ -45,6 +47,7 @@ async function build() {
   if (existsSync(webDir)) await rename(webDir, previous);
   await rename(next, webDir);
   await rm(previous, { recursive: true, force: true });
+  console.log(`Built ${webDir}`);
 }
 
 if (existsSync(webDir) && readdirSync(webDir).length > 0 && !existsSync(stampFile)) {
@@ -52,10 +55,10 @@ if (existsSync(webDir) && readdirSync(webDir).length > 0 && !existsSync(stampFil
 }
 if (!(await isFresh())) {
   await mkdir(path.dirname(webDir), { recursive: true });
-  await withLock(`${webDir}.lock`, async () => {
-    if (await isFresh()) return;
-    console.log('Building the web app. The first build takes a minute or two.');
-    await build();
-    console.log(`Built ${webDir}`);
-  });
+  const release = await lockfile.lock(webDir, LOCK);
+  try {
+    if (!(await isFresh())) await build();
+  } finally {
+    await release();
+  }
 }

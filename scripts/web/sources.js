@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ROOT } from '../support.js';
 
 const SOURCES = [
-  ...['app', 'assets', 'components', 'config', 'data', 'domain', 'hooks', 'i18n', 'public'],
+  ...['app', 'assets', 'components', 'config', 'data', 'domain', 'hooks', 'i18n', 'public', 'reader'],
   ...['services', 'stores', 'utils', 'scripts/web', 'scripts/buildWeb.js'],
   ...['app.config.js', 'babel.config.cjs', 'metro.config.cjs', 'package-lock.json'],
 ];

@@ -1,1 +1,0 @@
-export { default as SheetSurface } from './SheetSurface';

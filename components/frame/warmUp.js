@@ -1,2 +1,0 @@
-/** A phone has every screen in its one bundle, so there is nothing to fetch ahead. */
-export function warmUp() {}
