@@ -30,7 +30,7 @@ async function rebuildGroup(trx, group) {
 
   if (peopleCount > 0) {
     const oldest = await membersOf(trx, group)
-      .select(['id as requestId', 'categoryId', 'createdAt as oldestAt'])
+      .select(['id as requestId', 'createdAt as oldestAt'])
       .orderBy('createdAt')
       .orderBy('id')
       .limit(1)

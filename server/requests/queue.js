@@ -10,25 +10,54 @@ const OLDEST_FIRST = { by: { oldestAt: 'text', requestId: 'text' }, direction: '
 const WAIT_SAMPLE_SIZE = 50;
 const OTHERS_SHOWN = 10;
 
-function selectGroups(db, { status, categoryId, shared }) {
+function selectGroups(db, { status, shared }) {
   return db
     .selectFrom('requestGroups')
     .where('requestGroups.status', '=', status)
-    .$if(Boolean(categoryId), (all) => all.where('requestGroups.categoryId', '=', categoryId))
-    .$if(Boolean(shared), (all) => all.where('isShared', '=', 1));
+    .$if(Boolean(shared), (all) => all.where('isShared', '=', 1))
+    .select(['requestGroups.barcode', 'peopleCount']);
 }
 
-function findGroup(db, { barcode, status }) {
-  return selectGroups(db, { status }).selectAll().where('barcode', '=', barcode).executeTakeFirst();
+// People may file one barcode under different categories. In each, its oldest request there stands for it.
+function selectInCategory(db, filters) {
+  const older = db
+    .selectFrom('requests as older')
+    .select('older.id')
+    .whereRef('older.barcode', '=', 'requests.barcode')
+    .whereRef('older.status', '=', 'requests.status')
+    .whereRef('older.categoryId', '=', 'requests.categoryId')
+    .where(({ eb, refTuple }) =>
+      eb(refTuple('older.createdAt', 'older.id'), '<', refTuple('requests.createdAt', 'requests.id')),
+    );
+  return selectGroups(db, filters)
+    .innerJoin('requests', 'requests.barcode', 'requestGroups.barcode')
+    .where('requests.status', '=', filters.status)
+    .where('requests.categoryId', '=', filters.categoryId)
+    .where(({ not, exists }) => not(exists(older)))
+    .select(['requests.id as requestId', 'requests.createdAt as oldestAt']);
 }
 
-const comparedWith = (operator, group) => (where) =>
-  where(where.refTuple('oldestAt', 'requestId'), operator, where.tuple(group.oldestAt, group.requestId));
+/** The queue within `filters`: a row of `{ barcode, peopleCount, requestId, oldestAt }` for each barcode. */
+function selectQueue(db, filters) {
+  const rows = filters.categoryId
+    ? selectInCategory(db, filters)
+    : selectGroups(db, filters).select(['requestId', 'oldestAt']);
+  return db.selectFrom(rows.as('queue'));
+}
+
+function findQueueRow(db, barcode, filters) {
+  return selectQueue(db, filters).selectAll().where('barcode', '=', barcode).executeTakeFirst();
+}
+
+const findGroup = (db, { barcode, status }) => findQueueRow(db, barcode, { status });
+
+const comparedWith = (operator, row) => (where) =>
+  where(where.refTuple('oldestAt', 'requestId'), operator, where.tuple(row.oldestAt, row.requestId));
 
 /** A page of the queue: for each barcode, its oldest request and how many people ask. */
 export function listQueue(db, { cursor, limit, ...filters }) {
-  const query = selectGroups(db, filters)
-    .innerJoin('requests', 'requests.id', 'requestGroups.requestId')
+  const query = selectQueue(db, filters)
+    .innerJoin('requests', 'requests.id', 'queue.requestId')
     .selectAll('requests')
     .select(['oldestAt', 'requestId', 'peopleCount']);
   return paginate(query, { ...OLDEST_FIRST, cursor, limit }, presentRequest);
@@ -40,7 +69,7 @@ export async function readQueueCounts(db) {
 }
 
 async function placeOf(db, group) {
-  const groupsAhead = selectGroups(db, { status: group.status }).where(comparedWith('<', group));
+  const groupsAhead = selectQueue(db, { status: 'pending' }).where(comparedWith('<', group));
   const ahead = await countRows(db, afterCursor(groupsAhead, OLDEST_FIRST).limit(PLACE_LIMIT));
   return ahead < PLACE_LIMIT ? ahead + 1 : null;
 }
@@ -56,6 +85,14 @@ async function readTypicalWait(db) {
   return typicalWait(recent.map((row) => Date.parse(row.decidedAt) - Date.parse(row.createdAt)));
 }
 
+/** The verified product that a request which needs information was about, if its barcode now finds one. */
+export async function findFinishingListing(db, request) {
+  if (request.status !== 'needs_info') return undefined;
+  const rows = await findByBarcodes(db, keysOfRequest(request));
+  const row = rows.find((product) => product.verified && !product.hiddenAt);
+  return row && { productId: row.id, keys: [row.matchedBarcode] };
+}
+
 /** A request as its owner follows it: with its timeline and, while it is pending, its standing in the queue. */
 export async function detailForOwner(db, request) {
   const group = request.status === 'pending' ? await findGroup(db, request) : undefined;
@@ -68,16 +105,19 @@ export async function detailForOwner(db, request) {
   const events = (await readEvents(db, request)).map((event) =>
     pointsActive ? event : { ...event, points: 0 },
   );
-  return { ...request, events, queue: queue ?? null };
+  const canFinish = Boolean(await findFinishingListing(db, request));
+  return { ...request, events, queue: queue ?? null, canFinish };
 }
 
 // At the end of the queue it starts again, so that nothing skipped or newly answered is left behind.
-async function findNextId(db, { request, group, filters }) {
-  const others = afterCursor(selectGroups(db, filters), OLDEST_FIRST)
+async function findNextId(db, request, filters) {
+  const row =
+    request.status === filters.status ? await findQueueRow(db, request.barcode, filters) : undefined;
+  const others = afterCursor(selectQueue(db, filters), OLDEST_FIRST)
     .select('requestId')
-    .$if(group?.status === filters.status, (all) => all.where('barcode', '!=', request.barcode))
+    .$if(Boolean(row), (all) => all.where('barcode', '!=', request.barcode))
     .limit(1);
-  const place = group ?? { oldestAt: request.createdAt, requestId: request.id };
+  const place = row ?? { oldestAt: request.createdAt, requestId: request.id };
   const next =
     (await others.where(comparedWith('>', place)).executeTakeFirst()) ?? (await others.executeTakeFirst());
   return next?.requestId ?? null;
@@ -103,6 +143,6 @@ export async function detailForStaff(db, request, filters) {
     events: await readEvents(db, request),
     others: group ? (await listOthers(db, request)).map(presentRequest) : [],
     listings: listings.map((row) => ({ ...presentWholeProduct(row), barcode: row.matchedBarcode })),
-    nextId: await findNextId(db, { request, group, filters }),
+    nextId: await findNextId(db, request, filters),
   };
 }

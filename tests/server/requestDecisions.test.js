@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { finishRequest, rejectRequestsOf } from '../../server/requests/decisions.js';
 import { TWO_WAY } from '../support/requestActions.js';
 import { refusalOf, requestDesk } from '../support/requests.js';
 import { transferFor } from '../support/transfer.js';
@@ -181,4 +182,65 @@ test('of digits valid both ways, only the reading that the moderator keeps is li
   assert.deepEqual([barcode, otherBarcode], [TWO_WAY.upcE, null]);
   assert.equal((await reread(ben, asUpcE)).status, 'approved');
   assert.equal((await reread(cleo, asEan8)).status, 'pending');
+});
+
+test("linking settles the requests for the product's own barcode too", async (t) => {
+  const { ana, ben, staff, decide, open, reread, seed } = await requestDesk(t);
+  const product = await seed.product({ verified: false });
+  const [linked, own] = [await open(ana), await open(ben, { barcode: product.barcode })];
+  assert.equal((await decide(staff, linked, 'approve', { productId: product.id })).body.decidedCount, 2);
+
+  const { status, productId } = await reread(ben, own);
+  assert.deepEqual([status, productId], ['approved', product.id]);
+  assert.deepEqual((await staff.get('/staff/requests')).body.items, []);
+});
+
+test('a sender who was asked for more can finish the request while its product is verified', async (t) => {
+  const { ana, ben, context, staff, decide, open, seed } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const asked = await open(ana);
+  await decide(staff, asked, 'ask', { note: 'Blurred' });
+  const finish = () =>
+    context.transact((trx) => finishRequest({ trx, user: ana.user, params: asked, now: context.now() }));
+  await assert.rejects(finish, { code: 'invalid_transition' });
+
+  const { productId } = (await decide(staff, await open(ben, { barcode: asked.barcode }), 'approve')).body;
+  await seed.changeProduct(productId, { verified: false });
+  await assert.rejects(finish, { code: 'invalid_transition' });
+  await seed.changeProduct(productId, { verified: true });
+  assert.deepEqual(
+    (await finish()).events.map(({ status }) => status),
+    ['pending', 'needs_info', 'needs_info', 'pending', 'approved'],
+  );
+  assert.equal(await pointsOf(ana), 20);
+  assert.equal((await staff.get('/staff/requests/counts')).body.needs_info.requests, 0);
+});
+
+test('a moderator leaves their own request to a colleague', async (t) => {
+  const { staff, decide, open, signIn } = await requestDesk(t);
+  const colleague = await signIn({ isModerator: true });
+  const request = await open(staff);
+  for (const action of ['approve', 'reject', 'ask']) {
+    assert.deepEqual(refusalOf(await decide(staff, request, action, { note: 'Mine' })), [403, 'own_case']);
+  }
+  assert.equal((await decide(colleague, request, 'approve')).status, 200);
+});
+
+test("an account's pending requests are rejected together, and other people's stay", async (t) => {
+  const { ana, ben, context, staff, decide, open, reread } = await requestDesk(t);
+  const [first, second, asked] = [await open(ana), await open(ana), await open(ana)];
+  const other = await open(ben, { barcode: first.barcode });
+  await decide(staff, asked, 'ask', { note: 'Blurred' });
+  const rejection = { userId: ana.user.id, moderatorId: staff.user.id, note: 'Spam', now: context.now() };
+  assert.equal(await context.transact((trx) => rejectRequestsOf(trx, rejection)), 2);
+
+  const after = await Promise.all([first, second, asked].map((request) => reread(ana, request)));
+  assert.deepEqual(
+    after.map(({ status }) => status),
+    ['rejected', 'rejected', 'needs_info'],
+  );
+  assert.deepEqual(
+    (await staff.get('/staff/requests')).body.items.map(({ id }) => id),
+    [other.id],
+  );
 });

@@ -34,6 +34,25 @@ test('the queue is oldest first, one row a barcode, with filters, pages and a ne
   assert.equal((await read(staff, `/${second.id}?categoryId=masks`)).nextId, null);
 });
 
+test('a category lists a barcode when any of its requests is filed there, once and in turn', async (t) => {
+  const { ana, ben, staff, open, seed, signIn } = await requestDesk(t);
+  const { id: categoryId } = await seed.category({ id: 'masks', name: 'Masks' });
+  const { barcode } = await open(ana);
+  const first = await open(ana, { categoryId });
+  const second = await open(ben, { barcode, categoryId });
+  await open(await signIn(), { barcode, categoryId });
+  const third = await open(ana, { categoryId });
+
+  const page = await read(staff, '?categoryId=masks&limit=2');
+  assert.deepEqual(rowsOf(page), [
+    [first.id, 1],
+    [second.id, 3],
+  ]);
+  assert.deepEqual(rowsOf(await read(staff, `?categoryId=masks&cursor=${page.nextCursor}`)), [[third.id, 1]]);
+  assert.deepEqual(rowsOf(await read(staff, '?categoryId=masks&shared=true')), [[second.id, 3]]);
+  assert.equal((await read(staff, `/${second.id}?categoryId=masks`)).nextId, third.id);
+});
+
 test('groups and totals match the requests after any mix of writes and erasures', async (t) => {
   const { ana, ben, context, staff, decide, seed, signIn, submit, upload } = await requestDesk(t);
   const people = [ana, ben, await signIn()];
