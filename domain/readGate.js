@@ -1,4 +1,4 @@
-import { codeOfRead } from './scannedCode.js';
+import { codeOfRead, isSamePack, MATRIX_TYPES, mergeCodes } from './scannedCode.js';
 
 /** How long a first read waits for a second that agrees. */
 export const AGREEMENT_MS = 2000;
@@ -6,33 +6,41 @@ export const AGREEMENT_MS = 2000;
 /** How long the pack that was just scanned must be out of view before it can be scanned again. */
 export const ABSENCE_MS = 2500;
 
+/** Reads closer together than this came out of one frame. Cameras give a frame every 33 ms. */
+export const ONE_FRAME_MS = 20;
+
 /**
- * Turns a camera's stream of reads into scans. A misread can pass the check digit, so a code needs two reads.
- * They need not be consecutive, since a camera alternates between two codes in view. Times are milliseconds.
+ * Turns a camera's stream of reads into scans. A misread can pass the check digit, so bars need reads in two frames.
+ * They need not be consecutive, since a camera alternates between two codes in view. A 2D code corrects its own
+ * errors, so one read is enough. Times are milliseconds.
  */
 export function createReadGate() {
   const firstReadAt = new Map();
   let held = null;
 
-  /** Answers `{ code }` for a scan, `{ repeated }` for the pack that was just scanned, and otherwise `{}`. */
-  function offer(read, now) {
-    const code = codeOfRead(read);
-    if (!code) return {};
-    const [key] = code.keys;
-    if (held?.key === key && now - held.seenAt < ABSENCE_MS) {
-      held.seenAt = now;
-      return { repeated: code };
-    }
-
+  function isSecondRead(key, now) {
     for (const [earlierKey, readAt] of firstReadAt) {
-      if (now - readAt > AGREEMENT_MS) firstReadAt.delete(earlierKey);
+      if (now - readAt > AGREEMENT_MS || now < readAt) firstReadAt.delete(earlierKey);
     }
-    if (!firstReadAt.has(key)) {
-      firstReadAt.set(key, now);
-      return {};
+    if (!firstReadAt.has(key)) firstReadAt.set(key, now);
+    return now - firstReadAt.get(key) >= ONE_FRAME_MS;
+  }
+
+  /**
+   * Answers `{ code }` for a scan, `{ repeated }` for the pack that was just scanned, `{ isUnrelated }` for a 2D
+   * code that names no product, and otherwise `{}`.
+   */
+  function offer(read, now) {
+    const code = codeOfRead(read, now);
+    const isMatrix = MATRIX_TYPES.includes(read.type);
+    if (!code) return isMatrix ? { isUnrelated: true } : {};
+    if (held && isSamePack(held.code, code) && now - held.seenAt < ABSENCE_MS) {
+      held = { code: mergeCodes(held.code, code), seenAt: now };
+      return { repeated: held.code };
     }
+    if (!isMatrix && !isSecondRead(code.keys[0], now)) return {};
     firstReadAt.clear();
-    held = { key, seenAt: now };
+    held = { code, seenAt: now };
     return { code };
   }
 

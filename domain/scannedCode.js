@@ -1,4 +1,8 @@
 import { SYMBOLOGIES, barcodeKeys, cleanBarcode, printedBarcode } from './barcode.js';
+import { parseGs1 } from './gs1.js';
+
+/** The 2D formats that can hold a GS1 code, as expo-camera names them. */
+export const MATRIX_TYPES = ['datamatrix', 'qr'];
 
 const SYMBOLOGY_BY_LENGTH = { 8: 'ean8', 12: 'upc_a', 13: 'ean13' };
 
@@ -16,9 +20,27 @@ export function describeCode(text, symbology) {
   return { digits, symbology: isExpanded ? 'upc_e' : SYMBOLOGY_BY_LENGTH[digits.length], keys };
 }
 
-/** The code in a camera's event, or null: cameras also report other formats, and events with no data. */
-export function codeOfRead({ type, data }) {
-  return SYMBOLOGIES.includes(type) && typeof data === 'string' ? describeCode(data, type) : null;
+/**
+ * The code in a camera's event, or null: cameras also report other formats, and events with no data. A GS1 code adds
+ * `pack`, with its batch and expiry date. Android's `data` is made for display and may drop content, so `raw` wins.
+ */
+export function codeOfRead({ type, data, raw }, now) {
+  const text = raw ?? data;
+  if (typeof text !== 'string') return null;
+  if (SYMBOLOGIES.includes(type)) return describeCode(text, type);
+  const found = MATRIX_TYPES.includes(type) && parseGs1(text, new Date(now).getFullYear());
+  return found ? { ...describeCode(found.key), ...(found.pack && { pack: found.pack }) } : null;
+}
+
+/** Whether two codes can be on one pack: they name one product, and not two batches of it. */
+export function isSamePack(one, other) {
+  const batches = [one.pack?.batch, other.pack?.batch];
+  return one.keys[0] === other.keys[0] && (batches.includes(undefined) || batches[0] === batches[1]);
+}
+
+/** One code for a pack that carries two. It keeps the digits of the first, and the batch and date from either. */
+export function mergeCodes(first, second) {
+  return second.pack ? { ...first, pack: { ...second.pack, ...first.pack } } : first;
 }
 
 /** The reading of an ambiguous code that leads to `key`. */

@@ -3,9 +3,21 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 import { onReset } from './reset';
 
-/** `permission` is the user's answer, `takePicture` the shutter, `props` the mounted preview's or null. */
+const FRAME_MS = 33;
+
+/**
+ * `permission` is the user's answer, `takePicture` the shutter, `props` the mounted preview's or null.
+ * `emit(...events)` films one frame, whose events all arrive at one instant.
+ */
 export const camera = {
-  emit: (event) => act(async () => camera.props?.onBarcodeScanned?.(event)),
+  async emit(...events) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, FRAME_MS)));
+    await act(async () => {
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+      for (const event of events) camera.props?.onBarcodeScanned?.(event);
+      clock.mockRestore();
+    });
+  },
 };
 onReset(() => Object.assign(camera, { permission: 'granted', takePicture: null, props: null }));
 
