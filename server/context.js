@@ -15,12 +15,12 @@ export async function chooseFiles(settings) {
 
 /**
  * Everything that routes and commands work with, on a migrated database.
- * Tests pass their own engine, clock, log or code delivery.
+ * `isServing` keeps the database's waits off the event loop. Tests pass their own engine, clock, log or code delivery.
  */
-export async function openContext(settings, replacements = {}) {
+export async function openContext(settings, { isServing, ...replacements } = {}) {
   const {
     log = createLog(settings),
-    engine = chooseEngine(settings, log),
+    engine = chooseEngine(settings, log, { isServing }),
     now = () => new Date().toISOString(),
     deliverCode = createCodeDelivery(settings),
   } = replacements;

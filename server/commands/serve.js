@@ -48,7 +48,7 @@ async function serve(options) {
     import('../app.js'),
     import('../upkeep/index.js'),
   ]);
-  const context = await openContext(readSettings(process.env));
+  const context = await openContext(readSettings(process.env), { isServing: true });
   const app = buildApp(context);
   try {
     await prepareContent(context, options);

@@ -11,7 +11,7 @@ const CHORES = {
   sessions: sweepSessions,
   receipts: sweepReceipts,
   uploads: sweepUploads,
-  erasedPages: ({ db, engine }) => engine.forgetErased(db),
+  erasedPages: ({ engine }) => engine.forgetErased(),
 };
 // Listing every file is slow, and a hosted bucket charges for it.
 const DAILY_CHORES = { ...CHORES, strayFiles: sweepStrayFiles };
