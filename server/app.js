@@ -1,9 +1,7 @@
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { JSON_LIMIT_BYTES, MINUTE_MS, PHOTO_LIMIT_BYTES } from '../domain/limits.js';
+import { JSON_LIMIT_BYTES, MINUTE_MS } from '../domain/limits.js';
 import { API_PREFIX } from '../domain/media.js';
 import { Refusal } from './errors.js';
 import { FEATURES } from './features.js';
@@ -11,12 +9,13 @@ import { guardRoutes } from './http/access.js';
 import { sendError, validatorCompiler } from './http/errorReplies.js';
 import { describeRoutes } from './http/openApi.js';
 import { allowEmptyJson } from './http/parsing.js';
+import { limitRates } from './http/rateLimits.js';
 import { logRequests } from './http/requestLog.js';
+import { acceptUploads } from './http/upload.js';
 import { webApp } from './http/web.js';
 
-// Generous, because a mobile carrier puts many shoppers behind one address.
-const CALLS_PER_MINUTE = 1200;
-const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+// Node's limit covers a request's whole body, so it allows for a photo that crawls in over a poor signal.
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const API_HEADERS = {
   'cache-control': 'no-store',
@@ -29,17 +28,9 @@ async function api(app, { context }) {
     reply.headers(API_HEADERS);
     done();
   });
-  if (context.settings.RATE_LIMITS) {
-    await app.register(rateLimit, {
-      max: CALLS_PER_MINUTE,
-      timeWindow: MINUTE_MS,
-      errorResponseBuilder: () => new Refusal('rate_limited'),
-    });
-  }
+  if (context.settings.RATE_LIMITS) await limitRates(app);
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
-  await app.register(multipart, {
-    limits: { fileSize: PHOTO_LIMIT_BYTES, files: 1, fields: 4, fieldSize: 1000 },
-  });
+  await acceptUploads(app, context.settings);
   allowEmptyJson(app);
   guardRoutes(app, context);
   await describeRoutes(app);
@@ -63,7 +54,9 @@ export function buildApp(context) {
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(sendError);
+  app.setErrorHandler((error, request, reply) =>
+    sendError(context.engine.isBusy(error) ? new Refusal('busy') : error, request, reply),
+  );
   logRequests(app);
 
   app.register(api, { prefix: API_PREFIX, context });

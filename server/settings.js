@@ -54,6 +54,7 @@ const settingsSchema = z
     S3_REGION: z.string().default('us-east-1'),
     TRUST_PROXY: trustedProxies.optional(),
     RATE_LIMITS: z.stringbool().default(true),
+    UPLOAD_STALL_SECONDS: z.coerce.number().min(1).max(600).default(20),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     ...signInSettings,
   })

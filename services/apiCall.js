@@ -1,7 +1,8 @@
 import { UNREACHABLE } from '../domain/errors.js';
 
 const TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 120_000;
+// Enough for a megabyte at the speed of a 2G signal. The server ends an upload that has stopped moving.
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 /**
  * A failed call. `code` is one of the API's, or `unreachable` when the answer was not our API's.

@@ -9,21 +9,23 @@ export function bearerToken(request) {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-/** The signed-in user behind a request, or null. */
-export async function identify(request, { db, now }) {
-  const token = bearerToken(request);
-  return token ? resumeSession(db, { token, now: now() }) : null;
-}
-
-/** Makes every route need sign-in unless it is marked public, and every `/staff/` route a moderator. */
-export function guardRoutes(app, context) {
+/**
+ * Makes every route need sign-in unless it is marked public, and every `/staff/` route a moderator.
+ * On any route, `request.identify()` gives the signed-in user or null, and reads the session only once.
+ */
+export function guardRoutes(app, { db, now }) {
   app.decorateRequest('user', null);
+  app.decorateRequest('identity', null);
+  app.decorateRequest('identify', function identify() {
+    const token = bearerToken(this);
+    return token ? (this.identity ??= resumeSession(db, { token, now: now() })) : null;
+  });
   app.addHook('onRoute', (route) => {
     if (route.config?.isPublic) return;
     const isStaffRoute = route.url.startsWith(`${API_PREFIX}/staff/`);
 
     async function checkAccess(request) {
-      request.user = await identify(request, context);
+      request.user = await request.identify();
       if (!request.user) throw new Refusal('unauthorized');
       if (isStaffRoute && !request.user.isModerator) throw new Refusal('forbidden');
     }

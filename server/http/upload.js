@@ -1,12 +1,13 @@
+import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { PHOTO_LIMIT_BYTES } from '../../domain/limits.js';
 import { Refusal } from '../errors.js';
+import { callerOf } from './rateLimits.js';
+import { createUploadRoom } from './uploadRoom.js';
 
-// This bounds the wait for the decoder.
-const UPLOADS_AT_ONCE = 32;
-// An upload is held in memory until it is decoded. Memory belongs to the process, so all routes share this.
-const HELD_LIMIT_BYTES = 2.5 * PHOTO_LIMIT_BYTES;
-let heldBytes = 0;
+const ROOM_BYTES = 2.5 * PHOTO_LIMIT_BYTES;
+// For each route. This bounds the wait for the decoder. Uploads that are still arriving do not count.
+const HANDLED_AT_ONCE = 32;
 
 /** Route schema fields for a multipart body with one `file`. */
 export const uploadRouteSchema = {
@@ -14,29 +15,27 @@ export const uploadRouteSchema = {
   body: z.object({ file: z.file() }).nullish(),
 };
 
-function resize(memory, byteCount) {
-  heldBytes += byteCount - memory.byteLength;
-  memory.resize(byteCount);
+/** Lets the routes of `app` use `withUpload`. They share one amount of memory. */
+export async function acceptUploads(app, { UPLOAD_STALL_SECONDS }) {
+  await app.register(multipart, {
+    limits: { fileSize: PHOTO_LIMIT_BYTES, files: 1, fields: 4, fieldSize: 1000 },
+  });
+  app.decorate('uploads', { begin: createUploadRoom(ROOM_BYTES), stallMs: UPLOAD_STALL_SECONDS * 1000 });
 }
 
-// A file that cannot be held is still read to its end, so that the sender gets the reply.
-async function collect(file, memory) {
-  let fits = true;
-  for await (const chunk of file) {
-    fits &&= heldBytes + chunk.length <= HELD_LIMIT_BYTES;
-    const filled = memory.byteLength;
-    resize(memory, fits ? filled + chunk.length : 0);
-    if (fits) new Uint8Array(memory).set(chunk, filled);
-  }
+// A file that lost its room is still read to its end, so that the sender gets the reply.
+async function collect(file, upload) {
+  for await (const chunk of file) upload.append(chunk);
   if (file.truncated) throw new Refusal('photo_too_large');
-  if (!fits) throw new Refusal('busy');
-  return Buffer.from(memory, 0, memory.byteLength);
+  const bytes = upload.finish();
+  if (!bytes) throw new Refusal('busy');
+  return bytes;
 }
 
-async function readFile(request, memory) {
+async function readFile(request, upload) {
   try {
     const part = await request.file();
-    if (part?.fieldname === 'file') return await collect(part.file, memory);
+    if (part?.fieldname === 'file') return await collect(part.file, upload);
   } catch (error) {
     if (error.statusCode) throw error;
     throw new Refusal('invalid_input', { message: 'The multipart body is malformed or incomplete.' });
@@ -47,22 +46,46 @@ async function readFile(request, memory) {
   throw new Refusal('invalid_input', { message: 'Send the photo as a multipart part named "file".' });
 }
 
+async function readUnlessStalled(request, reply, upload) {
+  const { socket } = request.raw;
+  // No timeout would ever fire for a sender who has already hung up.
+  if (socket.destroyed) throw new Refusal('upload_stalled');
+  const stalled = new Promise((resolve, reject) =>
+    request.raw.setTimeout(request.server.uploads.stallMs, () => {
+      reply.header('connection', 'close');
+      reject(new Refusal('upload_stalled'));
+    }),
+  );
+  try {
+    return await Promise.race([readFile(request, upload), stalled]);
+  } finally {
+    socket.setTimeout(0);
+  }
+}
+
 /**
  * A route handler that passes the uploaded bytes to `handle(bytes, request)`, or answers busy.
  * The bytes are gone once `handle` has settled.
  */
 export function withUpload(handle) {
-  let inProgress = 0;
-  return async (request) => {
-    if (inProgress >= UPLOADS_AT_ONCE) throw new Refusal('busy');
-    // It grows without copying, and is given back at once rather than at some later garbage collection.
-    const memory = new ArrayBuffer(0, { maxByteLength: PHOTO_LIMIT_BYTES });
-    inProgress += 1;
+  let handling = 0;
+
+  async function handleInTurn(bytes, request) {
+    if (handling >= HANDLED_AT_ONCE) throw new Refusal('busy');
+    handling += 1;
     try {
-      return await handle(await readFile(request, memory), request);
+      return await handle(bytes, request);
     } finally {
-      inProgress -= 1;
-      resize(memory, 0);
+      handling -= 1;
+    }
+  }
+
+  return async (request, reply) => {
+    const upload = request.server.uploads.begin(await callerOf(request));
+    try {
+      return await handleInTurn(await readUnlessStalled(request, reply, upload), request);
+    } finally {
+      upload.release();
     }
   };
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../../domain/limits.js';
 import { uploadSchema } from '../../domain/media.js';
 import { Refusal, found } from '../errors.js';
-import { PUBLIC, identify } from '../http/access.js';
+import { PUBLIC } from '../http/access.js';
 import { uploadRouteSchema, withUpload } from '../http/upload.js';
 import { findMedia, isPhoto, storePhoto, thumbnailName } from './store.js';
 
@@ -23,7 +23,7 @@ function requestedRange(request, reply, byteSize) {
 export function mediaRoutes(app, context) {
   async function mayRead(request, media) {
     if (media.isPublic) return true;
-    const user = await identify(request, context);
+    const user = await request.identify();
     return Boolean(user && (user.isModerator || user.id === media.ownerId));
   }
 
