@@ -3,20 +3,25 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 
-const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'domain'];
+const APP_LAYERS = ['app', 'components', 'hooks', 'services', 'reader', 'domain'];
 const NODE_FILES = ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'tests/**', '*.config.*'];
 
-// Imports run one way: app → components → hooks → services → domain ← server.
+const APP_ONLY = ['app', 'components', 'hooks', 'services', 'stores', 'utils', 'config'];
+
+const forbid = (target, folders) => ({ target: `./${target}`, from: folders.map((folder) => `./${folder}`) });
+const oneWay = (layers) => layers.slice(1).map((layer, depth) => forbid(layer, layers.slice(0, depth + 1)));
+const onServer = (...folders) => oneWay(folders.map((folder) => `server/${folder}`));
+
+// Imports run one way: app → components → hooks → services → reader → domain ← server.
 const zones = [
-  ...APP_LAYERS.map((layer, depth) => ({
-    target: `./${layer}`,
-    from: [...APP_LAYERS.slice(0, depth), 'server', 'tests'].map((folder) => `./${folder}`),
-  })),
-  { target: './domain', from: ['./stores', './utils', './config', './i18n'] },
-  {
-    target: './server',
-    from: ['./app', './components', './hooks', './services', './stores', './utils', './tests'],
-  },
+  ...oneWay(APP_LAYERS),
+  ...APP_LAYERS.map((layer) => forbid(layer, ['server', 'tests'])),
+  forbid('reader', [...APP_ONLY, 'i18n']),
+  forbid('domain', [...APP_ONLY, 'i18n']),
+  forbid('server', [...APP_ONLY, 'tests']),
+  ...onServer('auth', 'config'),
+  ...onServer('catalog', 'products'),
+  ...onServer('warnings', 'products'),
 ];
 
 export default defineConfig([

@@ -62,6 +62,12 @@ export function barcodeKeys(text, symbology) {
   return [asPrinted, expanded === asPrinted ? null : expanded].filter(Boolean);
 }
 
+/**
+ * The keys that a product gets for a code with these `readings`. Eight digits that are valid both ways get both,
+ * so that either scan finds the product, but never a key that another product holds. None: the code is taken.
+ */
+export const keysToStore = (readings, isHeldByAnother) => readings.filter((key) => !isHeldByAnother(key));
+
 /** A key's digits as a pack prints them. Only the symbology can tell that a UPC-A was printed as UPC-E. */
 export function printedBarcode(key, symbology) {
   if (!key.startsWith('0')) return key;

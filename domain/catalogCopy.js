@@ -1,11 +1,17 @@
 import { z } from 'zod';
+import { MINUTE_MS } from './limits.js';
+import { isWholeDay } from './time.js';
+import { warningSchema } from './warning.js';
 
 /** A larger download waits for the shopper's yes. */
 export const AUTOMATIC_DOWNLOAD_BYTES = 5_000_000;
 
 // Every time zone is a whole number of these from UTC, so a badge shows the same day as on the server.
-const QUARTER_HOUR_MS = 15 * 60_000;
-const LETTERS = { verified: 'v', unverified: 'u', withdrawn: 'w', removed: 'r' };
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+// A withdrawn badge has a letter for each reason. An app that does not know a letter reads it as unverified.
+const LETTERS = { verified: 'v', unverified: 'u', badgeWithdrawn: 'b', withdrawn: 'w', removed: 'r' };
+const REASON_LETTERS = { counterfeit_reports: 'c', formula_changed: 'f', listing_error: 'e', recall: 'x' };
 const VERDICTS = Object.fromEntries(Object.entries(LETTERS).map(([verdict, letter]) => [letter, verdict]));
 
 export const copyPlanSchema = z.object({
@@ -20,22 +26,36 @@ export const copyPlanSchema = z.object({
 
 /** Changes in key order, by column, which compresses far better than by record. */
 export const changePageSchema = z.object({
+  catalogId: z.string(),
+  revision: z.number().describe('The revision at which this page was read.'),
   keySteps: z.array(z.number()).describe('Each key as a number, less the key before it.'),
-  verdicts: z.string().describe('A letter each: v verified, u unverified, w listing withdrawn, r removed.'),
-  verifiedAt: z.array(z.number()).describe('Quarter hours since 1970, or 0.'),
+  verdicts: z
+    .string()
+    .describe(
+      'A letter each: v verified, u unverified, w listing withdrawn, r removed, and b badge withdrawn, or by its reason c counterfeit reports, f formula changed, e listing error, x recall.',
+    ),
+  verifiedAt: z
+    .array(z.number())
+    .describe('When the badge was given or withdrawn: quarter hours since 1970, or 0.'),
   names: z.array(z.string()),
   brands: z.array(z.string()),
+  warnings: z.array(z.array(warningSchema)).optional().describe('Only in the feed of warned barcodes.'),
   nextCursor: z.string().nullable(),
 });
 
-/** Packs changes `{ barcode, verdict, verifiedAt, name, brand }`, sorted by barcode, into a page's columns. */
+function toQuarterHours(time) {
+  if (!time) return 0;
+  const quarters = Math.floor(Date.parse(time) / QUARTER_HOUR_MS);
+  // A moment just past midnight UTC must not round down to the time that stands for a whole day.
+  return isWholeDay(quarters * QUARTER_HOUR_MS) && !isWholeDay(time) ? quarters + 1 : quarters;
+}
+
+/** Packs changes, as `summaryOf` gives them and sorted by barcode, into a page's columns. */
 export function packChanges(changes) {
   return {
     keySteps: changes.map(({ barcode }, index) => Number(barcode) - Number(changes[index - 1]?.barcode ?? 0)),
-    verdicts: changes.map(({ verdict }) => LETTERS[verdict]).join(''),
-    verifiedAt: changes.map(({ verifiedAt }) =>
-      verifiedAt ? Math.floor(Date.parse(verifiedAt) / QUARTER_HOUR_MS) : 0,
-    ),
+    verdicts: changes.map(({ verdict, reason }) => REASON_LETTERS[reason] ?? LETTERS[verdict]).join(''),
+    verifiedAt: changes.map(({ decidedAt }) => toQuarterHours(decidedAt)),
     names: changes.map(({ name }) => name),
     brands: changes.map(({ brand }) => brand),
   };

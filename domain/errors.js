@@ -37,6 +37,7 @@ export const ERROR_STATUSES = {
   ticket_closed: 409,
   ticket_full: 409,
   too_many_favorites: 409,
+  too_many_warnings: 409,
   idempotency_key_reused: 409,
   body_too_large: 413,
   photo_too_large: 413,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { barcodeText, id, text, timestamp, version } from './fields.js';
-import { productFields, productSchema } from './product.js';
+import { CHECKS, WITHDRAWAL_REASONS, productFields, productSchema } from './product.js';
 import {
   NOTE_LIMIT,
   OPEN_STATUSES,
@@ -83,18 +83,18 @@ export function judgePhotos(photos, keys) {
 export const reasonInputSchema = z.strictObject({ decision: z.enum(['reject', 'ask']), text: requiredNote });
 export const reasonSchema = z.object({ id: z.string(), decision: z.string(), text: z.string() });
 
-export const staffProductSchema = productSchema.extend({
-  version: z.number(),
-  barcodes: z.array(z.string()),
-  badgeWithdrawnAt: timestamp.nullable(),
-});
+export const staffProductSchema = productSchema.extend({ version: z.number() });
 
 export const productEditSchema = z
   .strictObject({
     ...productFields,
     barcodes: z.array(barcodeText).min(1).max(PRODUCT_BARCODE_LIMIT),
     imageUrls: z.array(imageUrl).describe('Those of its pictures to keep, in order.'),
-    verified: z.boolean(),
+    verified: z
+      .boolean()
+      .describe('False withdraws the badge. True gives one, and with `checks` renews one.'),
+    checks: z.array(z.enum(CHECKS)).max(CHECKS.length),
+    withdrawalReason: z.enum(WITHDRAWAL_REASONS),
     withdrawn: z.boolean(),
   })
   .partial()
@@ -103,7 +103,7 @@ export const productEditSchema = z
 export const auditEntrySchema = z.object({
   id: z.string(),
   action: z.string(),
-  moderatorName: z.string(),
+  moderatorName: z.string().nullable().describe("Null for the operator's imports."),
   note: z.string().nullable(),
   changes: z.array(changeSchema),
   createdAt: timestamp,

@@ -1,10 +1,14 @@
+import { insertRows } from './db/batches.js';
 import { newId } from './db/ids.js';
 
-/** Records a staff action in the same transaction as the action. Keep shoppers' words out of `details`. */
-export function recordAudit(trx, { moderatorId, action, targetType, targetId, details = {}, now }) {
-  return trx
-    .insertInto('auditEntries')
-    .values({
+/**
+ * Records actions in the same transaction as the actions. One with no `moderatorId` is the operator's, from the
+ * command line. Keep shoppers' words out of `details`.
+ */
+export function recordAudit(trx, entries) {
+  const rows = [entries]
+    .flat()
+    .map(({ moderatorId = null, action, targetType, targetId, details = {}, now }) => ({
       id: newId(),
       moderatorId,
       action,
@@ -12,6 +16,6 @@ export function recordAudit(trx, { moderatorId, action, targetType, targetId, de
       targetId,
       details: JSON.stringify(details),
       createdAt: now,
-    })
-    .execute();
+    }));
+  return insertRows(trx, 'auditEntries', rows);
 }

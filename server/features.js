@@ -7,7 +7,6 @@ import { favoriteRoutes } from './favorites/routes.js';
 import { learnRoutes } from './learn/routes.js';
 import { mailRoutes } from './mail/routes.js';
 import { mediaRoutes } from './media/routes.js';
-import { productRoutes } from './products/routes.js';
 import { profileRoutes } from './profile/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { requestRoutes } from './requests/routes.js';
@@ -17,6 +16,7 @@ import { skinRoutes } from './skin/routes.js';
 import { staffProductRoutes } from './staffProducts/routes.js';
 import { staffUserRoutes } from './staffUsers/routes.js';
 import { ticketRoutes } from './tickets/routes.js';
+import { warningRoutes } from './warnings/routes.js';
 
 /** Each adds its routes, given the API and the context. */
 export const FEATURES = [
@@ -29,7 +29,6 @@ export const FEATURES = [
   learnRoutes,
   mailRoutes,
   mediaRoutes,
-  productRoutes,
   profileRoutes,
   reportRoutes,
   requestRoutes,
@@ -39,4 +38,5 @@ export const FEATURES = [
   staffProductRoutes,
   staffUserRoutes,
   ticketRoutes,
+  warningRoutes,
 ];

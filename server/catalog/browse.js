@@ -23,14 +23,16 @@ const descending = (by) => (a, b) => {
 };
 
 // One side of the catalog, verified or not, in order. Each side has its own run in every sort index.
-function listed(db, { verified, categoryId, since, by, cursor }) {
+function listed(db, { verified, categoryId, since, isRail, by, cursor }) {
   const query = db
     .selectFrom('products')
     .select(Object.keys(by))
     .where('hiddenAt', 'is', null)
     .where('verified', '=', verified)
     .$if(Boolean(categoryId), (all) => all.where('categoryId', '=', categoryId))
-    .$if(Boolean(since), (all) => all.where('createdAt', '>=', since));
+    .$if(Boolean(since), (all) => all.where('createdAt', '>=', since))
+    .$if(Boolean(isRail), (all) => all.where('warnings', '=', '[]'))
+    .$if(Boolean(isRail && by.popularity), (all) => all.where('popularity', '>', 0));
   return afterCursor(query, { by, cursor });
 }
 
@@ -93,8 +95,12 @@ async function findByWholeBarcode(db, q) {
 /**
  * A page of the catalog. Every word of `q` must begin a word of the name, brand or barcode; a whole
  * barcode finds its product whatever the filters say. `since` keeps only products created from then on.
+ * A rail on Home (`isRail`) recommends, so it leaves out products with a warning, and Popular those with no score.
  */
-export async function browseProducts(context, { q = '', categoryId, verified, sort, since, cursor, limit }) {
+export async function browseProducts(
+  context,
+  { q = '', categoryId, verified, sort, since, isRail, cursor, limit },
+) {
   const { db } = context;
   const byBarcode = await findByWholeBarcode(db, q);
   if (byBarcode.length > 0) return { items: byBarcode, nextCursor: null };
@@ -104,8 +110,9 @@ export async function browseProducts(context, { q = '', categoryId, verified, so
   if (sort === 'popular') await expireRecentReviews(context);
 
   const by = ORDERS[sort];
-  const filters = { sides: verified ? [1] : [1, 0], categoryId, since, by, cursor };
-  const rows = await findRows(db, filters, { words, size: limit + 1 });
+  const filters = { sides: verified ? [1] : [1, 0], categoryId, since, isRail, by, cursor };
+  const read = (reader) => findRows(reader, filters, { words, size: limit + 1 });
+  const rows = await (words.length > 0 ? context.readSlowly(read) : read(db));
   const { items, nextCursor } = toPage(rows.sort(descending(by)), { by, limit });
   return { items: await loadProducts(db, items), nextCursor };
 }

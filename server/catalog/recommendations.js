@@ -11,13 +11,14 @@ function newestWithMasks(db, masks, limit) {
     .selectFrom('products')
     .select('number')
     .where(sql`verified = 1 and hidden_at is null and tag_mask in (${sql.raw(masks.join(','))})`)
+    .where('warnings', '=', '[]')
     .orderBy('createdAt', 'desc')
     .orderBy('number', 'desc')
     .limit(limit)
     .execute();
 }
 
-/** Verified products with the most of `tags`, ties going to the newest. Those with none are left out. */
+/** Verified products with the most of `tags`, ties going to the newest. Those with none, or with a warning, are left out. */
 export async function recommendProducts(db, { tags, limit }) {
   const wanted = tagMask(tags);
   const rows = [];

@@ -3,60 +3,73 @@ import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { packChanges } from '../../domain/catalogCopy.js';
-import { verdictOf } from '../../domain/scan.js';
+import { forShoppers } from '../../domain/product.js';
+import { summaryOf } from '../../domain/verdict.js';
 import { countRows } from '../db/count.js';
+import { readStamp } from '../products/stamp.js';
+
+// A feed is `{ since, only }`: the barcodes that changed after revision `since`. With `only: 'warned'` it holds just
+// those that have or once had a warning, and carries the warnings.
 
 const PAGE_SIZE = 2000;
-// Up to this many changes are found by revision and sorted. More are quicker to meet in key order.
+// Below this many changes it is quickest to find them by revision and sort them. From here on it is quicker to walk
+// all barcodes in order and skip those that have not changed.
 const FEW_CHANGES = 20_000;
 
-const changedSince = (db, since) => db.selectFrom('productBarcodes').where('revision', '>', since);
+// The literal lets both planners use the partial index.
+const barcodesOf = (db, { only }) =>
+  db.selectFrom('productBarcodes').$if(only === 'warned', (all) => all.where(sql`was_warned = 1`));
 
-function toChange({ barcode, name, brand, verified, verifiedAt, hiddenAt }) {
-  if (name === null) return { barcode, verdict: 'removed', name: '', brand: '' };
-  const verdict = verdictOf({ verified, withdrawn: hiddenAt !== null });
-  return {
-    barcode,
-    verdict,
-    name,
-    brand: verdict === 'withdrawn' ? '' : brand,
-    verifiedAt: verdict === 'verified' && verifiedAt,
-  };
+const changesOf = (db, feed) => barcodesOf(db, feed).where('revision', '>', feed.since);
+
+function toChange(row) {
+  if (row.name === null) return { barcode: row.barcode, verdict: 'removed', name: '', brand: '' };
+  const warnings = row.warnings && JSON.parse(row.warnings);
+  return summaryOf(forShoppers({ ...row, warnings, withdrawn: row.hiddenAt !== null }));
 }
 
 /**
- * The next page of barcodes that changed after revision `since`, as they stand now, in key order.
+ * The next page of a feed, in key order, as the catalog stands at the page's `revision`.
  * A change that lands behind the cursor has a later revision than the plan's, so the next update has it.
  */
-export async function readChanges(db, { since, cursor = '' }) {
-  const areFew = since > 0 && (await countRows(db, changedSince(db, since).limit(FEW_CHANGES))) < FEW_CHANGES;
+export async function readChanges(db, { cursor = '', ...feed }) {
+  const areFew =
+    feed.since > 0 && (await countRows(db, changesOf(db, feed).limit(FEW_CHANGES))) < FEW_CHANGES;
   // Whichever column is wrapped in an expression cannot use its index, which settles the plan on both engines.
   const [barcode, revision] = areFew
     ? [sql`barcode || ''`, sql`revision`]
     : [sql`barcode`, sql`revision + 0`];
-  const page = db
-    .selectFrom('productBarcodes')
+  const page = barcodesOf(db, feed)
     .select(['barcode', 'productNumber'])
-    .where(revision, '>', since)
+    .where(revision, '>', feed.since)
     .where(barcode, '>', cursor)
     .orderBy(barcode)
     .limit(PAGE_SIZE);
-  const rows = await db
-    .selectFrom(page.as('page'))
+  // One statement reads the rows and the revision, so they agree. An empty page still has the catalog's row.
+  const found = await db
+    .selectFrom('catalogState')
+    .leftJoin(page.as('page'), (join) => join.onTrue())
     .leftJoin('products', 'products.number', 'page.productNumber')
-    .select(['page.barcode', 'name', 'brand', 'verified', 'verifiedAt', 'hiddenAt'])
+    .select(['catalogId', 'catalogState.revision', 'page.barcode', 'name', 'brand'])
+    .select(['verified', 'verifiedAt', 'badgeWithdrawnAt', 'withdrawalReason', 'hiddenAt'])
+    .$if(feed.only === 'warned', (query) => query.select('warnings'))
     .orderBy('page.barcode')
     .execute();
+  const rows = found.filter((row) => row.barcode !== null);
+  const changes = rows.map(toChange);
   return {
-    ...packChanges(rows.map(toChange)),
+    catalogId: found[0].catalogId,
+    revision: found[0].revision,
+    ...packChanges(changes),
+    ...(feed.only === 'warned' && { warnings: changes.map(({ warnings = [] }) => warnings) }),
     nextCursor: rows.length === PAGE_SIZE ? rows.at(-1).barcode : null,
   };
 }
 
-async function measureChanges(db, since) {
-  const count = await countRows(db, changedSince(db, since));
+async function measureChanges(db, feed) {
+  const count = await countRows(db, changesOf(db, feed));
   if (count === 0) return { count, estimatedBytes: 0 };
-  const sample = await readChanges(db, { since });
+  const sample = await readChanges(db, feed);
   return {
     count,
     estimatedBytes: Math.ceil((gzipSync(JSON.stringify(sample)).length * count) / sample.names.length),
@@ -67,18 +80,14 @@ async function measureChanges(db, since) {
 export function createPlanner(db) {
   const sizes = new LRUCache({
     max: 200,
-    fetchMethod: (key, stale, { context: since }) => measureChanges(db, since),
+    fetchMethod: (key, stale, { context: feed }) => measureChanges(db, feed),
   });
 
-  return async (device) => {
-    const { catalogId, revision } = await db.selectFrom('catalogState').selectAll().executeTakeFirstOrThrow();
+  return async ({ only, ...device }) => {
+    const { catalogId, revision } = await readStamp(db);
     const since = device.catalogId === catalogId && device.revision <= revision ? device.revision : 0;
-    return {
-      catalogId,
-      since,
-      revision,
-      ...(await sizes.fetch(`${catalogId} ${since} ${revision}`, { context: since })),
-    };
+    const size = await sizes.fetch(`${catalogId} ${only} ${since} ${revision}`, { context: { since, only } });
+    return { catalogId, since, revision, ...size };
   };
 }
 

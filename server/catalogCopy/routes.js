@@ -6,6 +6,10 @@ import { PUBLIC } from '../http/access.js';
 import { createPlanner, readChanges } from './feed.js';
 
 const revision = z.coerce.number().int().min(0).default(0);
+const only = z
+  .literal('warned')
+  .optional()
+  .describe('Only barcodes that have or had a warning, with the warnings.');
 
 export function catalogCopyRoutes(app, { db }) {
   const plan = createPlanner(db);
@@ -16,7 +20,7 @@ export function catalogCopyRoutes(app, { db }) {
       config: PUBLIC,
       schema: {
         summary: "What it takes to bring a device's copy of the catalog up to date",
-        querystring: z.strictObject({ catalogId: id.optional(), revision }),
+        querystring: z.strictObject({ catalogId: id.optional(), revision, only }),
         response: { 200: copyPlanSchema },
       },
     },
@@ -32,6 +36,7 @@ export function catalogCopyRoutes(app, { db }) {
         summary: 'The change feed: barcodes that changed since a revision',
         querystring: z.strictObject({
           since: revision,
+          only,
           cursor: z
             .string()
             .regex(/^\d{13}$/)

@@ -5,6 +5,7 @@ import { productSchema } from '../../domain/product.js';
 import { pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
 import { presentArticle, selectPublished } from '../learn/store.js';
+import { stamped } from '../products/stamp.js';
 import { presentProduct, selectProducts } from '../products/store.js';
 import { listSaved, listSavedIds, removeFavorites, saveFavorite } from './store.js';
 
@@ -22,8 +23,9 @@ export function favoriteRoutes(app, context) {
     {
       schema: { summary: 'Saved products', querystring: pageQuery, response: { 200: pageOf(productSchema) } },
     },
-    ({ user, query }) =>
+    stamped(db, ({ user, query }) =>
       listSaved(selectProducts(db), { userId: user.id, targetType: 'product', ...query }, presentProduct),
+    ),
   );
 
   app.get(

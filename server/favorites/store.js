@@ -9,9 +9,16 @@ const TABLES = { product: 'products', article: 'articles' };
 const favoritesOf = (db, userId) => db.selectFrom('favorites').where('userId', '=', userId);
 
 export async function listSavedIds(db, userId) {
-  const rows = await favoritesOf(db, userId).select(['targetType', 'targetId']).execute();
-  const idsOf = (type) => rows.filter((row) => row.targetType === type).map((row) => row.targetId);
-  return { product: idsOf('product'), article: idsOf('article') };
+  const rows = await favoritesOf(db, userId)
+    .leftJoin('products', 'products.id', 'favorites.targetId')
+    .select(['targetType', 'targetId', 'barcode'])
+    .execute();
+  const column = (type, name) => rows.filter((row) => row.targetType === type).map((row) => row[name]);
+  return {
+    product: column('product', 'targetId'),
+    article: column('article', 'targetId'),
+    barcodes: column('product', 'barcode').filter(Boolean),
+  };
 }
 
 /** A page of the rows of `query` (on products or articles) that the user saved, the latest save first. */

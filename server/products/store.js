@@ -1,8 +1,12 @@
+import { forShoppers } from '../../domain/product.js';
 import { tagsOfMask } from '../../domain/tags.js';
 
-/** The product columns that `presentProduct` needs, beside `barcode` and `categoryName`. */
+/** The product columns that `presentProduct` needs, beside `categoryName`. */
 export const PRODUCT_FIELDS = [
   'id',
+  'barcode',
+  'otherBarcodes',
+  'revision',
   'name',
   'brand',
   'categoryId',
@@ -11,6 +15,11 @@ export const PRODUCT_FIELDS = [
   'tagMask',
   'verified',
   'verifiedAt',
+  'badgeSource',
+  'checks',
+  'badgeWithdrawnAt',
+  'withdrawalReason',
+  'warnings',
   'hiddenAt',
   'isSample',
   'ratingAvg',
@@ -24,27 +33,16 @@ export const PRODUCT_FIELDS = [
   'createdAt',
 ];
 
-const WITHDRAWN_LISTING = {
-  brand: '',
-  categoryId: null,
-  categoryName: null,
-  imageUrls: [],
-  ingredients: null,
-  tags: [],
-  verified: false,
-  verifiedAt: null,
-  withdrawn: true,
-  ratingAvg: 0,
-  ratingCount: 0,
-  ratingHistogram: [0, 0, 0, 0, 0],
-  favoriteCount: 0,
-};
+/** Every key that finds a product row, its main one first. */
+export const barcodesOf = (row) => [row.barcode, ...JSON.parse(row.otherBarcodes)];
 
 /** A product row as staff see it: whole, even when hidden. */
 export function presentWholeProduct(row) {
   return {
     id: row.id,
-    barcode: row.barcode,
+    barcode: row.matchedBarcode ?? row.barcode,
+    barcodes: barcodesOf(row),
+    revision: row.revision,
     name: row.name,
     brand: row.brand,
     categoryId: row.categoryId,
@@ -54,6 +52,11 @@ export function presentWholeProduct(row) {
     tags: tagsOfMask(row.tagMask),
     verified: Boolean(row.verified),
     verifiedAt: row.verifiedAt,
+    badgeSource: row.badgeSource,
+    checks: JSON.parse(row.checks),
+    badgeWithdrawnAt: row.badgeWithdrawnAt,
+    withdrawalReason: row.withdrawalReason,
+    warnings: JSON.parse(row.warnings),
     withdrawn: row.hiddenAt !== null,
     sample: Boolean(row.isSample),
     ratingAvg: row.ratingAvg,
@@ -64,11 +67,8 @@ export function presentWholeProduct(row) {
   };
 }
 
-/** A product row as shoppers see it. A hidden one keeps only its name, and is never verified. */
-export function presentProduct(row) {
-  const product = presentWholeProduct(row);
-  return product.withdrawn ? { ...product, ...WITHDRAWN_LISTING } : product;
-}
+/** A product row as shoppers see it. */
+export const presentProduct = (row) => forShoppers(presentWholeProduct(row));
 
 /** A query for product rows that can be presented. */
 export function selectProducts(db) {
@@ -90,16 +90,4 @@ export function findByBarcodes(db, keys) {
     .select('productBarcodes.barcode as matchedBarcode')
     .where('productBarcodes.barcode', 'in', keys)
     .execute();
-}
-
-/** Every key that finds a product row, its main one first. */
-export async function barcodesOf(db, { number, barcode }) {
-  const others = await db
-    .selectFrom('productBarcodes')
-    .select('barcode')
-    .where('productNumber', '=', number)
-    .where('barcode', '!=', barcode)
-    .orderBy('barcode')
-    .execute();
-  return [barcode, ...others.map((row) => row.barcode)];
 }

@@ -1,16 +1,28 @@
-import { tagMask } from '../../domain/tags.js';
+import { listChanges } from '../../domain/request.js';
+import { tagMask, tagsOfMask } from '../../domain/tags.js';
+import { recordAudit } from '../audit.js';
 import { insertRows } from '../db/batches.js';
 import { newId } from '../db/ids.js';
 import { Refusal, found } from '../errors.js';
 import { addToIndex, removeFromIndex, searchWordsOf } from '../search/wordIndex.js';
-import { barcodesOf } from './store.js';
+import { firstBadge, nextBadge } from './badge.js';
+import { barcodesOf, presentWholeProduct } from './store.js';
+
+// Every change to a listing goes through this file, which gives it a revision and an audit entry. A change's `by` is
+// `{ moderatorId }` and any details for that entry, such as a `note`. With no `by`, the change is the operator's.
+
+/** The fields whose old and new values go into a product's history. */
+const EDITED_FIELDS = ['name', 'brand', 'categoryId', 'ingredients', 'tags', 'barcodes', 'imageUrls'];
 
 /**
- * Takes the catalog's lock until the transaction ends, and returns the revision for its changes.
- * Revisions therefore commit in order, so a reader of the change feed never skips one. Call it before
- * deciding whether a barcode is free.
+ * Takes the catalog's lock until the transaction ends, so that revisions commit in order and a reader of the change
+ * feed never skips one. Call it before deciding whether a barcode is free.
  */
-export function lockCatalog(trx, newProducts = 0) {
+export function lockCatalog(trx) {
+  return trx.selectFrom('catalogState').select('id').forUpdate().execute();
+}
+
+function takeRevision(trx, newProducts = 0) {
   return trx
     .updateTable('catalogState')
     .set((state) => ({
@@ -21,13 +33,15 @@ export function lockCatalog(trx, newProducts = 0) {
     .executeTakeFirstOrThrow();
 }
 
-// A barcode's row outlives its product, so that the change feed can report the removal.
+// A barcode's row outlives its product, so that the change feed can report the removal. It stays marked as warned,
+// so that the feed of warned barcodes can report that a warning was lifted.
 function pointBarcodes(trx, rows) {
   return insertRows(trx, 'productBarcodes', rows, (insert) =>
     insert.onConflict((conflict) =>
       conflict.column('barcode').doUpdateSet((row) => ({
         productNumber: row.ref('excluded.productNumber'),
         revision: row.ref('excluded.revision'),
+        wasWarned: row('productBarcodes.wasWarned', '|', row.ref('excluded.wasWarned')),
       })),
     ),
   );
@@ -41,17 +55,46 @@ async function assertFree(trx, barcodes) {
     .where('barcode', 'in', barcodes)
     .where('productNumber', 'is not', null)
     .executeTakeFirst();
-  if (taken) throw new Refusal('barcode_taken');
+  if (taken || new Set(barcodes).size < barcodes.length) throw new Refusal('barcode_taken');
+}
+
+// In the form in which they are stored, so that saying the same thing another way is not a change.
+function tidy({ barcodes, imageUrls, ingredients, tags, ...fields }) {
+  const [mainBarcode, ...others] = new Set(barcodes);
+  return {
+    ...fields,
+    barcodes: barcodes && [mainBarcode, ...others.sort()],
+    imageUrls: imageUrls && [...new Set(imageUrls)],
+    ingredients: ingredients === '' ? null : ingredients,
+    tags: tags && tagsOfMask(tagMask(tags)),
+  };
+}
+
+const listingColumns = (listing) => ({
+  barcode: listing.barcodes[0],
+  otherBarcodes: JSON.stringify(listing.barcodes.slice(1)),
+  name: listing.name,
+  brand: listing.brand,
+  categoryId: listing.categoryId ?? null,
+  tagMask: tagMask(listing.tags ?? []),
+  searchWords: searchWordsOf(listing),
+  imageUrls: JSON.stringify(listing.imageUrls ?? []),
+  ingredients: listing.ingredients ?? null,
+});
+
+function auditEntry({ id, by: { moderatorId, ...given } = {} }, { action, ...details }, now) {
+  return { moderatorId, action, targetType: 'product', targetId: id, details: { ...given, ...details }, now };
 }
 
 /**
- * Adds products and returns their ids. Each needs `barcodes` (free keys, the main one first), `name` and
- * `brand`, and may have `id`, `categoryId`, `imageUrls`, `ingredients`, `tags`, `verified`, `verifiedAt`,
- * `createdAt` and `isSample`.
+ * Adds products and returns their ids. Each needs `barcodes` (free keys, the main one first), `name` and `brand`, and
+ * may have `by`, `id`, `categoryId`, `imageUrls`, `ingredients`, `tags`, `createdAt`, `hiddenAt`, `isSample` and the
+ * badge's fields. The operator's additions get no audit entry, since a catalog has millions and `createdAt` says it all.
  */
-export async function insertProducts(trx, products, now) {
-  if (products.length === 0) return [];
-  const { revision, lastNumber } = await lockCatalog(trx, products.length);
+export async function insertProducts(trx, additions, now) {
+  if (additions.length === 0) return [];
+  const products = additions.map((product) => tidy({ ...product, id: product.id ?? newId() }));
+  const { revision, lastNumber } = await takeRevision(trx, products.length);
   await assertFree(
     trx,
     products.flatMap((product) => product.barcodes),
@@ -59,90 +102,112 @@ export async function insertProducts(trx, products, now) {
 
   const rows = products.map((product, index) => ({
     number: lastNumber - products.length + index + 1,
-    id: product.id ?? newId(),
-    barcode: product.barcodes[0],
-    name: product.name,
-    brand: product.brand,
-    categoryId: product.categoryId ?? null,
-    verified: Number(product.verified ?? false),
-    verifiedAt: product.verified ? (product.verifiedAt ?? now) : null,
+    id: product.id,
+    revision,
     isSample: Number(product.isSample ?? false),
-    tagMask: tagMask(product.tags ?? []),
     createdAt: product.createdAt ?? now,
-    searchWords: searchWordsOf(product),
-    imageUrls: JSON.stringify(product.imageUrls ?? []),
-    ingredients: product.ingredients || null,
+    hiddenAt: product.hiddenAt ?? null,
+    ...listingColumns(product),
+    ...firstBadge(product, now),
   }));
   await insertRows(trx, 'products', rows);
   await pointBarcodes(
     trx,
     products.flatMap(({ barcodes }, index) =>
-      barcodes.map((barcode) => ({ barcode, productNumber: rows[index].number, revision })),
+      barcodes.map((barcode) => ({ barcode, productNumber: rows[index].number, revision, wasWarned: 0 })),
     ),
   );
   await addToIndex(trx, rows);
+  const byStaff = products.filter(({ by }) => by);
+  await recordAudit(
+    trx,
+    byStaff.map((product) => auditEntry(product, { action: 'product.create' }, now)),
+  );
   return rows.map((row) => row.id);
 }
 
-function badgeColumns(product, { verified, verifiedAt }, now) {
-  if (verified) return { verified: 1, verifiedAt: verifiedAt ?? now, badgeWithdrawnAt: null };
-  if (verified === false && product.verified) return { verified: 0, verifiedAt: null, badgeWithdrawnAt: now };
-  return {};
+// What one edit does to a product's row: its new `columns`, and the `actions` for its history.
+function planEdit(row, { id, by, ...edit }, now) {
+  const changes = tidy(edit.changes);
+  const before = presentWholeProduct(row);
+  const edited = listChanges(before, changes, EDITED_FIELDS);
+  const badge = nextBadge(row, { changes, by, now });
+  const isMoved = changes.hiddenAt !== undefined && before.withdrawn !== Boolean(changes.hiddenAt);
+
+  const columns = {
+    ...listingColumns({ ...before, ...Object.fromEntries(edited.map(({ field, to }) => [field, to])) }),
+    ...badge,
+    createdAt: changes.createdAt,
+    hiddenAt: isMoved ? changes.hiddenAt : undefined,
+    isSample: changes.isSample === undefined ? undefined : Number(changes.isSample),
+    warnings: changes.warnings && JSON.stringify(changes.warnings),
+  };
+  const actions = [
+    edited.length > 0 && { action: 'product.edit', changes: edited },
+    badge?.verified === 1 && { action: 'product.verify', checks: JSON.parse(badge.checks) },
+    badge?.verified === 0 && { action: 'product.withdraw_badge', reason: badge.withdrawalReason },
+    isMoved && { action: changes.hiddenAt ? 'product.hide' : 'product.restore' },
+  ].filter(Boolean);
+  const changed = Object.entries(columns).filter(
+    ([name, value]) => value !== undefined && value !== row[name],
+  );
+  return { id, by, row, columns: Object.fromEntries(changed), actions };
 }
 
 /**
- * Changes the given fields of a product: any that `insertProducts` takes, and `hiddenAt`. `barcodes`
- * replaces its keys. `verified: true` dates the badge anew, and `verified: false` withdraws one.
+ * Applies edits `{ id, changes, by }`, each to another product. `changes` holds any fields that `insertProducts` takes,
+ * and `warnings`. `barcodes` replaces the keys. `verified: true` gives the badge anew, with its `checks`, and
+ * `verified: false` withdraws it, for a `withdrawalReason`. An edit that changes nothing leaves no trace.
  */
-export async function updateProduct(trx, { id, changes, now }) {
-  const { revision } = await lockCatalog(trx);
-  const product = found(await trx.selectFrom('products').selectAll().where('id', '=', id).executeTakeFirst());
-  const oldBarcodes = await barcodesOf(trx, product);
-  const { barcodes = oldBarcodes, name = product.name, brand = product.brand, imageUrls, tags } = changes;
-  await assertFree(
-    trx,
-    barcodes.filter((barcode) => !oldBarcodes.includes(barcode)),
-  );
+export async function updateProducts(trx, edits, now) {
+  if (edits.length === 0) return;
+  await lockCatalog(trx);
+  const ids = edits.map(({ id }) => id);
+  const stored = await trx.selectFrom('products').selectAll().where('id', 'in', ids).execute();
+  const rows = new Map(stored.map((row) => [row.id, row]));
+  const plans = edits
+    .map((edit) => planEdit(found(rows.get(edit.id)), edit, now))
+    .filter(({ columns, actions }) => Object.keys(columns).length + actions.length > 0);
+  if (plans.length === 0) return;
 
-  const searchWords = searchWordsOf({ name, brand, barcodes });
-  await trx
-    .updateTable('products')
-    .set({
-      barcode: barcodes[0],
-      name,
-      brand,
-      searchWords,
-      categoryId: changes.categoryId,
-      ingredients: changes.ingredients === '' ? null : changes.ingredients,
-      createdAt: changes.createdAt,
-      hiddenAt: changes.hiddenAt,
-      isSample: changes.isSample === undefined ? undefined : Number(changes.isSample),
-      imageUrls: imageUrls && JSON.stringify(imageUrls),
-      tagMask: tags && tagMask(tags),
-      version: product.version + 1,
-      ...badgeColumns(product, changes, now),
-    })
-    .where('id', '=', id)
-    .execute();
-
-  const touched = [...new Set([...barcodes, ...oldBarcodes])];
-  await pointBarcodes(
-    trx,
-    touched.map((barcode) => ({
-      barcode,
-      productNumber: barcodes.includes(barcode) ? product.number : null,
-      revision,
-    })),
-  );
-  if (searchWords !== product.searchWords) {
-    await removeFromIndex(trx, product);
-    await addToIndex(trx, [{ number: product.number, searchWords }]);
+  const { revision } = await takeRevision(trx);
+  const [gained, pointers] = [[], []];
+  for (const { row, columns } of plans) {
+    const after = { ...row, ...columns };
+    const [oldKeys, newKeys] = [barcodesOf(row), barcodesOf(after)];
+    const wasWarned = Number(after.warnings !== '[]');
+    gained.push(...newKeys.filter((key) => !oldKeys.includes(key)));
+    for (const barcode of new Set([...newKeys, ...oldKeys])) {
+      pointers.push({
+        barcode,
+        productNumber: newKeys.includes(barcode) ? row.number : null,
+        revision,
+        wasWarned,
+      });
+    }
+    await trx
+      .updateTable('products')
+      .set({ ...columns, revision, version: row.version + 1 })
+      .where('number', '=', row.number)
+      .execute();
+    if (columns.searchWords !== undefined) {
+      await removeFromIndex(trx, row);
+      await addToIndex(trx, [after]);
+    }
   }
+  await assertFree(trx, gained);
+  await pointBarcodes(trx, pointers);
+  await recordAudit(
+    trx,
+    plans.flatMap((plan) => plan.actions.map((action) => auditEntry(plan, action, now))),
+  );
 }
+
+export const updateProduct = (trx, { now, ...edit }) => updateProducts(trx, [edit], now);
 
 /** Removes a product for good, with its favorites. Staff hide one instead, through `hiddenAt`. */
 export async function deleteProduct(trx, id) {
-  const { revision } = await lockCatalog(trx);
+  const { revision } = await takeRevision(trx);
   const product = found(await trx.selectFrom('products').selectAll().where('id', '=', id).executeTakeFirst());
   await trx
     .updateTable('productBarcodes')

@@ -1,12 +1,10 @@
-import { barcodeKeys } from '../../domain/barcode.js';
-import { keysOfRequest, listChanges } from '../../domain/request.js';
-import { recordAudit } from '../audit.js';
+import { barcodeKeys, keysToStore } from '../../domain/barcode.js';
+import { keysOfRequest } from '../../domain/request.js';
 import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
 import { publishMedia } from '../media/store.js';
-import { findByBarcodes, findProduct } from '../products/store.js';
+import { findByBarcodes, findProduct, presentWholeProduct } from '../products/store.js';
 import { insertProducts, lockCatalog, updateProduct } from '../products/writer.js';
-import { EDITED_FIELDS, presentForStaff } from '../staffProducts/store.js';
 
 function keptKeys(request, chosenBarcode) {
   const keys = keysOfRequest(request);
@@ -30,28 +28,28 @@ async function findTarget(trx, { keys, productId }) {
   if (target?.hiddenAt) throw new Refusal('product_withdrawn');
 
   const taken = holders.filter((holder) => holder.id !== target.id).map((holder) => holder.matchedBarcode);
-  const freeKeys = keys.filter((key) => !taken.includes(key));
+  const freeKeys = keysToStore(keys, (key) => taken.includes(key));
   if (freeKeys.length === 0) throw new Refusal('barcode_taken');
   return { target, freeKeys };
 }
 
-async function createProduct(trx, { request, corrections, keys, photos, now }) {
+async function createProduct(trx, { request, corrections, keys, photos, by, now }) {
   const { name, brand, categoryId } = request;
   const fields = { name, brand, categoryId, ...corrections, imageUrls: photos, barcodes: keys };
-  const [id] = await insertProducts(trx, [{ ...fields, verified: true }], now);
-  return { id, action: 'product.create', changes: [] };
+  const [id] = await insertProducts(trx, [{ ...fields, verified: true, by }], now);
+  return id;
 }
 
-async function linkProduct(trx, { request, target, corrections, keys, photos, now }) {
-  const before = await presentForStaff(trx, target);
+async function linkProduct(trx, { request, target, corrections, keys, photos, by, now }) {
+  const before = presentWholeProduct(target);
   const wrongReadings = keysOfRequest(request).filter((key) => !keys.includes(key));
   const fields = {
     ...corrections,
     imageUrls: [...new Set([...before.imageUrls, ...photos])],
     barcodes: [...new Set([...before.barcodes, ...keys])].filter((key) => !wrongReadings.includes(key)),
   };
-  await updateProduct(trx, { id: target.id, changes: { ...fields, verified: true }, now });
-  return { id: target.id, action: 'product.verify', changes: listChanges(before, fields, EDITED_FIELDS) };
+  await updateProduct(trx, { id: target.id, changes: { ...fields, verified: true }, by, now });
+  return target.id;
 }
 
 /**
@@ -69,10 +67,9 @@ export async function listProduct(trx, { request, approval, moderatorId, now }) 
     productId: approval.productId,
   });
   const save = target ? linkProduct : createProduct;
-  const { id, action, changes } = await save(trx, { request, target, corrections, keys, photos, now });
+  const by = { moderatorId, requestId: request.id, publishedUrls: photos };
+  const id = await save(trx, { request, target, corrections, keys, photos, by, now });
 
   await publishMedia(trx, { urls: photos });
-  const details = { requestId: request.id, changes, publishedUrls: photos };
-  await recordAudit(trx, { moderatorId, action, targetType: 'product', targetId: id, details, now });
   return { productId: id, keys };
 }

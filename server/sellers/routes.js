@@ -5,6 +5,7 @@ import { found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields, pageQuery } from '../http/paging.js';
 import { unlessBlank } from '../http/parsing.js';
+import { stamped } from '../products/stamp.js';
 import { listNearbySellers } from './nearby.js';
 import { findSeller, listOfferedProducts, listSellers, listSellersOffering, presentSeller } from './store.js';
 
@@ -49,10 +50,10 @@ export function sellerRoutes(app, { db }) {
   app.get(
     '/sellers/:id/products',
     publicList("A seller's products", offeredProductSchema),
-    async ({ params, query }) => {
+    stamped(db, async ({ params, query }) => {
       found(await findSeller(db, params.id));
       return listOfferedProducts(db, { sellerId: params.id, ...query });
-    },
+    }),
   );
 
   app.get(

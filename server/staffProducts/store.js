@@ -1,20 +1,11 @@
 import { paginate } from '../http/paging.js';
-import { barcodesOf, presentWholeProduct } from '../products/store.js';
-
-/** The fields whose old and new values go into a product's history. */
-export const EDITED_FIELDS = ['name', 'brand', 'categoryId', 'ingredients', 'tags', 'barcodes', 'imageUrls'];
-
-export async function presentForStaff(db, row) {
-  const { version, badgeWithdrawnAt } = row;
-  return { ...presentWholeProduct(row), version, badgeWithdrawnAt, barcodes: await barcodesOf(db, row) };
-}
 
 const auditOf = (db, productId) =>
   db.selectFrom('auditEntries').where('targetType', '=', 'product').where('targetId', '=', productId);
 
 export function listHistory(db, { productId, cursor, limit }) {
   const query = auditOf(db, productId)
-    .innerJoin('users', 'users.id', 'auditEntries.moderatorId')
+    .leftJoin('users', 'users.id', 'auditEntries.moderatorId')
     .selectAll('auditEntries')
     .select('users.displayName as moderatorName');
   const by = { 'auditEntries.createdAt': 'text', 'auditEntries.id': 'text' };

@@ -40,6 +40,7 @@ const STAFF_ONLY = list(`
   GET /staff/requests/:id/matches, POST /staff/requests/:id/approve, POST /staff/requests/:id/reject,
   POST /staff/requests/:id/ask, GET /staff/reasons, POST /staff/reasons, DELETE /staff/reasons/:id,
   GET /staff/products/:id, PATCH /staff/products/:id, GET /staff/products/:id/history,
+  POST /staff/products/:id/warnings, PUT /staff/warnings/:id, DELETE /staff/warnings/:id,
   GET /staff/reports, GET /staff/reports/count, POST /staff/reports/:id/hide, POST /staff/reports/:id/dismiss,
   POST /staff/reports/:id/restore, GET /staff/tickets, GET /staff/tickets/count, GET /staff/tickets/:id,
   POST /staff/tickets/:id/reply, POST /staff/tickets/:id/close`);

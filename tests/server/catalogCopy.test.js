@@ -66,7 +66,7 @@ test('the copy answers for every product from one file, and follows each kind of
   await copy.update();
 
   const verdicts = await Promise.all([2, 4000, 6000, 6001, 8000].map((n) => verdictAt(copy, testBarcode(n))));
-  assert.deepEqual(verdicts, ['unverified', 'withdrawn', undefined, 'verified', undefined]);
+  assert.deepEqual(verdicts, ['badgeWithdrawn', 'withdrawn', undefined, 'verified', undefined]);
   assert.equal(device.calls.length, 2);
   assert.equal(device.disk.size, device.manifest.blocks.length);
 });

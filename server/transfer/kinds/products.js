@@ -1,6 +1,6 @@
 import { productFields } from '../../../domain/product.js';
 import { selectProducts } from '../../products/store.js';
-import { insertProducts, updateProduct } from '../../products/writer.js';
+import { insertProducts, updateProducts } from '../../products/writer.js';
 import { barcode } from '../barcodeCell.js';
 import { line, listOf, paragraphs, pastMoment, tags, yesOrNo } from '../cells.js';
 import { pictures } from '../mediaCells.js';
@@ -30,15 +30,6 @@ async function collectUnknownCategories(db, records, unknown) {
   return unknown;
 }
 
-// The writer adds only listings in good standing, so a withdrawal that an export carries is played again.
-async function replayWithdrawals(trx, id, { verified, badgeWithdrawnAt, hiddenAt }) {
-  if (badgeWithdrawnAt && !verified) {
-    await updateProduct(trx, { id, changes: { verified: true }, now: badgeWithdrawnAt });
-    await updateProduct(trx, { id, changes: { verified: false }, now: badgeWithdrawnAt });
-  }
-  if (hiddenAt) await updateProduct(trx, { id, changes: { hiddenAt }, now: hiddenAt });
-}
-
 async function save(trx, { added, updated, now }) {
   const unknown = await collectUnknownCategories(
     trx,
@@ -59,18 +50,18 @@ async function save(trx, { added, updated, now }) {
     categoryId: categoryIdOf(values),
     isSample: values.sampleContent,
   }));
-  const ids = await insertProducts(trx, additions, now);
-  for (const [index, id] of ids.entries()) await replayWithdrawals(trx, id, added[index]);
+  await insertProducts(trx, additions, now);
 
-  for (const { stored, changes } of updated) {
+  const edits = updated.map(({ stored, changes }) => {
     const derived = {
       barcodes: changes.otherBarcodes && [stored.barcode, ...changes.otherBarcodes],
       categoryId: categoryIdOf(changes),
       verified: changes.verifiedAt ? true : changes.verified,
       isSample: false,
     };
-    await updateProduct(trx, { id: stored.id, changes: { ...changes, ...derived }, now });
-  }
+    return { id: stored.id, changes: { ...changes, ...derived } };
+  });
+  await updateProducts(trx, edits, now);
 }
 
 export const products = {
