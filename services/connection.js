@@ -5,8 +5,9 @@ import { apiUrl } from './api';
 
 /** Tells react-query when our API is reachable and when the app is in front. Returns a function that stops. */
 export function watchConnection() {
-  // Left alone, NetInfo pings Google on iOS and expects a 200 on web. Android reports the system's own answer.
+  // By default NetInfo asks Google, itself or through Android, and so reports offline wherever Google is blocked.
   NetInfo.configure({
+    useNativeReachability: false,
     reachabilityUrl: apiUrl('/health'),
     reachabilityTest: async (response) => response.status === 204,
   });

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Resolved at each use: iOS moves an app's folders when it is updated.
+// Resolved at each use: iOS moves an app's folders when it is updated. config/withoutICloudBackup.cjs names it too.
 function folder() {
   const directory = new Directory(Paths.document, 'kept');
   directory.create({ idempotent: true, intermediates: true });

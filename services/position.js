@@ -2,8 +2,8 @@ import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } 
 
 const FIX_TIMEOUT_MS = 10_000;
 
-// About 100 metres: enough to rank shops, and no more than the server needs to learn.
-const blur = (degrees) => Number(degrees.toFixed(3));
+// About a kilometre: enough to find shops within ten, and not a precise location by the App Store's definition.
+const blur = (degrees) => Number(degrees.toFixed(2));
 
 async function fix() {
   let timer;

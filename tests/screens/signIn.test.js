@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import { AppleAuthenticationButton, AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
@@ -169,7 +169,7 @@ describe('with a provider', () => {
     await screen.findByText('Resumed');
   });
 
-  test('Apple: its own sheet on iOS, the browser on Android', async () => {
+  test('Apple: its own button and sheet on iOS, the browser on Android', async () => {
     const isIos = Platform.OS === 'ios';
     openAuthSessionAsync.mockResolvedValueOnce({ type: 'dismiss' }).mockImplementation(browseAndReturn);
     signInAsync
@@ -181,11 +181,16 @@ describe('with a provider', () => {
     const [used, unused] = isIos ? [signInAsync, openAuthSessionAsync] : [openAuthSessionAsync, signInAsync];
 
     await openSignIn();
-    await press('Continue with Apple');
+    await screen.findByRole('button', { name: 'Continue with Google' });
+    const pressApple = () =>
+      isIos
+        ? fireEvent.press(screen.UNSAFE_getByType(AppleAuthenticationButton))
+        : press('Continue with Apple');
+    await pressApple();
     await waitFor(() => expect(used).toHaveBeenCalled());
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeEnabled());
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeEnabled());
     expect(screen.queryByText(/didn't finish/)).toBeNull();
-    await press('Continue with Apple');
+    await pressApple();
     await screen.findByText('Resumed');
 
     expect(signedInUser().authMethods).toEqual(['apple']);
