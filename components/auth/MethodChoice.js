@@ -10,13 +10,14 @@ import Divider from '../Divider';
 import EmptyState from '../EmptyState';
 import Logo from '../Logo';
 import Notice from '../Notice';
+import LegalLinks from '../profile/LegalLinks';
 import Text from '../Text';
 import AddressForm from './AddressForm';
 import ProviderButtons from './ProviderButtons';
 
 /** The first step: every method that the server offers. `lastAddress` refills the form after a typing mistake. */
 export default function MethodChoice({ sending, providerSignIn, lastAddress }) {
-  const { signInMethods } = useConfig();
+  const { signInMethods, termsUrl } = useConfig();
   const isOnline = useOnline();
   const [preferredChannel, setPreferredChannel] = useState(lastAddress?.channel);
   const isOffered = (method) => signInMethods.includes(method);
@@ -31,7 +32,9 @@ export default function MethodChoice({ sending, providerSignIn, lastAddress }) {
         icon="lock-closed-outline"
         title={t('auth.unavailable.title')}
         message={t('auth.unavailable.message')}
-      />
+      >
+        <LegalLinks compact />
+      </EmptyState>
     );
   }
 
@@ -77,8 +80,9 @@ export default function MethodChoice({ sending, providerSignIn, lastAddress }) {
         <Button compact variant="quiet" title={t(`auth.${otherChannel}.switchTo`)} onPress={switchChannel} />
       )}
       <Text variant="caption" align="center">
-        {t('auth.firstTime')}
+        {t('auth.firstTime')} {Boolean(termsUrl) && t('auth.accepting')}
       </Text>
+      <LegalLinks compact />
     </>
   );
 }

@@ -5,22 +5,13 @@ import Button from '../Button';
 import Checkbox from '../Checkbox';
 import ConfirmSheet from '../ConfirmSheet';
 import Notice from '../Notice';
-import Row from '../Row';
-import RowGroup from '../RowGroup';
-
-const ERASED = {
-  profile: 'person-outline',
-  saved: 'heart-outline',
-  sent: 'chatbubbles-outline',
-  device: 'phone-portrait-outline',
-};
+import DeletionEffects from './DeletionEffects';
 
 /** Says what deletion erases and keeps, and asks once more before calling `deletion.mutate`. */
 export default function DeletionForm({ deletion }) {
   const isOnline = useOnline();
   const [deleteReviews, setDeleteReviews] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
-  const reviews = <Row icon="star-outline" title={t('profile.deletion.reviews')} />;
 
   return (
     <>
@@ -30,16 +21,7 @@ export default function DeletionForm({ deletion }) {
         title={t('profile.deletion.warning')}
         message={t('profile.deletion.warningHint')}
       />
-      <RowGroup title={t('profile.deletion.erasedTitle')}>
-        {Object.entries(ERASED).map(([name, icon]) => (
-          <Row key={name} icon={icon} title={t(`profile.deletion.erased.${name}`)} />
-        ))}
-        {deleteReviews && reviews}
-      </RowGroup>
-      <RowGroup title={t('profile.deletion.keptTitle')}>
-        {!deleteReviews && reviews}
-        <Row icon="cube-outline" title={t('profile.deletion.keptProducts')} />
-      </RowGroup>
+      <DeletionEffects deleteReviews={deleteReviews} />
       <Checkbox
         label={t('profile.deletion.deleteReviews')}
         checked={deleteReviews}

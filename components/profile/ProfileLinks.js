@@ -3,6 +3,7 @@ import { t } from '../../i18n';
 import { countryName } from '../../utils/countries';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
+import LegalLinks from './LegalLinks';
 
 export default function ProfileLinks({ isSignedIn }) {
   const region = useRegion();
@@ -22,6 +23,7 @@ export default function ProfileLinks({ isSignedIn }) {
         />
         <Row icon="people-outline" title={t('profile.links.standards')} href="/standards" />
       </RowGroup>
+      <LegalLinks />
     </>
   );
 }
