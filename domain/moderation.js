@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { barcodeText, id, text, timestamp, version } from './fields.js';
+import { uploadUrl } from './media.js';
 import { CHECKS, WITHDRAWAL_REASONS, productFields, productSchema } from './product.js';
 import {
   NOTE_LIMIT,
@@ -15,6 +16,7 @@ export const SAVED_REASON_LIMIT = 30;
 const PRODUCT_BARCODE_LIMIT = 50;
 
 const imageUrl = z.string().max(2000);
+const checks = z.array(z.enum(CHECKS)).max(CHECKS.length).describe('What was compared with the pack.');
 export const requiredNote = text({ max: NOTE_LIMIT });
 
 export const noteDecisionSchema = z.strictObject({ version, note: requiredNote });
@@ -25,6 +27,9 @@ export const approvalSchema = z.strictObject({
   productId: id
     .nullish()
     .describe('Links this product. Null insists on a new one. Left out, the barcode decides.'),
+  productVersion: version.optional().describe('The version of that product that the moderator saw.'),
+  confirmed: z.boolean().optional().describe('Verifies a product despite its withdrawn badge or warnings.'),
+  checks: checks.optional(),
   barcode: barcodeText.optional().describe('The key to keep, when the request has two.'),
   product: z
     .strictObject({
@@ -34,6 +39,10 @@ export const approvalSchema = z.strictObject({
     .partial()
     .optional(),
 });
+
+/** Whether verifying this product would override a withdrawal or a warning, which must be done on purpose. */
+export const needsConfirmation = (product) =>
+  Boolean(product?.badgeWithdrawnAt) || product?.warnings.length > 0;
 
 export const decisionSchema = requestSchema
   .pick({ id: true, status: true, version: true, productId: true, updatedAt: true })
@@ -50,10 +59,19 @@ export const queueItemSchema = requestSchema.omit({ unread: true }).extend({ peo
 const tally = z.object({ barcodes: z.number(), requests: z.number() });
 export const queueCountsSchema = z.object({ pending: tally, needs_info: tally });
 
+export const staffProductSchema = productSchema.extend({ version: z.number() });
+
 export const staffRequestSchema = queueItemSchema.extend({
   events: z.array(eventSchema),
   others: z.array(requestSchema.omit({ unread: true })).describe('The oldest other requests of its group.'),
-  listings: z.array(productSchema).describe('What its keys find now, each under the key that found it.'),
+  listings: z.array(staffProductSchema).describe('What its keys find now, each under the key that found it.'),
+  sender: z
+    .object({ displayName: z.string(), approved: z.number(), rejected: z.number() })
+    .describe('With the outcomes of their other requests.'),
+  rejections: z
+    .array(requestSchema.pick({ id: true, userId: true, moderatorNote: true, updatedAt: true }))
+    .describe('The latest other rejected requests for its barcode.'),
+  isOwnCase: z.boolean().describe('The caller sent it, and must leave it to a colleague.'),
   nextId: z.string().nullable().describe('The request after its group, in the filtered queue.'),
 });
 
@@ -67,8 +85,8 @@ export const photoCheckSchema = z.object({
 });
 
 /**
- * What the barcodes read from a request's photos say about its keys: `confirmed` or `mismatch`, each with the
- * photo's `number` and the `barcode` read, else `unchecked` or `unreadable`.
+ * What the barcodes read from a request's photos say about its keys. The `finding` is `confirmed` or `mismatch`,
+ * each with the photo's `number` and the `barcode` read, else `unchecked` or `unreadable`.
  */
 export function judgePhotos(photos, keys) {
   const readings = photos.flatMap(({ barcodes }, index) =>
@@ -83,17 +101,28 @@ export function judgePhotos(photos, keys) {
 export const reasonInputSchema = z.strictObject({ decision: z.enum(['reject', 'ask']), text: requiredNote });
 export const reasonSchema = z.object({ id: z.string(), decision: z.string(), text: z.string() });
 
-export const staffProductSchema = productSchema.extend({ version: z.number() });
+const listingFields = {
+  ...productFields,
+  barcodes: z.array(barcodeText).min(1).max(PRODUCT_BARCODE_LIMIT),
+  newImageUrls: z
+    .array(uploadUrl)
+    .max(REQUEST_PHOTO_LIMIT)
+    .describe("The caller's uploads, to add as pictures."),
+  checks,
+};
+
+export const newProductSchema = z
+  .strictObject({ ...listingFields, verified: z.boolean() })
+  .partial()
+  .required({ name: true, barcodes: true });
 
 export const productEditSchema = z
   .strictObject({
-    ...productFields,
-    barcodes: z.array(barcodeText).min(1).max(PRODUCT_BARCODE_LIMIT),
+    ...listingFields,
     imageUrls: z.array(imageUrl).describe('Those of its pictures to keep, in order.'),
     verified: z
       .boolean()
       .describe('False withdraws the badge. True gives one, and with `checks` renews one.'),
-    checks: z.array(z.enum(CHECKS)).max(CHECKS.length),
     withdrawalReason: z.enum(WITHDRAWAL_REASONS),
     withdrawn: z.boolean(),
   })
@@ -103,8 +132,15 @@ export const productEditSchema = z
 export const auditEntrySchema = z.object({
   id: z.string(),
   action: z.string(),
-  moderatorName: z.string().nullable().describe("Null for the operator's imports."),
+  moderatorName: z.string().describe('Empty for the operator, and for a deleted account.'),
+  byOperator: z.boolean(),
   note: z.string().nullable(),
   changes: z.array(changeSchema),
+  checks: z.array(z.string()).describe('What was compared, when a badge was given.'),
+  reason: z.string().nullable().describe('Why a badge was withdrawn.'),
+  warning: z
+    .object({ kind: z.string(), text: z.string(), changed: z.array(z.string()) })
+    .nullable()
+    .describe('The warning as this entry left it, and the fields that a correction changed.'),
   createdAt: timestamp,
 });

@@ -24,9 +24,9 @@ async function beginDecision({ trx, user, params, body, now }, action) {
   return { request, status };
 }
 
-async function changeWithNote(trx, { request, status, note, now }) {
+async function changeWithNote(trx, { request, status, note, mail, now }) {
   const fields = { status, moderatorNote: note };
-  const decided = await changeRequest(trx, { request, fields, event: { type: status, note }, now });
+  const decided = await changeRequest(trx, { request, fields, event: { type: status, note }, mail, now });
   await regroup(trx, [request.barcode]);
   return decided;
 }
@@ -40,8 +40,8 @@ export async function decideWithNote(call, action) {
 }
 
 /**
- * Rejects all of a user's pending requests, under the queue's lock, and returns how many. Those that need
- * information are not in the queue, and only their sender can move them.
+ * Rejects all of a user's pending requests, under the queue's lock, with no mail, and returns how many.
+ * Those that need information are not in the queue, and only their sender can move them.
  */
 export async function rejectRequestsOf(trx, { userId, moderatorId, note, now }) {
   const rows = await trx
@@ -53,7 +53,7 @@ export async function rejectRequestsOf(trx, { userId, moderatorId, note, now }) 
     .execute();
   for (const request of rows.map(presentRequest)) {
     await auditDecision(trx, { request, action: 'reject', moderatorId, now });
-    await changeWithNote(trx, { request, status: 'rejected', note, now });
+    await changeWithNote(trx, { request, status: 'rejected', note, mail: false, now });
   }
   return rows.length;
 }
@@ -62,8 +62,8 @@ export async function rejectRequestsOf(trx, { userId, moderatorId, note, now }) 
 async function lockSenders(trx, { request, productId }) {
   const keys = keysOfRequest(request);
   const products = productId ? [found(await findProduct(trx, productId))] : await findByBarcodes(trx, keys);
-  for (const product of products) keys.push(...(await barcodesOf(trx, product)));
-  for (const { userId } of await findOpenRequests(trx, { keys })) await lockUser(trx, userId);
+  const requests = await findOpenRequests(trx, { keys: [...keys, ...products.flatMap(barcodesOf)] });
+  for (const { userId } of requests) await lockUser(trx, userId);
 }
 
 // The ledger pays once for each source, so a product that loses and regains its badge earns nothing again.
@@ -77,7 +77,7 @@ async function rewardSender(trx, { userId, productId, now }) {
   return awardPoints(trx, { userId, action: 'approved_submission', source: productId, now });
 }
 
-async function approveOne(trx, { request, listing: { productId, keys }, note, now }) {
+async function approveOne(trx, { request, listing: { productId, keys }, note, mail, now }) {
   const [barcode, otherBarcode = null] = keysOfRequest(request).filter((key) => keys.includes(key));
   const fields = {
     status: 'approved',
@@ -89,7 +89,7 @@ async function approveOne(trx, { request, listing: { productId, keys }, note, no
     symbology: barcode === request.barcode ? request.symbology : 'upc_e',
   };
   const points = await rewardSender(trx, { userId: request.userId, productId, now });
-  return changeRequest(trx, { request, fields, event: { type: 'approved', note, points }, now });
+  return changeRequest(trx, { request, fields, event: { type: 'approved', note, points }, mail, now });
 }
 
 /**
@@ -100,8 +100,8 @@ export async function approveRequest(call) {
   const { trx, user, body, now } = call;
   const { request } = await beginDecision(call, 'approve');
   await lockSenders(trx, { request, productId: body.productId });
-  const { productId } = await listProduct(trx, { request, approval: body, moderatorId: user.id, now });
-  const listing = { productId, keys: await barcodesOf(trx, await findProduct(trx, productId)) };
+  const productId = await listProduct(trx, { request, approval: body, moderatorId: user.id, now });
+  const listing = { productId, keys: barcodesOf(await findProduct(trx, productId)) };
   const approved = await approveOne(trx, { request, listing, note: body.note, now });
 
   const others = await findOpenRequests(trx, { keys: listing.keys });
@@ -129,7 +129,7 @@ export async function finishRequest({ trx, user, params, now }) {
 
   const fields = { status: 'pending' };
   const request = await changeRequest(trx, { request: asked, fields, event: { type: 'finished' }, now });
-  const approved = await approveOne(trx, { request, listing, now });
+  const approved = await approveOne(trx, { request, listing, mail: false, now });
   await regroup(trx, [asked.barcode]);
   return detailForOwner(trx, approved);
 }

@@ -1,4 +1,5 @@
 import { barcodeKeys, keysToStore } from '../../domain/barcode.js';
+import { needsConfirmation } from '../../domain/moderation.js';
 import { keysOfRequest } from '../../domain/request.js';
 import { chooseCategory } from '../catalog/categories.js';
 import { Refusal, found } from '../errors.js';
@@ -21,11 +22,14 @@ function chosenPhotos(request, imageUrls = []) {
 }
 
 // The row of the product to link, if any, and those of the keys that no other product holds.
-async function findTarget(trx, { keys, productId }) {
+async function findTarget(trx, { keys, approval: { productId, productVersion, confirmed } }) {
   const holders = await findByBarcodes(trx, keys);
   if (productId === null && holders.length > 0) throw new Refusal('stale_version');
   const target = productId ? found(await findProduct(trx, productId)) : holders[0];
   if (target?.hiddenAt) throw new Refusal('product_withdrawn');
+  if (productVersion && productVersion !== target?.version) throw new Refusal('stale_version');
+  if (target && needsConfirmation(presentWholeProduct(target)) && !confirmed)
+    throw new Refusal('needs_confirmation');
 
   const taken = holders.filter((holder) => holder.id !== target.id).map((holder) => holder.matchedBarcode);
   const freeKeys = keysToStore(keys, (key) => taken.includes(key));
@@ -54,22 +58,22 @@ async function linkProduct(trx, { request, target, corrections, keys, photos, by
 
 /**
  * Makes an approved request's barcode find a verified product: a new one, the one that already holds the
- * barcode, or the one that the moderator chose. Returns its id and the keys that now find it.
+ * barcode, or the one that the moderator chose. Returns its id.
  */
 export async function listProduct(trx, { request, approval, moderatorId, now }) {
-  const { imageUrls, ...corrections } = approval.product ?? {};
+  const { imageUrls, ...corrections } = { ...approval.product, checks: approval.checks };
   const photos = chosenPhotos(request, imageUrls);
   if (corrections.categoryId) await chooseCategory(trx, corrections.categoryId);
 
   await lockCatalog(trx);
   const { target, freeKeys: keys } = await findTarget(trx, {
     keys: keptKeys(request, approval.barcode),
-    productId: approval.productId,
+    approval,
   });
   const save = target ? linkProduct : createProduct;
-  const by = { moderatorId, requestId: request.id, publishedUrls: photos };
+  const by = { moderatorId, requestId: request.id, publishedUrls: photos, checks: approval.checks };
   const id = await save(trx, { request, target, corrections, keys, photos, by, now });
 
   await publishMedia(trx, { urls: photos });
-  return { productId: id, keys };
+  return id;
 }

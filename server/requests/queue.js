@@ -4,11 +4,13 @@ import { countRows } from '../db/count.js';
 import { afterCursor, paginate } from '../http/paging.js';
 import { findByBarcodes, presentWholeProduct } from '../products/store.js';
 import { membersOf } from './groups.js';
+import { isOwnCase } from './ownCase.js';
 import { presentRequest, readEvents } from './store.js';
 
 const OLDEST_FIRST = { by: { oldestAt: 'text', requestId: 'text' }, direction: 'asc' };
 const WAIT_SAMPLE_SIZE = 50;
 const OTHERS_SHOWN = 10;
+const REJECTIONS_SHOWN = 3;
 
 function selectGroups(db, { status, shared }) {
   return db
@@ -133,8 +135,27 @@ function listOthers(db, request) {
     .execute();
 }
 
+function listRejections(db, request) {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('barcode', 'in', keysOfRequest(request))
+    .where('status', '=', 'rejected')
+    .where('id', '!=', request.id)
+    .orderBy('createdAt', 'desc')
+    .limit(REJECTIONS_SHOWN)
+    .execute();
+}
+
+async function describeSender(db, { id, userId }) {
+  const user = await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirst();
+  const earlier = db.selectFrom('requests').where('userId', '=', userId).where('id', '!=', id);
+  const count = (status) => countRows(db, earlier.where('status', '=', status));
+  return { ...user, approved: await count('approved'), rejected: await count('rejected') };
+}
+
 /** Everything that a moderator needs to decide a request and move on to the next within `filters`. */
-export async function detailForStaff(db, request, filters) {
+export async function detailForStaff(db, request, { filters, moderatorId }) {
   const group = isOpen(request) ? await findGroup(db, request) : undefined;
   const listings = await findByBarcodes(db, keysOfRequest(request));
   return {
@@ -142,7 +163,10 @@ export async function detailForStaff(db, request, filters) {
     peopleCount: group?.peopleCount ?? 1,
     events: await readEvents(db, request),
     others: group ? (await listOthers(db, request)).map(presentRequest) : [],
-    listings: listings.map((row) => ({ ...presentWholeProduct(row), barcode: row.matchedBarcode })),
+    listings: listings.map((row) => ({ ...presentWholeProduct(row), version: row.version })),
+    sender: await describeSender(db, request),
+    rejections: await listRejections(db, request),
+    isOwnCase: await isOwnCase(db, { moderatorId, authorId: request.userId }),
     nextId: await findNextId(db, request, filters),
   };
 }

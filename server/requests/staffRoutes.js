@@ -24,6 +24,7 @@ import { findRequest } from './store.js';
 const DECISIONS = {
   approve: {
     summary: 'Approve a request, creating or linking a verified product',
+    description: '409 needs_confirmation: the product has a withdrawn badge or a warning. Send `confirmed`.',
     body: approvalSchema,
     decide: approveRequest,
   },
@@ -71,7 +72,8 @@ export function staffRequestRoutes(app, context) {
         response: { 200: staffRequestSchema },
       },
     },
-    async ({ params, query }) => detailForStaff(db, await requestAt(params), query),
+    async ({ user, params, query }) =>
+      detailForStaff(db, await requestAt(params), { filters: query, moderatorId: user.id }),
   );
 
   app.get(

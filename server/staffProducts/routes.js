@@ -1,14 +1,26 @@
 import { idParams, pageOf } from '../../domain/fields.js';
-import { auditEntrySchema, productEditSchema, staffProductSchema } from '../../domain/moderation.js';
+import {
+  auditEntrySchema,
+  newProductSchema,
+  productEditSchema,
+  staffProductSchema,
+} from '../../domain/moderation.js';
 import { found } from '../errors.js';
 import { pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
+import { stamped } from '../products/stamp.js';
 import { findProduct } from '../products/store.js';
-import { editProduct, readStaffProduct } from './service.js';
+import { addProduct, editProduct, readStaffProduct } from './service.js';
 import { listHistory } from './store.js';
 
 export function staffProductRoutes(app, context) {
   const { db } = context;
+
+  app.post(
+    '/staff/products',
+    { schema: { summary: 'Add a product', body: newProductSchema, response: { 201: staffProductSchema } } },
+    write(context, addProduct, { status: 201 }),
+  );
 
   app.get(
     '/staff/products/:id',
@@ -19,7 +31,7 @@ export function staffProductRoutes(app, context) {
         response: { 200: staffProductSchema },
       },
     },
-    ({ params }) => readStaffProduct(db, params.id),
+    stamped(db, ({ params }) => readStaffProduct(db, params.id)),
   );
 
   app.patch(
@@ -39,7 +51,7 @@ export function staffProductRoutes(app, context) {
     '/staff/products/:id/history',
     {
       schema: {
-        summary: 'What staff have done to a product, newest first',
+        summary: 'What staff and imports have done to a product, newest first',
         params: idParams,
         querystring: pageQuery,
         response: { 200: pageOf(auditEntrySchema) },

@@ -1,7 +1,24 @@
 import { paginate } from '../http/paging.js';
 
+const BADGE_ACTIONS = ['product.create', 'product.verify'];
+
 const auditOf = (db, productId) =>
   db.selectFrom('auditEntries').where('targetType', '=', 'product').where('targetId', '=', productId);
+
+function presentEntry(row) {
+  const { note = null, changes = [], checks = [], reason, warningId, kind, text } = JSON.parse(row.details);
+  return {
+    ...row,
+    moderatorName: row.moderatorName ?? '',
+    byOperator: row.moderatorId === null,
+    note,
+    checks: BADGE_ACTIONS.includes(row.action) ? checks : [],
+    reason: row.action === 'product.withdraw_badge' ? (reason ?? null) : null,
+    // Installed apps can name only a listing's fields in `changes`.
+    changes: warningId ? [] : changes,
+    warning: warningId ? { kind, text, changed: changes.map(({ field }) => field) } : null,
+  };
+}
 
 export function listHistory(db, { productId, cursor, limit }) {
   const query = auditOf(db, productId)
@@ -9,14 +26,14 @@ export function listHistory(db, { productId, cursor, limit }) {
     .selectAll('auditEntries')
     .select('users.displayName as moderatorName');
   const by = { 'auditEntries.createdAt': 'text', 'auditEntries.id': 'text' };
-  return paginate(query, { by, cursor, limit }, (row) => {
-    const { note = null, changes = [] } = JSON.parse(row.details);
-    return { ...row, note, changes };
-  });
+  return paginate(query, { by, cursor, limit }, presentEntry);
 }
 
-/** The shoppers' photos that approvals have published on a product. */
-export async function listPublishedPhotos(db, productId) {
-  const rows = await auditOf(db, productId).select('details').execute();
-  return rows.flatMap((row) => JSON.parse(row.details).publishedUrls ?? []);
+/** The pictures that staff put on a product: shoppers' photos as `publishedUrls`, and their own as `uploadedUrls`. */
+export async function listAddedPictures(db, productId) {
+  const entries = (await auditOf(db, productId).select('details').execute()).map((row) =>
+    JSON.parse(row.details),
+  );
+  const gather = (name) => entries.flatMap((details) => details[name] ?? []);
+  return { publishedUrls: gather('publishedUrls'), uploadedUrls: gather('uploadedUrls') };
 }

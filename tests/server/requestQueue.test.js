@@ -70,7 +70,8 @@ test('groups and totals match the requests after any mix of writes and erasures'
       return context.transact((trx) => eraseRequestsOf(trx, { userId: person.user.id }));
     if (action === 'submit' || !own) return submit(person, { barcode, photoUrls: [photos[who]] });
     if (action === 'edit') return person.patch(`/requests/${own.id}`, { barcode, reply: 'Here' });
-    const decision = await decide(staff, own, action, { note: 'Note' });
+    const confirmation = action === 'approve' && { confirmed: true };
+    const decision = await decide(staff, own, action, { note: 'Note', ...confirmation });
     if (decision.body.productId) await seed.changeProduct(decision.body.productId, { verified: false });
     return decision;
   }
@@ -87,6 +88,22 @@ test('groups and totals match the requests after any mix of writes and erasures'
       assert.deepEqual(counts[status], { barcodes: groups.length, requests: requests.length });
     }
   }
+});
+
+test("a request shows its sender's earlier outcomes and the barcode's earlier rejections", async (t) => {
+  const { ben, staff, decide, open, signIn } = await requestDesk(t);
+  const cleo = await signIn({ displayName: 'Cleo' });
+  const refused = await open(ben);
+  await decide(staff, refused, 'reject', { note: 'Crisps' });
+  await decide(staff, await open(cleo), 'approve');
+  for (const note of ['No', 'No again']) await decide(staff, await open(cleo), 'reject', { note });
+
+  const { sender, rejections } = await read(staff, `/${(await open(cleo, { barcode: refused.barcode })).id}`);
+  assert.deepEqual(sender, { displayName: 'Cleo', approved: 1, rejected: 2 });
+  assert.deepEqual(
+    rejections.map(({ userId, moderatorNote }) => [userId, moderatorNote]),
+    [[ben.user.id, 'Crisps']],
+  );
 });
 
 test('likely matches survive extra words and put the closest first', async (t) => {
