@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { Option } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import { OperatorError } from '../errors.js';
 import { withContext } from './withContext.js';
 
@@ -17,6 +17,14 @@ async function findKind(typed) {
   );
   if (!known) throw new OperatorError(`There is no kind "${typed}". Use ${KIND_HELP}.`);
   return known;
+}
+
+function knownEncoding(name) {
+  try {
+    return new TextDecoder(name).encoding;
+  } catch {
+    throw new InvalidArgumentError('Use a name such as windows-1252, macintosh, shift_jis or utf-16be.');
+  }
 }
 
 function progressPrinter() {
@@ -35,7 +43,7 @@ async function importFile(context, typedKind, file, options) {
     import('../transfer/importRows.js'),
     import('../transfer/report.js'),
   ]);
-  const table = await readTable(file === '-' ? process.stdin : createReadStream(file), kind).catch(
+  const table = await readTable(file === '-' ? process.stdin : createReadStream(file), kind, options).catch(
     (error) => {
       if (!error.syscall) throw error;
       const causes = { ENOENT: 'there is no such file', EISDIR: 'it is a folder' };
@@ -49,11 +57,16 @@ async function importFile(context, typedKind, file, options) {
     onProblem: ({ line, message }) => console.log(`Line ${line}: ${message}`),
     onProgress: progressPrinter(),
   });
-  console.log(describeImport(result, { ...options, kindName, ignored: table.ignored }).join('\n'));
+  console.log(describeImport(result, { ...options, kindName, table }).join('\n'));
 
-  const { counts, isComplete } = result;
+  const { counts, notes, isComplete } = result;
   if (!isComplete) throw new OperatorError('The file was not read to its end.');
-  if (counts.bad > 0 && counts.bad === total(counts)) throw new OperatorError('No row could be used.');
+  if (counts.bad === 0 || counts.bad < total(counts)) return;
+  throw new OperatorError(
+    table.barcodeHeading && notes.withoutBarcode === counts.bad
+      ? `No row could be used: the barcode column, "${table.barcodeHeading}", is empty.`
+      : 'No row could be used.',
+  );
 }
 
 async function exportKind({ db }, typedKind) {
@@ -68,11 +81,20 @@ async function exportKind({ db }, typedKind) {
 export function addTransferCommands(program) {
   program
     .command('import')
-    .description('add or update records from a CSV or TSV file')
+    .description('add or update records from a CSV, TSV or .xlsx file, gzipped or not')
     .argument('<kind>', KIND_HELP)
     .argument('<file>', 'the file, or - for standard input')
     .option('--dry-run', 'report what would happen and write nothing')
-    .option('--overwrite', 'also change verified products, and those that staff withdrew')
+    .option('--overwrite', 'also change verified products, and those that staff corrected or withdrew')
+    .option(
+      '--encoding <name>',
+      'the encoding of text that is not UTF-8, such as windows-1252',
+      knownEncoding,
+    )
+    .option(
+      '--barcode-column <heading>',
+      'the column that holds the barcodes, when the file leaves it in doubt',
+    )
     .addOption(
       new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(['dmy', 'mdy']),
     )

@@ -1,61 +1,48 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { id } from '../../domain/fields.js';
 import { DAY_MS } from '../../domain/limits.js';
 import { TAGS } from '../../domain/tags.js';
 import { shiftTime } from '../../domain/time.js';
 import { readDate } from './dates.js';
-import { looseName } from './layout.js';
 import { RowProblem, shown } from './problems.js';
 
 // A cell type has `read(cell, options)`, which throws a RowProblem, and `write(value)`, which gives text.
+// In a type with `hasEntities`, `&amp;` stands for `&`, as shops and Open Beauty Facts export it.
 
-const LIST_LIMIT = 20;
+export const LIST_LIMIT = 20;
+const MOST_UNKNOWN_TAGS = 1000;
+const LIST_SEPARATOR = /[|,;\n]/;
+const ENTITY = /&#?\w+;/g;
 const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;
 const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL)!|NAME\?)$/;
 const CONTROL_CHARACTER = /[^\t\n\r -\uFFFF]/;
-const YES = new Set([
-  'yes',
-  'y',
-  'true',
-  't',
-  '1',
-  'x',
-  'on',
-  '✓',
-  '✔',
-  'verified',
-  'oui',
-  'vrai',
-  'ja',
-  'wahr',
-  'sí',
-  'si',
-  'verdadero',
-]);
-const NO = new Set([
-  'no',
-  'n',
-  'false',
-  'f',
-  '0',
-  'off',
-  'unverified',
-  'non',
-  'faux',
-  'nein',
-  'falsch',
-  'falso',
-]);
+const YES = new Set('yes y true t 1 x on ✓ ✔ verified oui vrai ja wahr sí si verdadero'.split(' '));
+const NO = new Set('no n false f 0 off unverified non faux nein falsch falso'.split(' '));
+
+/** Headings and keywords match whatever their letter case, spacing and punctuation. */
+export function looseName(text) {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export const decodeEntities = (text) => (text.includes('&') ? decodeHTMLStrict(text) : text);
+
+// Stored text that happens to spell an entity must come back as it is.
+const escapeEntities = (text) =>
+  text.replace(ENTITY, (entity) => (decodeEntities(entity) === entity ? entity : `&amp;${entity.slice(1)}`));
 
 /** An apostrophe keeps a spreadsheet from running a cell as a formula. `readCell` takes exactly one off again. */
 export function writeCell({ type }, value) {
   if (value === null || value === undefined) return '';
-  const cell = type.write(value);
+  const cell = type.hasEntities ? escapeEntities(type.write(value)) : type.write(value);
   return typeof value !== 'number' && FORMULA_START.test(cell) ? `'${cell}` : cell;
 }
 
 /** A cell's value, or undefined for an empty cell, which leaves the stored value as it is. */
 export function readCell({ name, type }, rawCell, options) {
-  const trimmed = rawCell.trim();
+  const trimmed = (type.hasEntities ? decodeEntities(rawCell) : rawCell).trim();
   if (trimmed === '') return undefined;
   const cell = trimmed[0] === "'" && FORMULA_START.test(trimmed) ? trimmed.slice(1) : trimmed;
   try {
@@ -84,6 +71,7 @@ function checked(schema, value) {
 const tidiedText = (tidy) => (schema) => ({
   read: (cell) => checked(schema, tidy(cell)),
   write: String,
+  hasEntities: true,
   tidy,
 });
 
@@ -148,9 +136,12 @@ export const whole = (range) => ({
   write: String,
 });
 
+const byLooseName = (words) =>
+  new Map(words.flatMap((word) => [word, `${word}s`].map((form) => [looseName(form), word])));
+
 /** One of a few words, in any letter case, or in the plural. */
 export function oneOf(words) {
-  const byName = new Map(words.flatMap((word) => [word, `${word}s`].map((form) => [looseName(form), word])));
+  const byName = byLooseName(words);
   return {
     read(cell) {
       const word = byName.get(looseName(cell));
@@ -161,15 +152,18 @@ export function oneOf(words) {
   };
 }
 
+const splitList = (cell, separator) =>
+  cell
+    .split(separator)
+    .map((item) => item.trim())
+    .filter(Boolean);
+
 /** Several values of one type in a cell. They are written with a bar between them. */
-export const listOf = (type, separator = /[|,;\n]/) => ({
+export const listOf = (type, { separator = LIST_SEPARATOR, limit = LIST_LIMIT } = {}) => ({
   read(cell, options) {
-    const items = cell
-      .split(separator)
-      .map((item) => item.trim())
-      .filter(Boolean);
+    const items = splitList(cell, separator);
     if (items.length === 0) return undefined;
-    if (items.length > LIST_LIMIT) throw new RowProblem(`lists more than ${LIST_LIMIT} items.`);
+    if (items.length > limit) throw new RowProblem(`lists more than ${limit} items.`);
     return items.map((item) => {
       try {
         return type.read(item, options);
@@ -183,13 +177,19 @@ export const listOf = (type, separator = /[|,;\n]/) => ({
   write: (values) => values.map(type.write).join(' | '),
 });
 
-const tagWords = listOf(oneOf(TAGS));
+const TAGS_BY_NAME = byLooseName(TAGS);
 
-/** Tags come out in the vocabulary's order, as they are stored. */
+/** The known tags in a cell, in the vocabulary's order, as they are stored. Others go in the report's notes. */
 export const tags = {
-  read(cell) {
-    const given = tagWords.read(cell);
-    return given && TAGS.filter((tag) => given.includes(tag));
+  hasEntities: true,
+  read(cell, { notes } = {}) {
+    const given = new Set();
+    for (const word of splitList(cell, LIST_SEPARATOR)) {
+      const tag = TAGS_BY_NAME.get(word) ?? TAGS_BY_NAME.get(looseName(word));
+      if (tag) given.add(tag);
+      else if (notes?.unknownTags.size < MOST_UNKNOWN_TAGS) notes.unknownTags.set(looseName(word), word);
+    }
+    return given.size > 0 ? TAGS.filter((tag) => given.has(tag)) : undefined;
   },
-  write: tagWords.write,
+  write: (values) => values.join(' | '),
 };

@@ -6,11 +6,11 @@ import { readCell } from './cells.js';
 import { countMissingMedia, locateFiles } from './mediaCells.js';
 import { planRows } from './plan.js';
 import { noteProblem } from './problems.js';
-import { openSeenKeys } from './seenKeys.js';
+import { openScratchMap } from './scratchMap.js';
+import { inSizedBatches, rowBatch } from './streams.js';
 
 // A batch ends at whichever it reaches first, which bounds both memory and the time that a lock is held.
 const BATCH_ROWS = 500;
-const BATCH_CHARACTERS = 2_000_000;
 // An update costs about as much as this many additions.
 const UPDATE_COST = 10;
 const PAUSE_BETWEEN_WRITES_MS = 15;
@@ -18,24 +18,6 @@ const PAUSE_BETWEEN_WRITES_MS = 15;
 const planned = (rows, outcome) =>
   rows.filter(({ plan }) => plan.outcome === outcome).map(({ plan }) => plan);
 const isWrite = ({ plan }) => plan.outcome === 'added' || plan.outcome === 'updated';
-
-async function* inLimitedBatches(items, costOf) {
-  let batch = [];
-  let cost = 0;
-  for await (const item of items) {
-    batch.push(item);
-    cost += costOf(item);
-    if (cost < BATCH_ROWS) continue;
-    yield batch;
-    [batch, cost] = [[], 0];
-  }
-  if (batch.length > 0) yield batch;
-}
-
-function readingCost({ cells = [] }) {
-  const characters = cells.reduce((sum, cell) => sum + cell.length, 0);
-  return Math.max(1, (characters * BATCH_ROWS) / BATCH_CHARACTERS);
-}
 
 async function readValues(row, run) {
   const { kind, found, mediaColumns, folder } = run;
@@ -89,20 +71,27 @@ async function importBatch(context, rows, run) {
     records,
     notes: run.notes,
   });
+  const urls = writes.flatMap(({ values }) => run.mediaColumns.flatMap(({ name }) => values[name] ?? []));
+  run.notes.insecureMedia += urls.filter((url) => /^http:/i.test(url)).length;
+  run.notes.webmVideos += urls.filter((url) => /\.webm([?#]|$)/i.test(url)).length;
+  run.notes.withoutBarcode += rows.filter(({ values, problem }) => !problem && !values.barcode).length;
   if (run.dryRun) return;
 
   let isFirst = true;
-  for await (const part of inLimitedBatches(writes, ({ plan }) => (plan.changes ? UPDATE_COST : 1))) {
+  for await (const part of inSizedBatches(writes, {
+    size: BATCH_ROWS,
+    sizeOf: ({ plan }) => (plan.changes ? UPDATE_COST : 1),
+  })) {
     // SQLite does not queue its writers, so a server gets its turn only in a gap.
     if (!isFirst) await pause(PAUSE_BETWEEN_WRITES_MS);
     isFirst = false;
     await write(context, part, run);
   }
-  const urls = writes
+  const storedUrls = writes
     .filter(isWrite)
     .flatMap(({ values }) => run.mediaColumns.flatMap(({ name }) => values[name] ?? []));
   run.replacedUrls.push(...planned(writes, 'updated').flatMap((plan) => replacedMedia(plan, run)));
-  run.notes.missingMedia += await countMissingMedia(context.db, urls);
+  run.notes.missingMedia += await countMissingMedia(context.db, storedUrls);
 }
 
 /**
@@ -119,14 +108,22 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
     // Rows that all have one shape are several times quicker to copy.
     emptyValues: Object.fromEntries(options.kind.columns.map(({ name }) => [name, undefined])),
     now: context.now(),
-    seen: openSeenKeys(),
+    seen: openScratchMap(),
     replacedUrls: [],
-    notes: { newCategories: new Map(), unverified: 0, missingMedia: 0 },
+    notes: {
+      newCategories: new Map(),
+      unknownTags: new Map(),
+      unverified: 0,
+      withoutBarcode: 0,
+      missingMedia: 0,
+      insecureMedia: 0,
+      webmVideos: 0,
+    },
   };
   let isComplete = true;
 
   try {
-    for await (const batch of inLimitedBatches(rows, readingCost)) {
+    for await (const batch of inSizedBatches(rows, rowBatch(BATCH_ROWS))) {
       await importBatch(context, batch, run);
       for (const { line, plan, isFatal } of batch) {
         counts[plan.outcome] += 1;

@@ -51,7 +51,7 @@ const VIDEO = {
 };
 
 export const picture = mediaCell(PHOTO);
-export const pictures = { ...listOf(picture, PICTURE_SEPARATOR), media: PHOTO };
+export const pictures = { ...listOf(picture, { separator: PICTURE_SEPARATOR }), media: PHOTO };
 export const video = mediaCell(VIDEO);
 
 async function blamingFile(cell, work) {

@@ -12,18 +12,18 @@ function findChanges(columns, { values, stored }) {
 }
 
 function decide(row, match, { kind, overwrite, seen }) {
-  const isRepeat = (key) => !row.keys?.includes(key) && seen.lineOf(key) !== undefined;
+  const isRepeat = (key) => !row.keys?.includes(key) && seen.get(key) !== undefined;
   const { keys, values = row.values, stored } = match(row.values, isRepeat);
   const repeated = keys.find(isRepeat);
   if (repeated !== undefined) {
-    throw new RowProblem(`The same ${kind.singular} is on line ${seen.lineOf(repeated)}, which was used.`);
+    throw new RowProblem(`The same ${kind.singular} is on line ${seen.get(repeated)}, which was used.`);
   }
   const missing =
     !stored && kind.columns.filter(({ name, required }) => required && values[name] === undefined);
   if (missing && missing.length > 0) {
     throw new RowProblem(`A new ${kind.singular} needs ${missing.map(({ name }) => name).join(', ')}.`);
   }
-  for (const key of keys) if (!row.keys?.includes(key)) seen.add(key, row.line);
+  for (const key of keys) if (!row.keys?.includes(key)) seen.set(key, row.line);
   row.keys = keys;
   if (!stored) return { outcome: 'added', values };
 

@@ -67,7 +67,7 @@ test('a dry run reports what the real run does, across batches, and writes nothi
   const file = `barcode,name,category\n${rows.join('\n')}`;
   const dryRun = await load('products', file, { dryRun: true });
   assert.deepEqual([await list('products'), await list('categories')], [[], []]);
-  assert.deepEqual(await load('products', file), dryRun);
+  assert.deepEqual({ ...(await load('products', file)), report: dryRun.report }, dryRun);
   assert.deepEqual(dryRun.counts, { added: 1050, bad: 50 });
   assert.equal((await list('products')).length, 1050);
 });
@@ -79,7 +79,7 @@ test('an empty or absent cell erases neither a value nor a badge', async (t) => 
     overwrite: true,
   });
   assert.deepEqual(result.counts, { updated: 1 });
-  assert.deepEqual(await scan(A), { ...before, name: 'New name' });
+  assert.deepEqual(await scan(A), { ...before, name: 'New name', revision: before.revision + 1 });
 });
 
 test('verified products and withdrawn badges change only with --overwrite', async (t) => {
@@ -215,7 +215,7 @@ test('the command line reports an import, exports it, and fails with the cause',
   assert.equal(imported.status, 0);
   assert.match(
     imported.stdout,
-    /^Line 3: .*check digit.*\nColumns not used: "Shelf".\nCategories created.*"Oils"/,
+    /^Line 3: .*shop's own number.*\nBarcodes were read from the column "EAN".\nColumns not used: "Shelf".\nCategories created.*"Oils"/,
   );
   assert.match(imported.stdout, /1 added, 0 updated, 0 unchanged, 0 skipped, 1 bad.\n$/);
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { describe, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { z } from 'zod';
 import { barcode } from '../../server/transfer/barcodeCell.js';
@@ -18,12 +19,13 @@ import { KINDS } from '../../server/transfer/kinds/index.js';
 import { pictures } from '../../server/transfer/mediaCells.js';
 import { readTable } from '../../server/transfer/readTable.js';
 
-async function read(content, chunkSize = 64 * 1024) {
+// Letters stand in for barcodes in these files, since the reader passes judgement on numbers.
+async function read(content, chunkSize = 64 * 1024, options = {}) {
   const bytes = Buffer.from(content);
   const chunks = [];
   for (let start = 0; start < bytes.length; start += chunkSize)
     chunks.push(bytes.subarray(start, start + chunkSize));
-  const { found, rows } = await readTable(Readable.from(chunks), KINDS.products);
+  const { found, rows } = await readTable(Readable.from(chunks), KINDS.products, options);
   const result = [];
   for await (const { line, cells, problem } of rows) {
     result.push([line, ...(problem ? [problem] : found.map(({ index }) => cells[index]?.trim()))]);
@@ -34,33 +36,35 @@ async function read(content, chunkSize = 64 * 1024) {
 const withoutLines = (rows) => rows.map((row) => row.slice(1));
 
 describe('one table, saved in many ways', () => {
-  const PLAIN = 'barcode,name\n1,"Crème, ""riche"""\n2,美容液’s\n';
+  const PLAIN = 'barcode,name\nA,"Crème, ""riche"""\nB,美容液’s\n';
   const FILES = {
     'as it is': PLAIN,
-    'with semicolons': 'barcode;name\n1;"Crème, ""riche"""\n2;美容液’s\n',
-    'with tabs': 'barcode\tname\n1\t"Crème, ""riche"""\n2\t美容液’s\n',
+    'with semicolons': 'barcode;name\nA;"Crème, ""riche"""\nB;美容液’s\n',
+    'with tabs': 'barcode\tname\nA\t"Crème, ""riche"""\nB\t美容液’s\n',
+    'with bars': 'barcode|name\nA|"Crème, ""riche"""\nB|美容液’s\n',
+    'packed with gzip': gzipSync(PLAIN),
     'with a byte-order mark and CRLF': `\uFEFF${PLAIN.replaceAll('\n', '\r\n')}`,
     'with old Mac line ends': PLAIN.replaceAll('\n', '\r'),
-    'as UTF-16': Buffer.from('\uFEFFbarcode\tname\r\n1\t"Crème, ""riche"""\r\n2\t美容液’s\r\n', 'utf16le'),
+    'as UTF-16': Buffer.from('\uFEFFbarcode\tname\r\nA\t"Crème, ""riche"""\r\nB\t美容液’s\r\n', 'utf16le'),
     'under a title': `Barcode\nExported; today, by us\n\n${PLAIN}`,
     'under a sep= line': `sep=,\n${PLAIN}`,
-    'with empty rows': 'barcode,name\n\n1,"Crème, ""riche"""\n  \n,\n2,美容液’s\n,,\n',
+    'with empty rows': 'barcode,name\n\nA,"Crème, ""riche"""\n  \n,\nB,美容液’s\n,,\n',
     'with other headings, order and spacing':
-      ' Product Name , Notes, EAN-13,\n"Crème, ""riche""", x, 1,\n美容液’s,,2',
-    'with its header repeated': 'barcode,name\n1,"Crème, ""riche"""\nbarcode,name\n2,美容液’s\n',
+      ' Product Name , Notes, EAN-13,\n"Crème, ""riche""", x, A,\n美容液’s,,B',
+    'with its header repeated': 'barcode,name\nA,"Crème, ""riche"""\nbarcode,name\nB,美容液’s\n',
   };
   for (const [manner, content] of Object.entries(FILES)) {
     test(manner, async () => {
       assert.deepEqual(withoutLines(await read(content, 5)), [
-        ['1', 'Crème, "riche"'],
-        ['2', '美容液’s'],
+        ['A', 'Crème, "riche"'],
+        ['B', '美容液’s'],
       ]);
     });
   }
 });
 
 test('line numbers count titles, empty rows and line breaks inside cells', async () => {
-  const rows = await read('Title\r\n\r\nbarcode,name\r\n1,"a\r\nb\r\nc"\r\n\r\n2,d\r\n');
+  const rows = await read('Title\r\n\r\nbarcode,name\r\nA,"a\r\nb\r\nc"\r\n\r\nB,d\r\n');
   assert.deepEqual(
     rows.map(([line]) => line),
     [4, 8],
@@ -68,20 +72,20 @@ test('line numbers count titles, empty rows and line breaks inside cells', async
 });
 
 test("stray quotes in Open Beauty Facts' TSV are text, and swallow no rows", async () => {
-  const rows = await read('code\tproduct_name\tbrands\n1\t"Rose cream\tA\n2\t5" tube\tB\n3\t"Glow" oil\tC\n');
+  const rows = await read('code\tproduct_name\tbrands\nA\t"Rose cream\tA\nB\t5" tube\tB\nC\t"Glow" oil\tC\n');
   assert.deepEqual(rows, [
-    [2, '1', '"Rose cream', 'A'],
-    [3, '2', '5" tube', 'B'],
-    [4, '3', '"Glow" oil', 'C'],
+    [2, 'A', '"Rose cream', 'A'],
+    [3, 'B', '5" tube', 'B'],
+    [4, 'C', '"Glow" oil', 'C'],
   ]);
 });
 
 test('a stray quote in the last column of a TSV is text, and a quoted line break there is not', async () => {
-  assert.deepEqual(await read('code\tname\n1\t"Rose\n2\tOat 5"\n'), [
-    [2, '1', '"Rose'],
-    [3, '2', 'Oat 5"'],
+  assert.deepEqual(await read('code\tname\nA\t"Rose\nB\tOat 5"\n'), [
+    [2, 'A', '"Rose'],
+    [3, 'B', 'Oat 5"'],
   ]);
-  assert.deepEqual(await read('code\tname\n1\t"Rose\noil"\n'), [[2, '1', 'Rose\noil']]);
+  assert.deepEqual(await read('code\tname\nA\t"Rose\noil"\n'), [[2, 'A', 'Rose\noil']]);
 });
 
 test('rows between two stray quotes are never lost in silence', async () => {
@@ -90,11 +94,11 @@ test('rows between two stray quotes are never lost in silence', async () => {
 });
 
 test('a quote that is never closed is named with the lines that it took', async () => {
-  const [first, second] = await read('barcode,name\n1,"Rose\n2,"Oat"\n3,Fern\n');
+  const [first, second] = await read('barcode,name\nA,"Rose\nB,"Oat"\nC,Fern\n');
   assert.match(first[1], /never closed, so lines 2 to 3/);
-  assert.deepEqual(second, [4, '3', 'Fern']);
+  assert.deepEqual(second, [4, 'C', 'Fern']);
 
-  const rows = await read(`barcode,name\n${'1,Fern\n'.repeat(40)}2,"Rose\n3,Oat\n`);
+  const rows = await read(`barcode,name\n${'A,Fern\n'.repeat(40)}B,"Rose\nC,Oat\n`);
   assert.deepEqual(rows.at(-1), [
     42,
     'A quote is opened and never closed, so the rest of the file was not read.',
@@ -103,22 +107,44 @@ test('a quote that is never closed is named with the lines that it took', async 
 });
 
 test('a row with more cells than the header is refused, not shifted', async () => {
-  assert.match((await read('barcode,name\n1,Rose, large\n'))[0][1], /3 cells and the header has 2/);
+  assert.match((await read('barcode,name\nA,Rose, large\n'))[0][1], /3 cells and the header has 2/);
 });
 
 test('bytes that are not UTF-8 are refused by line, and a real replacement character is kept', async () => {
-  const [garbled, plain] = await read(Buffer.from('barcode,name\n1,Crème\n2,Rose\n', 'latin1'));
-  assert.match(garbled[1], /^name is not UTF-8 text at "Cr.me"/);
-  assert.deepEqual(plain, [3, '2', 'Rose']);
-  assert.deepEqual(await read('barcode,name\n1,A\uFFFD\n'), [[2, '1', 'A\uFFFD']]);
+  const [garbled, plain] = await read(Buffer.from('barcode,name\nA,Crème\nB,Rose\n', 'latin1'));
+  assert.match(garbled[1], /^name is not UTF-8 text at "Cr.me".*--encoding/);
+  assert.deepEqual(plain, [3, 'B', 'Rose']);
+  assert.deepEqual(await read('barcode,name\nA,A\uFFFD\n'), [[2, 'A', 'A\uFFFD']]);
 });
 
 test('a file with no usable header says why', async () => {
   await assert.rejects(read(''), /is empty/);
-  await assert.rejects(read('sku|name\n1|a\n'), /no header row with the column barcode.*"sku\|name"/);
-  await assert.rejects(read('PK\x03\x04\x14\0\0\0'), /not UTF-8 text: it may be a workbook/);
+  await assert.rejects(
+    read('sku|name\n1|a\n'),
+    /no header row with the column barcode.*"sku\|name".*--barcode-column/,
+  );
+  await assert.rejects(read('\uFEFF<?xml version="1.0"?>\n<g:gtin>\n1\n</g:gtin>'), /is XML.*Save.*CSV/);
+  await assert.rejects(read('<rss version="2.0">\n<item/></rss>'), /is XML/);
+  await assert.rejects(read(Buffer.from('d0cf11e0a1b11ae1', 'hex')), /\.xls workbook/);
   await assert.rejects(read(Buffer.from('\uFEFFbarcode,name\n', 'utf16le').swap16()), /not UTF-8 text/);
   await assert.rejects(read('barcode,name,Name\n'), /Two columns are headed "name"/);
+});
+
+test('--encoding reads other encodings, wherever a chunk ends', async () => {
+  const files = {
+    'windows-1252': [[0x80, 0x92, 0xe8, 0x99], '€’è™'],
+    shift_jis: [[0x94, 0xfc, 0x97, 0x65], '美容'],
+  };
+  for (const [encoding, [bytes, name]] of Object.entries(files)) {
+    const file = Buffer.concat([Buffer.from('barcode,name\nA,'), Buffer.from(bytes)]);
+    for (const size of [1, 100]) assert.deepEqual(await read(file, size, { encoding }), [[2, 'A', name]]);
+  }
+});
+
+test('a gzip file that is cut short, or unpacks out of all proportion, is refused', async () => {
+  await assert.rejects(read(gzipSync('barcode,name\nA,Rose\n').subarray(0, -9)), /damaged or cut short/);
+  const endless = gzipSync(`barcode,name\n${`A,${'a'.repeat(2 ** 20)}\n`.repeat(18)}`);
+  await assert.rejects(read(endless), /over 200 times its size/);
 });
 
 const CELLS = {
@@ -193,7 +219,16 @@ const CELLS = {
     tags,
     {
       'Dark spots; DRY|acne': ['dry', 'acne', 'dark-spots'],
-      'dry, vegan': /holds "vegan", which is not one of/,
+      'dry, vegan': ['dry'],
+    },
+  ],
+  texts: [
+    paragraphs(z.string()),
+    {
+      'Salt &amp; Fig &lt;1% &#8217;&#xE9;&eacute;': 'Salt & Fig <1% ’éé',
+      'R&D &copy 2026; &unknown;': 'R&D &copy 2026; &unknown;',
+      '&nbsp;': undefined,
+      'bell&#7;': /control character/,
     },
   ],
   pictures: [
@@ -226,7 +261,10 @@ test('--date-order settles an ambiguous date, and refuses one that contradicts i
 
 test('no written cell starts a formula, and each reads back as it was', () => {
   const column = { name: 'body', type: paragraphs(z.string()) };
-  const awkwardText = fc.string({ unit: fc.constantFrom(...`='+-@＝"a1, \n`), minLength: 1 });
+  const awkwardText = fc.string({
+    unit: fc.constantFrom(...`='+-@＝"a1, \n&;`, 'amp', '&lt;', '&#61;'),
+    minLength: 1,
+  });
   fc.assert(
     fc.property(awkwardText.map((text) => text.trim()).filter(Boolean), (text) => {
       const cell = writeCell(column, text);

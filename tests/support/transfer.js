@@ -5,13 +5,14 @@ import { exportRecords } from '../../server/transfer/exportRecords.js';
 import { importRows } from '../../server/transfer/importRows.js';
 import { KINDS } from '../../server/transfer/kinds/index.js';
 import { readTable } from '../../server/transfer/readTable.js';
+import { describeImport } from '../../server/transfer/report.js';
 
 /** Imports and exports against a stand-in's database, with files given as text or bytes. */
 export function transferFor({ context }) {
   async function load(kindName, content, options) {
     const kind = KINDS[kindName];
     const problems = [];
-    const table = await readTable(Readable.from([Buffer.from(content)]), kind);
+    const table = await readTable(Readable.from([Buffer.from(content)]), kind, options);
     const result = await importRows(context, table, {
       kind,
       folder: context.settings.DATA_DIR,
@@ -20,7 +21,8 @@ export function transferFor({ context }) {
     });
     // Only the outcomes that occurred, which keeps assertions short.
     const counts = Object.fromEntries(Object.entries(result.counts).filter(([, count]) => count > 0));
-    return { ...result, counts, problems };
+    const report = describeImport(result, { ...options, kindName, table }).join('\n');
+    return { ...result, counts, problems, report };
   }
 
   const save = async (kindName) => text(Readable.from(exportRecords(context.db, KINDS[kindName])));

@@ -74,7 +74,8 @@ export const articles = learnKind({
     {
       name: 'body',
       aliases: ['text', 'content', 'markdown'],
-      type: paragraphs(text({ max: 100_000 })),
+      // Markdown gives entities their meaning when the article is shown.
+      type: { ...paragraphs(text({ max: 100_000 })), hasEntities: false },
       required: true,
     },
     { name: 'readMinutes', aliases: ['readTime'], type: whole({ min: 1, max: 999 }) },

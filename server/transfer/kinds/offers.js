@@ -62,12 +62,7 @@ export const offers = {
     { name: 'sellerId', type: recordId, onlyWhenNew: true },
     { name: 'seller', aliases: ['sellerName', 'shop', 'store'], type: sellerName, onlyWhenNew: true },
     { name: 'productId', type: recordId, onlyWhenNew: true },
-    {
-      name: 'barcode',
-      aliases: ['productBarcode', 'ean', 'gtin', 'upc', 'code'],
-      type: barcode,
-      onlyWhenNew: true,
-    },
+    { name: 'barcode', type: barcode, onlyWhenNew: true },
     { name: 'priceText', aliases: ['price'], type: line(text({ max: 60 })) },
   ],
 
