@@ -1,24 +1,55 @@
 import { z } from 'zod';
-import { text, timestamp } from './fields.js';
+import { countCharacters, id, pageOf, text, timestamp } from './fields.js';
 import { SKIN_TYPES } from './tags.js';
 
 export const STARS = [1, 2, 3, 4, 5];
 export const REVIEW_LENGTH = { min: 10, max: 1000 };
-export const REVIEW_SORTS = ['newest', 'highest', 'lowest'];
+export const REVIEW_SORTS = ['newest', 'highest', 'lowest', 'helpful'];
+
+/** Stands in `replaces` for "I had no review". */
+export const NO_REVIEW = 'none';
+export const REPLACES_LIMIT = 20;
+
+/** Characters that draw nothing, such as zero-width spaces and the blank Braille cell. */
+export const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
 
 /** What an author writes. The editor and the server check it with this one rule. */
 export const reviewFields = {
   stars: z.literal(STARS),
-  text: text(REVIEW_LENGTH),
+  text: text(REVIEW_LENGTH).check(({ value, issues }) => {
+    if (countCharacters(value.replace(INVISIBLE, '')) >= REVIEW_LENGTH.min) return;
+    issues.push({
+      code: 'too_small',
+      origin: 'string',
+      minimum: REVIEW_LENGTH.min,
+      inclusive: true,
+      input: value,
+    });
+  }),
   skinType: z.enum(SKIN_TYPES).nullable().default(null),
+  isSensitive: z.boolean().default(false),
 };
+
+export const replacedSaves = z
+  .array(id)
+  .min(1)
+  .max(REPLACES_LIMIT)
+  .describe(
+    `The saveId of each version that the author knows of, or "${NO_REVIEW}". Any other is 409 review_changed.`,
+  );
 
 export const reviewInput = z.strictObject({
   ...reviewFields,
+  saveId: id
+    .optional()
+    .describe('Names this version, so that a later write can replace it before any reply.'),
+  replaces: replacedSaves.optional(),
   writtenAt: z.iso
     .datetime({ precision: 3 })
     .optional()
-    .describe('When the author pressed Save. A write older than the stored one is refused as stale.'),
+    .describe(
+      'Without `replaces`: when the author pressed Save. A write older than the stored one is stale.',
+    ),
 });
 
 export const reviewSchema = z.object({
@@ -30,15 +61,24 @@ export const reviewSchema = z.object({
   stars: z.number(),
   text: z.string(),
   skinType: z.string().nullable(),
+  isSensitive: z.boolean().default(false),
+  helpfulCount: z.number().default(0),
   status: z.string(),
   edited: z.boolean(),
   createdAt: timestamp,
   updatedAt: timestamp,
 });
 
-const ownReviewSchema = reviewSchema.extend({
+export const ownReviewSchema = reviewSchema.extend({
   hiddenBy: z.string().nullable().describe('reports or moderator'),
   hiddenReason: z.string().nullable(),
+  heldFor: z
+    .string()
+    .nullable()
+    .default(null)
+    .describe('Why it waits for staff: link, phone, slur or copied.'),
+  isSuspended: z.boolean().default(false),
+  saveId: z.string().optional(),
 });
 
 export const savedReviewSchema = ownReviewSchema.extend({ pointsEarned: z.number() });
@@ -58,12 +98,29 @@ export const myReviewSchema = ownReviewSchema.extend({
   }),
 });
 
-export const skinRatingSchema = z.object({
-  skinType: z.string(),
+const ratingSchema = z.object({
   ratingAvg: z.number(),
   ratingCount: z.number(),
   ratingHistogram: z.array(z.number()),
 });
+
+export const skinRatingSchema = ratingSchema.extend({ skinType: z.string() });
+
+export const reviewPageSchema = pageOf(reviewSchema).extend({
+  ratings: z
+    .record(z.string(), ratingSchema)
+    .optional()
+    .describe(
+      'On the first page: the rating of each group that has one (all, dry, sensitive, dry-sensitive…).',
+    ),
+});
+
+export const helpfulMarksSchema = z.object({ reviewIds: z.array(z.string()) });
+
+/** The key in `ratings` of the reviewers who show this skin type, sensitive skin, both or anything. */
+export function ratingGroup({ skinType, isSensitive }) {
+  return [skinType, isSensitive && 'sensitive'].filter(Boolean).join('-') || 'all';
+}
 
 export const hiddenReviewerSchema = z.object({
   id: z.string(),

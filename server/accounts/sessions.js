@@ -30,7 +30,9 @@ export async function resumeSession(db, { token, now }) {
   if (!session) return null;
 
   if (session.lastUsedAt < shiftTime(now, -TOUCH_INTERVAL_MS)) {
-    await db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
+    // Not awaited, so that a read never waits for the write lock. If this fails, the next call tries again.
+    const touch = db.updateTable('sessions').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash);
+    touch.execute().catch(() => null);
   }
   return { id: session.id, isModerator: Boolean(session.isModerator), region: session.region };
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { newId } from '../db/ids.js';
+import { findOrCreatePerson } from './people.js';
 
 const neutralName = () => `Shopper ${randomInt(1000, 10_000)}`;
 
@@ -20,7 +21,11 @@ export async function findOrCreateUser(trx, { provider, subject, region = null, 
   if (knownId) return knownId;
 
   const id = newId();
-  await trx.insertInto('users').values({ id, displayName: neutralName(), region, createdAt: now }).execute();
+  const personId = await findOrCreatePerson(trx, { provider, subject });
+  await trx
+    .insertInto('users')
+    .values({ id, personId, displayName: neutralName(), region, createdAt: now })
+    .execute();
   const claimed = await trx
     .insertInto('identities')
     .values({ provider, subject, userId: id, createdAt: now })

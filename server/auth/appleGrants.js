@@ -1,5 +1,5 @@
 import { newId } from '../db/ids.js';
-import { hasCredentials } from './methods.js';
+import { hasCredentials } from '../config/signInMethods.js';
 import { describeFailure } from './outsideCalls.js';
 
 /** Keeps Apple's refresh token, whose only use is to be revoked when the account is deleted. */

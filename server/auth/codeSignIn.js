@@ -5,8 +5,7 @@ import { Refusal } from '../errors.js';
 import { openSession } from './accounts.js';
 import { hashAddress, saveCode, spendCode } from './codeStore.js';
 import { describeFailure } from './outsideCalls.js';
-import { digest } from './secrets.js';
-import { countSending, uncountSending } from './sendingLimits.js';
+import { clearSendingLimits, countSending, uncountSending } from './sendingLimits.js';
 
 const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
@@ -22,20 +21,20 @@ export async function readPhoneNumber(typed, region) {
 export async function sendCode(context, { channel, to, callerAddress }) {
   const { RATE_LIMITS } = context.settings;
   const addressHash = hashAddress(channel, to);
+  const identity = { provider: channel, subject: to };
   const code = newCode();
 
   await context.transact(async (trx) => {
     const now = context.now();
     if (!(await saveCode(trx, { addressHash, code, now }))) throw new Refusal('too_many_attempts');
-    if (RATE_LIMITS)
-      await countSending(trx, { sender: { addressHash, callerHash: digest(callerAddress) }, now });
+    if (RATE_LIMITS) await countSending(trx, { identity, callerAddress, now });
   });
 
   try {
     await context.deliverCode({ channel, to, code });
   } catch (error) {
     context.log.error({ channel, ...describeFailure(error) }, 'a sign-in code could not be sent');
-    await uncountSending(context.db, addressHash);
+    await uncountSending(context.db, identity);
     throw new Refusal('delivery_failed');
   }
   return { to, resendInMs: RATE_LIMITS ? RESEND_PAUSE_MS : 0 };
@@ -47,7 +46,9 @@ export async function signInWithCode(context, { channel, to, code, region }) {
     const now = context.now();
     const problem = await spendCode(trx, { addressHash: hashAddress(channel, to), code, now });
     if (problem) return { refusal: new Refusal(problem) };
-    const userId = await findOrCreateUser(trx, { provider: channel, subject: to, region, now });
+    const identity = { provider: channel, subject: to };
+    await clearSendingLimits(trx, identity);
+    const userId = await findOrCreateUser(trx, { ...identity, region, now });
     return { session: await openSession(trx, { userId, now }) };
   });
   if (refusal) throw refusal;

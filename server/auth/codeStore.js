@@ -1,7 +1,6 @@
 import { CODE_LIFETIME_MS, CODE_TRIES } from '../../domain/signIn.js';
 import { shiftTime } from '../../domain/time.js';
 import { digest } from './secrets.js';
-import { clearSendingLimits } from './sendingLimits.js';
 
 export const hashAddress = (channel, address) => digest(`${channel}:${address}`);
 
@@ -20,10 +19,9 @@ export async function saveCode(trx, { addressHash, code, now }) {
   return countedTries(record, now) < CODE_TRIES;
 }
 
-/** Forgets an address's code, tries and sending counts. */
+/** Forgets an address's code and tries. */
 export async function forgetAddress(trx, addressHash) {
   await trx.deleteFrom('signInCodes').where('addressHash', '=', addressHash).execute();
-  await clearSendingLimits(trx, addressHash);
 }
 
 /**

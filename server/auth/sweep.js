@@ -1,11 +1,12 @@
 import { DAY_MS } from '../../domain/limits.js';
 import { shiftTime } from '../../domain/time.js';
+import { forgetDepartedPeople } from '../accounts/people.js';
 import { revokeAppleGrants } from './appleGrants.js';
 
 const REVOCATION_PATIENCE_MS = 30 * DAY_MS;
 const REVOCATIONS_PER_SWEEP = 20;
 
-/** Deletes expired codes, limits and provider steps, and retries revoking deleted accounts' Apple tokens. */
+/** Deletes expired codes, limits, provider steps and departed people, and retries revoking Apple tokens. */
 export async function sweepSignIns(context) {
   const { db } = context;
   const now = context.now();
@@ -16,6 +17,7 @@ export async function sweepSignIns(context) {
     .execute();
   await db.deleteFrom('signInLimits').where('resetsAt', '<=', now).execute();
   await db.deleteFrom('signInSteps').where('expiresAt', '<=', now).execute();
+  await forgetDepartedPeople(db, now);
   await db
     .deleteFrom('appleGrants')
     .where('userId', 'is', null)

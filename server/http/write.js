@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { lockPerson, refuseIfSuspended } from '../accounts/people.js';
 import { lockUser } from '../accounts/users.js';
 import { Refusal } from '../errors.js';
 
@@ -29,15 +30,16 @@ async function replay(trx, { userId, idempotencyKey, fingerprint }) {
 }
 
 /**
- * A route handler that runs `change({ trx, user, params, body, now })` in one transaction, holding the
- * user's row so that their writes take turns. The receipt for an `Idempotency-Key` commits with the
- * change, and a repeat gets the first reply. A change that returns nothing answers 204.
- * `lockFirst(trx)` takes a lock that comes before users' rows in the order: the request queue, users, the
+ * A route handler that runs `change({ trx, user, person, params, query, body, now })` in one transaction, holding the
+ * rows of the user and their person so that their writes take turns. The receipt for an `Idempotency-Key` commits
+ * with the change, and a repeat gets the first reply. A change that returns nothing answers 204.
+ * A suspended person is refused, unless the route is open to them `whileSuspended`.
+ * `lockFirst(trx)` takes a lock that comes before users' rows in the order: the request queue, users, people, the
  * catalog, products. Keeping to that order keeps PostgreSQL from stalling on a deadlock.
  */
-export function write({ transact, now }, change, { status = 200, lockFirst } = {}) {
+export function write({ transact, now }, change, { status = 200, lockFirst, whileSuspended } = {}) {
   return async (request, reply) => {
-    const { user, params, body } = request;
+    const { user, params, query, body } = request;
     const receipt = receiptOf(request);
 
     const json = await transact(async (trx) => {
@@ -46,8 +48,11 @@ export function write({ transact, now }, change, { status = 200, lockFirst } = {
       const earlier = receipt ? await replay(trx, receipt) : undefined;
       if (earlier !== undefined) return earlier;
 
+      const person = await lockPerson(trx, user.id);
+      if (!whileSuspended) refuseIfSuspended(person);
+
       const createdAt = now();
-      const result = await change({ trx, user, params, body, now: createdAt });
+      const result = await change({ trx, user, person, params, query, body, now: createdAt });
       const answer = result === undefined ? '' : reply.code(status).serialize(result);
       if (receipt)
         await trx

@@ -1,3 +1,4 @@
+import { leavePerson, lockPerson } from '../accounts/people.js';
 import { lockUser, readUser } from '../accounts/users.js';
 import { abandonAppleGrants, revokeAppleGrants } from '../auth/appleGrants.js';
 import { eraseSignInsOf } from '../auth/erasure.js';
@@ -6,7 +7,7 @@ import { eraseFavoritesOf } from '../favorites/erasure.js';
 import { releaseMedia } from '../media/store.js';
 import { removeReleased } from '../media/takeDown.js';
 import { lockCatalog } from '../products/writer.js';
-import { eraseReportsOf } from '../reports/erasure.js';
+import { eraseReportsOf } from '../reports/filing.js';
 import { eraseRequestsOf } from '../requests/erasure.js';
 import { lockQueue } from '../requests/groups.js';
 import { eraseReviewsOf } from '../reviews/erasure.js';
@@ -22,6 +23,7 @@ const ERASERS = [
   eraseTicketsOf,
   eraseSkinOf,
   eraseSignInsOf,
+  leavePerson,
 ];
 
 // The emptied row stays, because the staff audit log may point at it.
@@ -60,9 +62,10 @@ export async function deleteAccount(context, { userId, deleteReviews }) {
   const { mediaNames, grants } = await context.transact(async (trx) => {
     await lockQueue(trx);
     if (!(await lockUser(trx, userId))) throw new Refusal('unauthorized');
+    const person = await lockPerson(trx, userId);
     // This and an import each hold many products at once, so they take turns.
     await lockCatalog(trx);
-    const erasure = { userId, deleteReviews, now: context.now() };
+    const erasure = { userId, person, deleteReviews, now: context.now() };
     for (const erase of ERASERS) await erase(trx, erasure);
     const abandoned = await abandonMedia(trx, userId);
     await emptyUser(trx, erasure);

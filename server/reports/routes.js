@@ -2,32 +2,45 @@ import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields.js';
 import {
   decisionInput,
+  hideReviewInput,
   reportCaseSchema,
   reportCountSchema,
   reportInput,
   reportSchema,
+  staffSellerSchema,
 } from '../../domain/report.js';
+import { findPerson } from '../accounts/people.js';
+import { found } from '../errors.js';
 import { pageFields } from '../http/paging.js';
 import { write } from '../http/write.js';
-import { decideCase } from './decisions.js';
-import { fileReport } from './filing.js';
+import { presentSeller } from '../sellers/store.js';
+import { decideCase, hideReview, undoDecision } from './decisions.js';
+import { fileReport, limitReporting } from './filing.js';
+import { packReportRoutes } from './packRoutes.js';
+import { countPackGroups } from './packs.js';
 import { countOpenCases, listCases } from './queue.js';
+import { TARGETS } from './targets.js';
 
 const DECISION_SUMMARIES = {
   hide: 'Hide the reported content',
-  dismiss: 'Dismiss the reports, and restore a review that they hid',
-  restore: 'Undo a hide',
+  dismiss: 'Dismiss the reports, and publish a review that is hidden or held',
+  restore: 'Bring back what a moderator hid',
 };
 
 const queueQuery = z.strictObject({
   status: z
-    .enum(['open', 'actioned'])
+    .enum(['open', 'actioned', 'dismissed'])
     .default('open')
-    .describe('actioned lists what moderators have hidden.'),
+    .describe('actioned lists what moderators have hidden, and dismissed what they let stand.'),
   ...pageFields,
 });
 
 export function reportRoutes(app, context) {
+  const { db } = context;
+  const decisionRoute = (summary, body) => ({
+    schema: { summary, params: idParams, body, response: { 204: z.null() } },
+  });
+
   app.post(
     '/reports',
     {
@@ -37,9 +50,7 @@ export function reportRoutes(app, context) {
         response: { 201: reportSchema },
       },
     },
-    write(context, ({ trx, user, body, now }) => fileReport(trx, { reporterId: user.id, input: body, now }), {
-      status: 201,
-    }),
+    write(context, limitReporting(context, fileReport), { status: 201 }),
   );
 
   app.get(
@@ -51,22 +62,49 @@ export function reportRoutes(app, context) {
         response: { 200: pageOf(reportCaseSchema) },
       },
     },
-    ({ query }) => listCases(context.db, query),
+    async ({ user, query }) => listCases(db, { ...query, viewer: found(await findPerson(db, user.id)) }),
   );
 
   app.get(
     '/staff/reports/count',
     { schema: { summary: 'How many targets await a decision', response: { 200: reportCountSchema } } },
-    async () => ({ count: await countOpenCases(context.db) }),
+    async () => ({ count: await countOpenCases(db), packCount: await countPackGroups(db) }),
   );
 
   for (const [decision, summary] of Object.entries(DECISION_SUMMARIES)) {
     app.post(
       `/staff/reports/:id/${decision}`,
-      { schema: { summary, params: idParams, body: decisionInput, response: { 204: z.null() } } },
-      write(context, ({ trx, user, params, body, now }) =>
-        decideCase(trx, { id: params.id, decision, moderatorId: user.id, input: body, now }),
-      ),
+      decisionRoute(summary, decisionInput),
+      write(context, (call) => decideCase(call, decision)),
     );
   }
+
+  app.post(
+    '/staff/reports/:id/undo',
+    decisionRoute(
+      'Undo the last decision, if nothing has happened since',
+      decisionInput.pick({ version: true }),
+    ),
+    write(context, undoDecision),
+  );
+
+  app.post(
+    '/staff/reviews/:id/hide',
+    decisionRoute('Hide a review, reported or not', hideReviewInput),
+    write(context, hideReview),
+  );
+
+  app.get(
+    '/staff/sellers/:id',
+    {
+      schema: {
+        summary: 'A seller, even when hidden',
+        params: idParams,
+        response: { 200: staffSellerSchema },
+      },
+    },
+    async ({ params }) => presentSeller(found(await TARGETS.seller.find(db, params.id))),
+  );
+
+  packReportRoutes(app, context);
 }

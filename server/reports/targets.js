@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { updateProduct } from '../products/writer.js';
 import { findReview, lockReview } from '../reviews/store.js';
-import { setReviewHidden } from '../reviews/writer.js';
+import { rewardReview, updateReview } from '../reviews/writer.js';
 
 const lines = (...parts) => parts.filter(Boolean).join('\n');
 const digest = (...parts) => hash('sha256', lines(...parts), 'base64url');
@@ -13,28 +13,33 @@ function listing(table) {
     lock: (trx, id) => select(trx, id).forNoKeyUpdate().executeTakeFirst(),
     isRemoved: (row) => row.hiddenAt !== null,
     digestOf: ({ title, text }) => digest(title, text),
+    // Reports never hide a listing, so dismissing them must not bring back one that staff hid elsewhere.
+    changesFor: (decision, { now }) => ({ hide: { hiddenAt: now }, restore: { hiddenAt: null } })[decision],
   };
 }
 
 /**
- * What differs between the things that can be reported. `contentOf` is what a report copies, `digestOf` covers the
- * part of it that must change before the same person can report again, and `setHidden` applies a moderator's decision.
+ * What differs between the things that can be reported. `contentOf` is what a report copies, and `digestOf` tells
+ * one wording from another. `changesFor` gives the columns that a decision sets, if any, and `apply` stores them.
  */
 export const TARGETS = {
   review: {
     find: findReview,
     lock: lockReview,
-    isRemoved: (review) => review.status === 'deleted' || review.hiddenBy === 'moderator',
+    isRemoved: ({ status, hiddenBy, isSuspended }) =>
+      status === 'deleted' || hiddenBy === 'moderator' || Boolean(isSuspended),
     contentOf: ({ status, displayName, text, stars }) =>
       status === 'deleted' ? null : { title: displayName, text, stars },
     digestOf: ({ text }) => digest(text),
-    setHidden: (trx, { row, isHidden, reason, now }) =>
-      setReviewHidden(trx, {
-        review: row,
-        hiddenBy: isHidden ? 'moderator' : null,
-        hiddenReason: isHidden ? reason : null,
-        now,
-      }),
+    changesFor: (decision, { reason = null }) => ({
+      hiddenBy: decision === 'hide' ? 'moderator' : null,
+      hiddenReason: reason,
+      heldFor: null,
+    }),
+    async apply(trx, { row, changes, now }) {
+      const review = await updateReview(trx, { review: row, changes, now });
+      if (row.heldFor) await rewardReview(trx, review, now);
+    },
   },
   product: {
     ...listing('products'),
@@ -43,8 +48,8 @@ export const TARGETS = {
       text: lines(brand, ingredients),
       stars: null,
     }),
-    setHidden: (trx, { row, isHidden, now }) =>
-      updateProduct(trx, { id: row.id, changes: { hiddenAt: isHidden ? now : null }, now }),
+    apply: (trx, { row, changes, moderatorId, now }) =>
+      updateProduct(trx, { id: row.id, changes, by: { moderatorId }, now }),
   },
   seller: {
     ...listing('sellers'),
@@ -53,11 +58,7 @@ export const TARGETS = {
       text: lines(description, addressText, hours),
       stars: null,
     }),
-    setHidden: (trx, { row, isHidden, now }) =>
-      trx
-        .updateTable('sellers')
-        .set({ hiddenAt: isHidden ? now : null })
-        .where('id', '=', row.id)
-        .execute(),
+    apply: (trx, { row, changes }) =>
+      trx.updateTable('sellers').set(changes).where('id', '=', row.id).execute(),
   },
 };

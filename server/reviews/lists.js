@@ -6,6 +6,7 @@ import { presentReview, selectReviews } from './store.js';
 
 const BY_AGE = { 'reviews.createdAt': 'text', 'reviews.id': 'text' };
 const BY_STARS = { 'reviews.stars': 'integer', ...BY_AGE };
+const BY_HELP = { 'reviews.helpfulCount': 'integer', ...BY_AGE };
 const STAR_ORDERS = { highest: STARS.toReversed(), lowest: STARS };
 
 // Reading one star value at a time keeps the newest first within each, in either direction, from one index.
@@ -25,21 +26,28 @@ async function pageByStars(visible, { order, cursor, limit }) {
 }
 
 /** A page of a product's visible reviews. Every sort and filter reads only its own rows, at any depth. */
-export function listProductReviews(db, { productId, sort, stars, skinType, cursor, limit }) {
+export function listProductReviews(db, { productId, sort, stars, skinType, isSensitive, cursor, limit }) {
   const visible = selectReviews(db)
     .where('reviews.productId', '=', productId)
-    // A literal, so that the planner can match the partial indexes.
+    // Literals, so that the planner can match the partial indexes.
     .where('reviews.status', '=', sql.lit('visible'))
+    .$if(Boolean(isSensitive), (query) => query.where('reviews.isSensitive', '=', sql.lit(1)))
     .$if(Boolean(skinType), (query) => query.where('reviews.skinType', '=', skinType));
 
+  if (sort === 'helpful') {
+    const shown = stars ? visible.where('reviews.stars', '=', stars) : visible;
+    return paginate(shown, { by: BY_HELP, cursor, limit }, presentReview);
+  }
   if (stars) return pageByStars(visible, { order: [stars], cursor, limit });
   if (sort === 'newest') return paginate(visible, { by: BY_AGE, cursor, limit }, presentReview);
   return pageByStars(visible, { order: STAR_ORDERS[sort], cursor, limit });
 }
 
-/** A page of a person's own reviews, hidden ones too, each with its product. */
-export async function listOwnReviews(db, { userId, cursor, limit }) {
-  const own = selectReviews(db).where('reviews.userId', '=', userId).where('reviews.status', '!=', 'deleted');
+/** A page of the reviews of some accounts (`userIds`: a list or a subquery), hidden ones too, with their products. */
+export async function listReviewsBy(db, { userIds, cursor, limit }) {
+  const own = selectReviews(db)
+    .where('reviews.userId', 'in', userIds)
+    .where('reviews.status', '!=', 'deleted');
   const page = await paginate(own, { by: BY_AGE, cursor, limit }, presentReview);
   if (page.items.length === 0) return page;
 

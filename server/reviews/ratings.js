@@ -1,5 +1,4 @@
-import { STARS, ratingOf } from '../../domain/review.js';
-import { SKIN_TYPES } from '../../domain/tags.js';
+import { STARS, ratingGroup, ratingOf } from '../../domain/review.js';
 import { countReview, uncountReview } from '../catalog/popularity.js';
 
 const STAR_COLUMNS = STARS.map((stars) => `stars${stars}`);
@@ -23,10 +22,14 @@ async function shiftProductRating(trx, productId, { leaving, entering }) {
     .execute();
 }
 
-function shiftSkinRating(trx, { productId, skinType, stars }, change) {
-  return trx
+// The `skinType` column holds a rating group, and a review that shows both a type and "Sensitive" is in three.
+async function shiftSkinRatings(trx, { productId, skinType, isSensitive, stars }, change) {
+  const groups = new Set([{ skinType }, { isSensitive }, { skinType, isSensitive }].map(ratingGroup));
+  groups.delete('all');
+  if (groups.size === 0) return;
+  await trx
     .insertInto('skinRatings')
-    .values({ productId, skinType, stars, reviewCount: change })
+    .values([...groups].map((group) => ({ productId, skinType: group, stars, reviewCount: change })))
     .onConflict((conflict) =>
       conflict
         .columns(['productId', 'skinType', 'stars'])
@@ -45,19 +48,26 @@ export async function retally(trx, { before, after, now }) {
   const { productId } = before ?? after;
 
   if (leaving?.stars !== entering?.stars) await shiftProductRating(trx, productId, { leaving, entering });
-  if (leaving?.skinType) await shiftSkinRating(trx, leaving, -1);
-  if (entering?.skinType) await shiftSkinRating(trx, entering, 1);
+  if (leaving) await shiftSkinRatings(trx, leaving, -1);
+  if (entering) await shiftSkinRatings(trx, entering, 1);
   if (leaving && !entering) await uncountReview(trx, leaving.id);
   if (entering && !leaving) await countReview(trx, entering, now);
 }
 
-/** A product's rating among the reviewers of each skin type that has any. */
-export async function readSkinRatings(db, productId) {
-  const rows = await db.selectFrom('skinRatings').selectAll().where('productId', '=', productId).execute();
-  const countOf = (skinType, stars) =>
-    rows.find((row) => row.skinType === skinType && row.stars === stars)?.reviewCount ?? 0;
-  return SKIN_TYPES.map((skinType) => ({
-    skinType,
-    ...ratingOf(STARS.map((stars) => countOf(skinType, stars))),
-  })).filter((rating) => rating.ratingCount > 0);
+/** A product's rating in each group of reviewers that has one, by `ratingGroup`, and always that of `all`. */
+export async function readRatings(db, productId) {
+  const counts = db.selectFrom('products').select(STAR_COLUMNS).where('id', '=', productId);
+  const histograms = { all: Object.values(await counts.executeTakeFirstOrThrow()) };
+  const rows = db
+    .selectFrom('skinRatings')
+    .selectAll()
+    .where('productId', '=', productId)
+    .where('reviewCount', '>', 0);
+  for (const { skinType: group, stars, reviewCount } of await rows.execute()) {
+    histograms[group] ??= STARS.map(() => 0);
+    histograms[group][STARS.indexOf(stars)] = reviewCount;
+  }
+  return Object.fromEntries(
+    Object.entries(histograms).map(([group, histogram]) => [group, ratingOf(histogram)]),
+  );
 }

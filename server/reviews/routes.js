@@ -2,22 +2,26 @@ import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields.js';
 import {
   REVIEW_SORTS,
+  helpfulMarksSchema,
   myReviewSchema,
   ownReviewStateSchema,
+  replacedSaves,
   reviewFields,
   reviewInput,
-  reviewSchema,
+  reviewPageSchema,
   savedReviewSchema,
   skinRatingSchema,
 } from '../../domain/review.js';
 import { SKIN_TYPES } from '../../domain/tags.js';
+import { findPerson } from '../accounts/people.js';
 import { found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { pageFields, pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
-import { hiddenReviewerRoutes } from './hiddenReviewerRoutes.js';
-import { listOwnReviews, listProductReviews } from './lists.js';
-import { readSkinRatings } from './ratings.js';
+import { markHelpful, markedReviewIds, unmarkHelpful } from './helpfulMarks.js';
+import { hiddenReviewerRoutes } from './hiddenReviewers.js';
+import { listProductReviews, listReviewsBy } from './lists.js';
+import { readRatings } from './ratings.js';
 import { deleteReview, saveReview } from './service.js';
 import { findOwnReview, presentReview } from './store.js';
 
@@ -27,7 +31,16 @@ const reviewsQuery = z.strictObject({
   sort: z.enum(REVIEW_SORTS).default('newest'),
   stars: z.coerce.number().pipe(reviewFields.stars).optional(),
   skinType: z.enum(SKIN_TYPES).optional(),
+  isSensitive: z.stringbool().optional().describe('true keeps only the reviewers who show sensitive skin.'),
   ...pageFields,
+});
+
+const deletionQuery = z.strictObject({
+  replaces: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(replacedSaves)
+    .optional(),
 });
 
 export function reviewRoutes(app, context) {
@@ -46,11 +59,14 @@ export function reviewRoutes(app, context) {
         summary: "A product's visible reviews",
         params: idParams,
         querystring: reviewsQuery,
-        response: { 200: pageOf(reviewSchema) },
+        response: { 200: reviewPageSchema },
       },
     },
-    async ({ params, query }) =>
-      (await isWithdrawn(params.id)) ? NO_ITEMS : listProductReviews(db, { productId: params.id, ...query }),
+    async ({ params, query }) => {
+      if (await isWithdrawn(params.id)) return NO_ITEMS;
+      const page = await listProductReviews(db, { productId: params.id, ...query });
+      return query.cursor ? page : { ...page, ratings: await readRatings(db, params.id) };
+    },
   );
 
   app.get(
@@ -63,10 +79,12 @@ export function reviewRoutes(app, context) {
         response: { 200: pageOf(skinRatingSchema) },
       },
     },
-    async ({ params }) =>
-      (await isWithdrawn(params.id))
-        ? NO_ITEMS
-        : { items: await readSkinRatings(db, params.id), nextCursor: null },
+    async ({ params }) => {
+      if (await isWithdrawn(params.id)) return NO_ITEMS;
+      const ratings = await readRatings(db, params.id);
+      const rated = SKIN_TYPES.filter((skinType) => ratings[skinType]);
+      return { items: rated.map((skinType) => ({ skinType, ...ratings[skinType] })), nextCursor: null };
+    },
   );
 
   app.get(
@@ -95,16 +113,21 @@ export function reviewRoutes(app, context) {
         response: { 200: savedReviewSchema },
       },
     },
-    write(context, ({ trx, user, params, body, now }) =>
-      saveReview(trx, { productId: params.id, userId: user.id, input: body, now }),
-    ),
+    write(context, saveReview),
   );
 
   app.delete(
     '/products/:id/review',
-    { schema: { summary: "Delete the caller's review", params: idParams, response: { 204: z.null() } } },
-    write(context, ({ trx, user, params, now }) =>
-      deleteReview(trx, { productId: params.id, userId: user.id, now }),
+    {
+      schema: {
+        summary: "Delete the caller's review",
+        params: idParams,
+        querystring: deletionQuery,
+        response: { 204: z.null() },
+      },
+    },
+    write(context, ({ trx, user, params, query, now }) =>
+      deleteReview(trx, { productId: params.id, userId: user.id, replaces: query.replaces, now }),
     ),
   );
 
@@ -117,7 +140,36 @@ export function reviewRoutes(app, context) {
         response: { 200: pageOf(myReviewSchema) },
       },
     },
-    ({ user, query }) => listOwnReviews(db, { userId: user.id, ...query }),
+    ({ user, query }) => listReviewsBy(db, { userIds: [user.id], ...query }),
+  );
+
+  app.put(
+    '/reviews/:id/helpful',
+    { schema: { summary: 'Mark a review helpful', params: idParams, response: { 204: z.null() } } },
+    write(context, markHelpful),
+  );
+
+  app.delete(
+    '/reviews/:id/helpful',
+    { schema: { summary: 'Take the mark back', params: idParams, response: { 204: z.null() } } },
+    write(context, ({ trx, person, params }) =>
+      unmarkHelpful(trx, { reviewId: params.id, personId: person.id }),
+    ),
+  );
+
+  app.get(
+    '/products/:id/helpful-marks',
+    {
+      schema: {
+        summary: "Which of a product's reviews the caller has marked helpful",
+        params: idParams,
+        response: { 200: helpfulMarksSchema },
+      },
+    },
+    async ({ params, user }) => {
+      const person = found(await findPerson(db, user.id));
+      return { reviewIds: await markedReviewIds(db, { personId: person.id, productId: params.id }) };
+    },
   );
 
   hiddenReviewerRoutes(app, context);

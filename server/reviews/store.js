@@ -1,8 +1,9 @@
 import { found } from '../errors.js';
 
-const AUTHOR_FIELDS = ['users.displayName', 'users.avatarUrl'];
+const AUTHOR_FIELDS = ['users.displayName', 'users.avatarUrl', 'users.personId as authorPersonId'];
+const WORDINGS_KEPT = 5;
 
-/** A query for review rows with their authors' public details. */
+/** A query for review rows with their authors' details. */
 export function selectReviews(db) {
   return db
     .selectFrom('reviews')
@@ -13,7 +14,14 @@ export function selectReviews(db) {
 
 /** A review row as the API gives it. The route's response schema keeps only what its reader may see. */
 export function presentReview(row) {
-  return { ...row, edited: Boolean(row.edited) };
+  return {
+    ...row,
+    edited: Boolean(row.edited),
+    isSensitive: Boolean(row.isSensitive),
+    isSuspended: Boolean(row.isSuspended),
+    // A review that was last saved before versions had ids goes by its own.
+    saveId: row.saveId ?? row.id,
+  };
 }
 
 export function findReview(db, id) {
@@ -49,4 +57,34 @@ export async function lockReview(trx, id) {
   if (!review) return undefined;
   await lockProduct(trx, review.productId);
   return findReview(trx, id);
+}
+
+/** Keeps what a review says before an edit, so that a reader who still sees those words can report them. */
+export async function keepWording(trx, { id: reviewId, updatedAt, stars, text }) {
+  await trx.insertInto('reviewWordings').values({ reviewId, updatedAt, stars, text }).execute();
+  const latest = trx
+    .selectFrom('reviewWordings')
+    .select('updatedAt')
+    .where('reviewId', '=', reviewId)
+    .orderBy('updatedAt', 'desc')
+    .limit(WORDINGS_KEPT);
+  await trx
+    .deleteFrom('reviewWordings')
+    .where('reviewId', '=', reviewId)
+    .where('updatedAt', 'not in', latest)
+    .execute();
+}
+
+/** `{ stars, text }` as a review had them at an earlier `updatedAt`, or undefined once they are forgotten. */
+export function findWording(db, { reviewId, updatedAt }) {
+  return db
+    .selectFrom('reviewWordings')
+    .select(['stars', 'text'])
+    .where('reviewId', '=', reviewId)
+    .where('updatedAt', '=', updatedAt)
+    .executeTakeFirst();
+}
+
+export function forgetWordings(trx, reviewId) {
+  return trx.deleteFrom('reviewWordings').where('reviewId', '=', reviewId).execute();
 }

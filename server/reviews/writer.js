@@ -1,15 +1,34 @@
+import { awardPoints } from '../points/ledger.js';
 import { retally } from './ratings.js';
 
-// Every write to `reviews` goes through this file, which keeps the ratings in step. Lock the product first.
+// Every change to what a review says or to who can see it goes through this file, which keeps the ratings in step.
+// Lock the product first.
 
-export async function insertReview(trx, review, now) {
-  await trx.insertInto('reviews').values(review).execute();
-  await retally(trx, { after: review, now });
+// Three things hide a review, and each is lifted by itself: reports or a moderator, the filter, and a suspension.
+function statusOf({ status, hiddenBy, heldFor, isSuspended }) {
+  if (status === 'deleted') return status;
+  return hiddenBy || heldFor || isSuspended ? 'hidden' : 'visible';
 }
 
+/** Returns the review as stored. */
+export async function insertReview(trx, fields, now) {
+  const review = { ...fields, status: statusOf(fields) };
+  await trx.insertInto('reviews').values(review).execute();
+  await retally(trx, { after: review, now });
+  return review;
+}
+
+/** Returns the review as it now stands. A deleted one stays deleted unless `changes` has another status. */
 export async function updateReview(trx, { review, changes, now }) {
-  await trx.updateTable('reviews').set(changes).where('id', '=', review.id).execute();
-  await retally(trx, { before: review, after: { ...review, ...changes }, now });
+  const status = statusOf({ ...review, ...changes });
+  await trx
+    .updateTable('reviews')
+    .set({ ...changes, status })
+    .where('id', '=', review.id)
+    .execute();
+  const after = { ...review, ...changes, status };
+  await retally(trx, { before: review, after, now });
+  return after;
 }
 
 /** Removes a review for good, with any reports about it. */
@@ -18,9 +37,9 @@ export async function removeReview(trx, review, now) {
   await retally(trx, { before: review, now });
 }
 
-/** Hides a review (`hiddenBy` 'reports' or 'moderator') or, with null, restores it. A deleted one stays deleted. */
-export function setReviewHidden(trx, { review, hiddenBy, hiddenReason = null, now }) {
-  const shown = hiddenBy ? 'hidden' : 'visible';
-  const status = review.status === 'deleted' ? 'deleted' : shown;
-  return updateReview(trx, { review, changes: { status, hiddenBy, hiddenReason }, now });
+/** Awards the points for a review that is new or was held until now, if readers can see it. Returns them. */
+export function rewardReview(trx, { status, userId, productId }, now) {
+  return status === 'visible' && userId
+    ? awardPoints(trx, { userId, action: 'review', source: productId, now })
+    : 0;
 }

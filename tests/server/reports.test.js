@@ -113,7 +113,7 @@ test('the queue has one row per target, auto-hidden first, with the text as repo
   assert.deepEqual([current.text, notes[0].note], [REWORDED, 'Copied from the box']);
   assert.deepEqual(cases[0].product, { id: product.id, name: product.name });
   assert.ok(!JSON.stringify(cases).includes(reporters[0].user.id));
-  assert.deepEqual((await moderator.get('/staff/reports/count')).body, { count: 2 });
+  assert.deepEqual((await moderator.get('/staff/reports/count')).body, { count: 2, packCount: 0 });
 
   const { nextCursor } = (await moderator.get('/staff/reports?limit=1')).body;
   assert.deepEqual((await moderator.get(`/staff/reports?cursor=${nextCursor}`)).body.items, [cases[1]]);
@@ -160,7 +160,7 @@ test('only a moderator hides a product, which leaves the catalog and scans as wi
 });
 
 test('a reported seller can be hidden and restored', async (t) => {
-  const { moderator, guest, context, reportBy, decide } = await setUp(t);
+  const { moderator, guest, context, reportBy, decide, queue } = await setUp(t);
   const seller = { id: 'shop', name: 'Shop', description: 'Small', addressText: '1 High Street', hours: '' };
   await context.transact((trx) =>
     saveSellers(trx, [{ ...seller, lat: 1, lng: 1, region: 'US', verified: true }]),
@@ -168,8 +168,122 @@ test('a reported seller can be hidden and restored', async (t) => {
   const listed = async () => (await guest.get('/sellers')).body.items.length;
 
   await reportBy(1, seller, { targetType: 'seller' });
-  await decide(moderator, 'hide', seller);
+  await decide(moderator, 'hide', seller, { reason: 'false_information' });
   assert.equal(await listed(), 0);
+  assert.equal((await queue(moderator, 'actioned'))[0].hideReason, 'false_information');
+  assert.equal((await moderator.get('/staff/sellers/shop')).body.name, 'Shop');
   await decide(moderator, 'restore', seller);
   assert.equal(await listed(), 1);
+});
+
+test('a shop or product can be reported again after a dismissal, and a second note joins an open report', async (t) => {
+  const { product, moderator, report, reportBy, decide, queue } = await setUp(t);
+  const targetType = 'product';
+  const [shopper] = await reportBy(1, product, { targetType });
+  await decide(moderator, 'dismiss', product);
+
+  const notes = ['They sold me a counterfeit today', 'And another one since'];
+  for (const note of notes) assert.equal((await report(shopper, product, { targetType, note })).status, 201);
+  assert.equal(await codeOf(report(shopper, product, { targetType, note: notes[0] })), 'already_reported');
+
+  const [row] = await queue(moderator);
+  assert.deepEqual(
+    row.notes.map(({ note }) => note),
+    notes,
+  );
+  assert.deepEqual(row.reasons, [{ reason: 'spam', count: 1 }]);
+  assert.deepEqual(row.reporters, [{ reason: 'spam', upheld: 0, dismissed: 1 }]);
+});
+
+test('one person’s notes never add up to a hide', async (t) => {
+  const { product, review, signIn, report, rating } = await setUp(t);
+  const shopper = await signIn();
+  for (const note of ['One', 'Two', 'Three'])
+    assert.equal((await report(shopper, review, { note })).status, 201);
+  assert.deepEqual(await rating(product), [4, 1]);
+});
+
+test('staff see the text that the reader saw, though the author edited it before the report', async (t) => {
+  const { product, review, author, moderator, save, reportBy, queue } = await setUp(t);
+  await save(author, product, { text: REWORDED });
+  await reportBy(1, review, { seenUpdatedAt: review.updatedAt });
+  await reportBy(1, review, { seenUpdatedAt: '2020-01-01T00:00:00.000Z' });
+
+  const [{ reported, current, unkeptCount }] = await queue(moderator);
+  assert.deepEqual(reported, [{ title: 'Mara', text: REVIEW_TEXT, stars: 4, isCurrent: false }]);
+  assert.deepEqual([current.text, unkeptCount], [REWORDED, 1]);
+});
+
+test('each decision can be undone, until something else happens to the case', async (t) => {
+  const { product, review, author, moderator, save, reportBy, decide, queue, own } = await setUp(t);
+  const undo = async (status) => {
+    const [{ id, version }] = await queue(moderator, status);
+    return codeOf(moderator.post(`/staff/reports/${id}/undo`, { version }));
+  };
+  const view = async (status) => [
+    { ...(await queue(moderator, status))[0], version: 0, canUndo: false },
+    await own(),
+  ];
+
+  await reportBy(3, review);
+  for (const [decision, from, to] of [
+    ['dismiss', 'open', 'dismissed'],
+    ['hide', 'open', 'actioned'],
+  ]) {
+    const before = await view(from);
+    await decide(moderator, decision, review);
+    assert.equal(await undo(to), undefined);
+    assert.deepEqual(await view(from), before, decision);
+  }
+
+  await decide(moderator, 'hide', review, { reason: 'offensive' });
+  const hidden = await view('actioned');
+  assert.equal(hidden[0].hideReason, 'offensive');
+  await decide(moderator, 'restore', review);
+  await undo('dismissed');
+  assert.deepEqual(await view('actioned'), hidden);
+
+  await decide(moderator, 'restore', review);
+  await save(author, product, { text: REWORDED });
+  assert.equal(await undo('dismissed'), 'invalid_transition');
+});
+
+test('staff hide an unreported review as they saw it, and a rewrite returns it to them', async (t) => {
+  const { product, review, author, moderator, ownPath, save, decide, queue, rating } = await setUp(t);
+  const hide = ({ updatedAt }) =>
+    codeOf(moderator.post(`/staff/reviews/${review.id}/hide`, { reason: 'spam', seenUpdatedAt: updatedAt }));
+  const edited = (await save(author, product, { stars: 5 })).body;
+  assert.equal(await hide(review), 'stale_version');
+  assert.equal(await hide(edited), undefined);
+  assert.deepEqual([await rating(product), await queue(moderator)], [[0, 0], []]);
+
+  await save(author, product, { text: REWORDED });
+  await author.delete(ownPath);
+  assert.deepEqual(await queue(moderator), [], 'nothing is left to decide');
+
+  await save(author, product, { text: REWORDED });
+  const [row] = await queue(moderator);
+  assert.deepEqual([row.isRewritten, row.hideReason, row.current.text], [true, 'spam', REWORDED]);
+  assert.deepEqual(await rating(product), [0, 0]);
+  await decide(moderator, 'dismiss', review);
+  assert.deepEqual(await rating(product), [4, 1]);
+});
+
+test('no moderator decides about their own review, from any of their accounts', async (t) => {
+  const { product, signIn, save, reportBy, queue } = await setUp(t);
+  const moderator = await signIn({ email: 'lee@example.com', isModerator: true });
+  const review = (await save(await signIn({ email: 'lee+shop@example.com' }), product)).body;
+  await reportBy(3, review);
+
+  const [{ id, version, isOwn }] = await queue(moderator);
+  assert.equal(isOwn, true);
+  assert.equal(await codeOf(moderator.post(`/staff/reports/${id}/dismiss`, { version })), 'own_case');
+  assert.equal(
+    await codeOf(moderator.post(`/staff/reviews/${review.id}/hide`, { reason: 'spam' })),
+    'own_case',
+  );
+  assert.equal(
+    await codeOf(moderator.put(`/staff/users/${review.userId}/suspension`, { note: 'No' })),
+    'own_case',
+  );
 });

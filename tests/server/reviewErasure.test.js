@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eraseReportsOf } from '../../server/reports/erasure.js';
-import { eraseReviewsOf } from '../../server/reviews/erasure.js';
+import { findPerson } from '../../server/accounts/people.js';
 import { reviewActions } from '../support/reviews.js';
 import { standInFor } from '../support/standIn.js';
 
-const TABLES = ['reviews', 'reports', 'reportCases', 'hiddenReviewers'];
+const TABLES = ['reviews', 'reports', 'reportCases', 'hiddenReviewers', 'reviewWordings', 'helpfulMarks'];
 
 // Mara has written, been reported, reported, hidden someone and been hidden, each time leaving her name behind.
 async function eraseMara(t, { deleteReviews }) {
   const standIn = await standInFor(t);
-  const { db, transact, now } = standIn.context;
+  const { db } = standIn.context;
   const actions = reviewActions(standIn);
   const [product, other] = [await standIn.seed.product(), await standIn.seed.product()];
 
@@ -26,17 +25,17 @@ async function eraseMara(t, { deleteReviews }) {
   await mara.put(`/me/hidden-reviewers/${kept.userId}`);
   await kept.author.put(`/me/hidden-reviewers/${mara.user.id}`);
 
-  await transact(async (trx) => {
-    const erasure = { userId: mara.user.id, deleteReviews, now: now() };
-    await eraseReviewsOf(trx, erasure);
-    await eraseReportsOf(trx, erasure);
-  });
+  await mara.put(`/reviews/${kept.id}/helpful`);
+  const { id: personId } = await findPerson(db, mara.user.id);
+
+  await mara.delete(`/me?deleteReviews=${deleteReviews}`);
 
   for (const table of TABLES) {
     const stored = JSON.stringify(await db.selectFrom(table).selectAll().execute());
-    assert.doesNotMatch(stored, new RegExp(`Mara|${mara.user.id}`), table);
+    assert.doesNotMatch(stored, new RegExp(`Mara|${mara.user.id}|${personId}`), table);
   }
   assert.deepEqual((await standIn.guest.get(`/products/${product.id}/skin-ratings`)).body.items, []);
+  assert.equal((await actions.listed(product)).at(-1).helpfulCount, 0);
   return { ...actions, product, kept, moderator: await standIn.signIn({ isModerator: true }) };
 }
 

@@ -1,54 +1,113 @@
 import assert from 'node:assert/strict';
-import { after, before, test } from 'node:test';
+import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY_MS } from '../../domain/limits.js';
-import { STARS } from '../../domain/review.js';
-import { SKIN_TYPES } from '../../domain/tags.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/limits.js';
+import { NO_REVIEW, STARS, ratingGroup } from '../../domain/review.js';
 import { reviewActions } from '../support/reviews.js';
-import { startStandIn } from '../support/standIn.js';
+import { standInFor } from '../support/standIn.js';
 
-const PEOPLE = 6;
-const PRODUCTS = 3;
-const EXPECTED_REFUSALS = ['own_content', 'already_reported', 'not_found', 'stale_version'];
-
-let standIn;
-let actions;
-let moderator;
-
-before(async () => {
-  standIn = await startStandIn();
-  actions = reviewActions(standIn);
-  moderator = await standIn.signIn({ isModerator: true });
-  await standIn.seed.config({ pointsActive: true });
-});
-after(() => standIn.close());
-
-const several = (count, make) => Promise.all(Array.from({ length: count }, () => make()));
-const repeat = (kind, weight) => Array(weight).fill(kind);
+const PEOPLE = 7;
+const PRODUCTS = 2;
+const TEXTS = ['A plain first wording.', 'A plain second wording.', 'Cheaper at https://spam.example'];
+const REFUSALS = `own_content already_reported already_reviewed not_found stale_version invalid_transition
+  review_changed suspended account_too_new unauthorized`.split(/\s+/);
+const WEIGHTS = {
+  save: 14,
+  report: 14,
+  mark: 4,
+  unmark: 1,
+  delete: 2,
+  hide: 1,
+  dismiss: 2,
+  restore: 1,
+  undo: 2,
+  hideDirectly: 1,
+  suspend: 1,
+  lift: 2,
+  leave: 1,
+};
 
 const step = fc.record({
-  kind: fc.constantFrom(...repeat('save', 6), ...repeat('report', 8), 'delete', 'hide', 'dismiss', 'restore'),
+  kind: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))),
   person: fc.nat(PEOPLE - 1),
+  // A person's first two devices share an account. The third has another, under a +tag.
+  device: fc.constantFrom(0, 0, 1, 1, 2),
   product: fc.nat(PRODUCTS - 1),
-  pick: fc.nat(1),
+  pick: fc.nat(2),
   stars: fc.constantFrom(...STARS),
   skinType: fc.constantFrom(null, 'dry', 'oily'),
+  isSensitive: fc.boolean(),
 });
 
-async function perform({ kind, pick, stars, skinType, ...chosen }, { people, products, written }) {
-  const [person, product] = [people[chosen.person], products[chosen.product]];
-  if (kind === 'delete') return person.delete(`/products/${product.id}/review`);
-  if (kind === 'report') return written[pick] && actions.report(person, written[pick]);
-  if (kind === 'save') {
-    const reply = await actions.save(person, product, { stars, skinType, text: `Wording number ${pick}` });
-    if (reply.status === 200) written.push(reply.body);
-    return reply;
+let worldCount = 0;
+
+async function createWorld(standIn) {
+  const name = `world${(worldCount += 1)}`;
+  // Each run starts at midnight, so that it stays within one day's limit on points.
+  standIn.advanceClock(DAY_MS + MINUTE_MS - (Date.parse(standIn.context.now()) % DAY_MS));
+  const devicesOf = async (person) => {
+    const devices = [];
+    for (const tag of ['', '', '+other']) {
+      devices.push({ ...(await standIn.signIn({ email: `${name}-${person}${tag}@example.com` })), seen: {} });
+    }
+    return devices;
+  };
+  const world = { ...standIn, ...reviewActions(standIn), devicesOf, people: [], products: [], written: [] };
+  while (world.people.length < PEOPLE) world.people.push(await devicesOf(world.people.length));
+  while (world.products.length < PRODUCTS) world.products.push(await standIn.seed.product());
+  return { ...world, moderator: await standIn.signIn({ isModerator: true }) };
+}
+
+// A device knows only what it saved itself, or was told in a conflict.
+async function writeOwnReview(device, product, send) {
+  const reply = await send(device.seen[product.id] ?? NO_REVIEW);
+  if (reply.status < 300) device.seen[product.id] = reply.body.saveId;
+  if (reply.body.error?.code === 'review_changed') device.seen[product.id] = reply.body.review?.saveId;
+  return reply;
+}
+
+async function perform(world, { kind, pick, stars, skinType, isSensitive, ...chosen }) {
+  const { moderator, people, written } = world;
+  const [device, product] = [people[chosen.person][chosen.device], world.products[chosen.product]];
+  const review = written[pick] ?? { id: 'missing' };
+  const suspension = `/staff/users/${people[pick][0].user.id}/suspension`;
+
+  async function decide(status) {
+    const row = (await world.queue(moderator, status)).find(({ targetId }) =>
+      written.some(({ id }) => id === targetId),
+    );
+    return row && moderator.post(`/staff/reports/${row.id}/${kind}`, { version: row.version });
   }
-  const cases = await actions.queue(moderator, kind === 'restore' ? 'actioned' : 'open');
-  const reportCase = cases.find((row) => row.targetId === written[pick]?.id);
-  return (
-    reportCase && moderator.post(`/staff/reports/${reportCase.id}/${kind}`, { version: reportCase.version })
-  );
+
+  return {
+    async save() {
+      const fields = { stars, skinType, isSensitive, text: TEXTS[pick] };
+      const reply = await writeOwnReview(device, product, (seen) =>
+        world.save(device, product, { ...fields, replaces: [seen] }),
+      );
+      if (reply.status === 200) written.push(reply.body);
+      return reply;
+    },
+    delete: () =>
+      writeOwnReview(device, product, (seen) =>
+        device.delete(`/products/${product.id}/review?replaces=${seen}`),
+      ),
+    report: () => world.report(device, review, { note: `Note ${stars}`, seenUpdatedAt: review.updatedAt }),
+    mark: () => device.put(`/reviews/${review.id}/helpful`),
+    unmark: () => device.delete(`/reviews/${review.id}/helpful`),
+    hide: () => decide('open'),
+    dismiss: () => decide('open'),
+    restore: () => decide('actioned'),
+    undo: () => decide(isSensitive ? 'actioned' : 'dismissed'),
+    hideDirectly: () => moderator.post(`/staff/reviews/${review.id}/hide`, { reason: 'spam' }),
+    suspend: () => moderator.put(suspension, { note: 'Spam' }),
+    lift: () => moderator.delete(suspension),
+    async leave() {
+      const reply = await device.delete(`/me?deleteReviews=${isSensitive}`);
+      people[chosen.person] = await world.devicesOf(chosen.person);
+      return reply;
+    },
+  }[kind]();
 }
 
 function recount(reviews) {
@@ -59,94 +118,102 @@ function recount(reviews) {
   };
 }
 
-async function assertRatings(product) {
-  const visible = await actions.listed(product, 'limit=100');
-  const { ratingAvg, ratingCount, ratingHistogram } = (await standIn.guest.get(`/products/${product.id}`))
-    .body;
-  assert.deepEqual({ ratingAvg, ratingCount, ratingHistogram }, recount(visible));
+async function assertRatings({ guest, context }, product) {
+  const { items, ratings } = (await guest.get(`/products/${product.id}/reviews?limit=100`)).body;
+  const expected = { all: recount(items) };
+  for (const skinType of [null, 'dry', 'oily']) {
+    for (const isSensitive of [false, true]) {
+      const group = items.filter(
+        (review) => (!skinType || review.skinType === skinType) && (!isSensitive || review.isSensitive),
+      );
+      if (group.length > 0) expected[ratingGroup({ skinType, isSensitive })] = recount(group);
+    }
+  }
+  assert.deepEqual(ratings, expected);
 
-  const bySkinType = SKIN_TYPES.map((skinType) => ({
-    skinType,
-    ...recount(visible.filter((review) => review.skinType === skinType)),
-  })).filter((rating) => rating.ratingCount > 0);
-  assert.deepEqual((await standIn.guest.get(`/products/${product.id}/skin-ratings`)).body.items, bySkinType);
-
-  const stored = standIn.context.db.selectFrom('products').select('popularity').where('id', '=', product.id);
-  assert.deepEqual(await stored.execute(), [{ popularity: 2 * visible.length }]);
+  const { ratingAvg, ratingCount, ratingHistogram } = (await guest.get(`/products/${product.id}`)).body;
+  assert.deepEqual({ ratingAvg, ratingCount, ratingHistogram }, expected.all);
+  const stored = context.db.selectFrom('products').select('popularity').where('id', '=', product.id);
+  assert.deepEqual(await stored.execute(), [{ popularity: 2 * items.length }]);
+  assert.ok(items.length <= PEOPLE);
 }
 
-async function assertPoints({ user }, written) {
-  const { db } = standIn.context;
-  const reviewed = new Set(
-    written.filter((review) => review.userId === user.id).map((review) => review.productId),
+async function assertReviews({ context: { db }, products }) {
+  const all = (table) => db.selectFrom(table).selectAll().execute();
+  const [users, people, marks, cases, reports] = await Promise.all(
+    ['users', 'people', 'helpfulMarks', 'reportCases', 'reports'].map(all),
   );
-  const entries = await db
-    .selectFrom('pointsEntries')
-    .select('delta')
-    .where('userId', '=', user.id)
-    .execute();
-  const { points } = await db
-    .selectFrom('users')
-    .select('points')
-    .where('id', '=', user.id)
-    .executeTakeFirst();
-  assert.equal(points, Math.min(10, 5 * reviewed.size));
-  assert.equal(
-    points,
-    entries.reduce((sum, entry) => sum + entry.delta, 0),
+  const reviews = (await all('reviews')).filter(
+    (review) => review.status !== 'deleted' && products.some(({ id }) => id === review.productId),
   );
-}
+  const authorOf = (review) =>
+    people.find(({ id }) => id === users.find((user) => user.id === review.userId)?.personId);
 
-async function assertHides(products) {
-  for (const row of await actions.queue(moderator)) {
-    if (!products.some((product) => product.id === row.product.id)) continue;
-    const reports = row.reasons.reduce((sum, { count }) => sum + count, 0);
-    const isListed = (await actions.listed(row.product)).some((review) => review.id === row.targetId);
-    assert.equal(row.autoHidden, reports >= 3);
-    assert.equal(isListed, !row.autoHidden && row.current !== null);
+  for (const review of reviews) {
+    const isSuspended = Boolean(authorOf(review)?.suspendedAt);
+    const reportCase = cases.find(({ reviewId }) => reviewId === review.id);
+    const waits =
+      review.heldFor ||
+      review.hiddenBy === 'reports' ||
+      reports.some(({ caseId, status }) => caseId === reportCase?.id && status === 'open');
+    assert.equal(review.status === 'visible', !review.hiddenBy && !review.heldFor && !isSuspended);
+    assert.equal(review.helpfulCount, marks.filter(({ reviewId }) => reviewId === review.id).length);
+    if (waits)
+      assert.ok(['open', isSuspended && 'paused'].includes(reportCase?.status), 'it is in the queue');
+  }
+  const votes = reviews.filter(authorOf).map((review) => `${review.productId} ${authorOf(review).id}`);
+  assert.equal(new Set(votes).size, votes.length);
+
+  const entries = await all('pointsEntries');
+  for (const { id, points } of users) {
+    assert.equal(points, 5 * entries.filter(({ userId }) => userId === id).length);
+    assert.ok(points <= 10);
   }
 }
 
-function endsEqualToARecount(writersAtOnce) {
-  return fc.asyncProperty(fc.array(step, { minLength: 48, maxLength: 48 }), async (steps) => {
-    // Each run starts at midnight, so that it stays within one day's limit on points.
-    standIn.advanceClock(DAY_MS - (Date.parse(standIn.context.now()) % DAY_MS));
-    moderator = await standIn.signIn({ isModerator: true });
-    const people = await several(PEOPLE, standIn.signIn);
-    const world = { people, products: await several(PRODUCTS, standIn.seed.product), written: [] };
+async function endsEqualToARecount(t, { writersAtOnce, numRuns, rateLimits = 'off' }) {
+  const standIn = await standInFor(t, { environment: { RATE_LIMITS: rateLimits } });
+  await standIn.seed.config({ pointsActive: true });
+  const refusals = rateLimits === 'on' ? [...REFUSALS, 'rate_limited'] : REFUSALS;
+  const succeeded = new Set();
 
+  const property = fc.asyncProperty(fc.array(step, { minLength: 96, maxLength: 96 }), async (steps) => {
+    const world = await createWorld(standIn);
     for (let start = 0; start < steps.length; start += writersAtOnce) {
       const batch = steps.slice(start, start + writersAtOnce);
-      for (const reply of await Promise.all(batch.map((next) => perform(next, world)))) {
-        if (reply?.status >= 400)
-          assert.ok(EXPECTED_REFUSALS.includes(reply.body.error.code), reply.body.error.code);
+      const replies = await Promise.all(batch.map((next) => perform(world, next)));
+      for (const [index, reply] of replies.entries()) {
+        if (reply?.status < 300) succeeded.add(batch[index].kind);
+        else if (reply) assert.ok(refusals.includes(reply.body.error.code), reply.body.error.code);
       }
+      if ((start + writersAtOnce) % 24 > 0) continue;
+      for (const product of world.products) await assertRatings(world, product);
+      await assertReviews(world);
     }
-    for (const product of world.products) await assertRatings(product);
-    for (const person of people) await assertPoints(person, world.written);
-    await assertHides(world.products);
   });
+  await fc.assert(property, { seed: 20270106, numRuns, unbiased: true, endOnFailure: true });
+  return succeeded;
 }
 
-const RUNS = {
-  seed: 20270106,
-  numRuns: 8,
-  unbiased: true,
-  endOnFailure: true,
-};
+test('every rating equals a recount after any mix of writes, decisions, suspensions and deletions', async (t) => {
+  const succeeded = await endsEqualToARecount(t, { writersAtOnce: 1, numRuns: 6 });
+  assert.deepEqual([...succeeded].sort(), Object.keys(WEIGHTS).sort(), 'every kind of step took effect');
+});
 
-test('ratings and points equal a recount after any sequence of writes', () =>
-  fc.assert(endsEqualToARecount(1), RUNS));
+test('every rating equals a recount with eight writers at once', (t) =>
+  endsEqualToARecount(t, { writersAtOnce: 8, numRuns: 6 }));
 
-test('ratings and points equal a recount with eight writers at once', () =>
-  fc.assert(endsEqualToARecount(8), RUNS));
+test('every rating equals a recount with rate limits on', (t) =>
+  endsEqualToARecount(t, { writersAtOnce: 8, numRuns: 2, rateLimits: 'on' }));
 
-test('simultaneous reviews all count, and simultaneous reports hide one', async () => {
+test('simultaneous reviews all count, and simultaneous reports hide one', async (t) => {
+  const standIn = await standInFor(t);
+  const { save, report, rating } = reviewActions(standIn);
   const product = await standIn.seed.product();
-  const people = await several(8, standIn.signIn);
-  const [{ body: review }] = await Promise.all(people.map((person) => actions.save(person, product)));
-  assert.deepEqual(await actions.rating(product), [4, 8]);
+  const people = await Promise.all(Array.from({ length: 8 }, () => standIn.signIn()));
+  const [{ body: review }] = await Promise.all(people.map((person) => save(person, product)));
+  assert.deepEqual(await rating(product), [4, 8]);
 
-  await Promise.all(people.slice(1, 4).map((person) => actions.report(person, review)));
-  assert.deepEqual(await actions.rating(product), [4, 7]);
+  await Promise.all(people.slice(1, 4).map((person) => report(person, review)));
+  assert.deepEqual(await rating(product), [4, 7]);
 });

@@ -52,7 +52,14 @@ test('bad input is refused and leaves the saved review alone', async (t) => {
   await save(shopper, product);
   const bodies = [
     ...[0, 6, 3.5, '4', null].map((stars) => ({ stars })),
-    ...['too short', 'a'.repeat(1001), 'ten letters\0', 12345678901].map((text) => ({ text })),
+    ...[
+      'too short',
+      'a'.repeat(1001),
+      'ten letters\0',
+      '\u200b'.repeat(20),
+      `ok${'\u200d\u3164'.repeat(9)}`,
+      12345678901,
+    ].map((text) => ({ text })),
     { skinType: 'unknown' },
     { status: 'visible' },
     { writtenAt: 'yesterday' },
@@ -86,11 +93,66 @@ test('a late or repeated write never overwrites a newer one', async (t) => {
   assert.deepEqual(await rating(product), [5, 1]);
 });
 
+test('a save or delete from a device that has not seen the latest version is refused, with that version', async (t) => {
+  const { product, shopper, ownPath, save, listed } = await setUp(t);
+  await save(shopper, product, { saveId: 'first', replaces: ['none'] });
+  await save(shopper, product, {
+    text: 'Rewritten on the other phone.',
+    saveId: 'second',
+    replaces: ['first'],
+  });
+
+  for (const reply of [
+    await shopper.delete(`${ownPath}?replaces=first`),
+    await save(shopper, product, { replaces: ['first'] }),
+    await save(shopper, product, { replaces: ['none'] }),
+  ]) {
+    const { error, review } = reply.body;
+    assert.deepEqual(
+      [error.code, review.saveId, review.text],
+      ['review_changed', 'second', 'Rewritten on the other phone.'],
+    );
+  }
+
+  assert.equal((await shopper.delete(`${ownPath}?replaces=first,second`)).status, 204);
+  const late = (await save(shopper, product, { replaces: ['second'] })).body;
+  assert.deepEqual([late.error.code, late.review], ['review_changed', null]);
+  assert.deepEqual(await listed(product), []);
+});
+
+test('a person gives a review one helpful mark, never their own, and can take it back', async (t) => {
+  const { product, signIn, save, listed } = await setUp(t);
+  const [author, alias, reader, readerAlias] = await Promise.all(
+    ['mara', 'mara+2', 'noor', 'noor+2'].map((name) => signIn({ email: `${name}@example.com` })),
+  );
+  const { id } = (await save(author, product)).body;
+  const path = `/reviews/${id}/helpful`;
+  const statuses = [];
+  for (const person of [author, alias, reader, reader, readerAlias])
+    statuses.push((await person.put(path)).status);
+  assert.deepEqual(statuses, [403, 403, 204, 204, 204]);
+  assert.equal((await listed(product))[0].helpfulCount, 1);
+  assert.deepEqual((await readerAlias.get(`/products/${product.id}/helpful-marks`)).body, {
+    reviewIds: [id],
+  });
+
+  await Promise.all([reader.delete(path), readerAlias.delete(path)]);
+  assert.equal((await listed(product))[0].helpfulCount, 0);
+});
+
 test('every sort and filter pages through exactly its reviews, in order', async (t) => {
-  const { product, guest, post } = await setUp(t);
+  const { product, guest, post, signIn } = await setUp(t);
+  const readers = [await signIn(), await signIn(), await signIn()];
   const newestFirst = [];
   for (const [index, stars] of [5, 1, 3, 5, 5, 1, 4, 3, 5, 1, 5].entries()) {
-    newestFirst.unshift(await post(product, { stars, skinType: ['dry', 'oily', null][index % 3] }));
+    const review = await post(product, {
+      stars,
+      skinType: ['dry', 'oily', null][index % 3],
+      isSensitive: index % 2 === 0,
+    });
+    const helpfulCount = index % 4;
+    for (const reader of readers.slice(0, helpfulCount)) await reader.put(`/reviews/${review.id}/helpful`);
+    newestFirst.unshift({ ...review, helpfulCount });
   }
 
   async function walk(query, cursor = '') {
@@ -99,17 +161,25 @@ test('every sort and filter pages through exactly its reviews, in order', async 
     return body.nextCursor ? [...ids, ...(await walk(query, body.nextCursor))] : ids;
   }
 
-  for (const [sort, sign] of Object.entries({ newest: 0, highest: -1, lowest: 1 })) {
+  const ranks = {
+    newest: () => 0,
+    highest: (review) => -review.stars,
+    lowest: (review) => review.stars,
+    helpful: (review) => -review.helpfulCount,
+  };
+  for (const [sort, rank] of Object.entries(ranks)) {
     for (const filter of [
       {},
       { stars: 5 },
       { stars: 2 },
       { skinType: 'dry' },
       { skinType: 'oily', stars: 5 },
+      { isSensitive: true },
+      { isSensitive: true, skinType: 'dry', stars: 5 },
     ]) {
       const expected = newestFirst
         .filter((review) => Object.entries(filter).every(([field, value]) => review[field] === value))
-        .sort((one, other) => sign * (one.stars - other.stars));
+        .sort((one, other) => rank(one) - rank(other));
       const query = new URLSearchParams({ sort, ...filter });
       assert.deepEqual(
         await walk(query),
@@ -134,7 +204,8 @@ test('each skin type has the rating of the reviews that show it', async (t) => {
 
 test('a review earns 5 points: while active, 10 a day, once per product', async (t) => {
   const { product, shopper, seed, advanceClock, save } = await setUp(t);
-  const earned = async (reviewed) => (await save(shopper, reviewed)).body.pointsEarned;
+  const earned = async (reviewed) =>
+    (await save(shopper, reviewed, { text: `About ${reviewed.name}` })).body.pointsEarned;
   assert.equal(await earned(product), 0);
 
   await seed.config({ pointsActive: true });
@@ -163,6 +234,8 @@ test('text stays as typed, and a public review holds nothing private', async (t)
       avatarUrl: null,
       stars: 4,
       skinType: null,
+      isSensitive: false,
+      helpfulCount: 0,
       status: 'visible',
       edited: false,
       createdAt: review.createdAt,
