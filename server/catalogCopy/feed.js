@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { packChanges } from '../../domain/catalogCopy.js';
 import { forShoppers } from '../../domain/product.js';
 import { summaryOf } from '../../domain/verdict.js';
 import { countRows } from '../db/count.js';
-import { readStamp } from '../products/stamp.js';
 
 // A feed is `{ since, only }`: the barcodes that changed after revision `since`. With `only: 'warned'` it holds just
 // those that have or once had a warning, and carries the warnings.
 
 const PAGE_SIZE = 2000;
+// A full page ends at a barcode that this prime divides. If it ended after a fixed number of rows, one new product
+// would shift every later page, and no page that the server or a proxy has kept could be used again.
+const PAGE_END_DIVISOR = 101;
 // Below this many changes it is quickest to find them by revision and sort them. From here on it is quicker to walk
 // all barcodes in order and skip those that have not changed.
 const FEW_CHANGES = 20_000;
@@ -20,7 +20,7 @@ const FEW_CHANGES = 20_000;
 const barcodesOf = (db, { only }) =>
   db.selectFrom('productBarcodes').$if(only === 'warned', (all) => all.where(sql`was_warned = 1`));
 
-const changesOf = (db, feed) => barcodesOf(db, feed).where('revision', '>', feed.since);
+export const changesOf = (db, feed) => barcodesOf(db, feed).where('revision', '>', feed.since);
 
 function toChange(row) {
   if (row.name === null) return { barcode: row.barcode, verdict: 'removed', name: '', brand: '' };
@@ -55,40 +55,33 @@ export async function readChanges(db, { cursor = '', ...feed }) {
     .$if(feed.only === 'warned', (query) => query.select('warnings'))
     .orderBy('page.barcode')
     .execute();
-  const rows = found.filter((row) => row.barcode !== null);
+  const isLast = found.length < PAGE_SIZE;
+  const end = isLast ? -1 : found.findLastIndex((row) => Number(row.barcode) % PAGE_END_DIVISOR === 0);
+  const rows = found
+    .slice(0, end < PAGE_SIZE / 2 ? undefined : end + 1)
+    .filter((row) => row.barcode !== null);
   const changes = rows.map(toChange);
   return {
     catalogId: found[0].catalogId,
     revision: found[0].revision,
     ...packChanges(changes),
     ...(feed.only === 'warned' && { warnings: changes.map(({ warnings = [] }) => warnings) }),
-    nextCursor: rows.length === PAGE_SIZE ? rows.at(-1).barcode : null,
+    nextCursor: isLast ? null : rows.at(-1).barcode,
   };
 }
 
-async function measureChanges(db, feed) {
-  const count = await countRows(db, changesOf(db, feed));
-  if (count === 0) return { count, estimatedBytes: 0 };
-  const sample = await readChanges(db, feed);
-  return {
-    count,
-    estimatedBytes: Math.ceil((gzipSync(JSON.stringify(sample)).length * count) / sample.names.length),
-  };
-}
-
-/** A function that tells a device what its update would fetch. Sizes are remembered, since a revision fixes them. */
-export function createPlanner(db) {
-  const sizes = new LRUCache({
-    max: 200,
-    fetchMethod: (key, stale, { context: feed }) => measureChanges(db, feed),
-  });
-
-  return async ({ only, ...device }) => {
-    const { catalogId, revision } = await readStamp(db);
-    const since = device.catalogId === catalogId && device.revision <= revision ? device.revision : 0;
-    const size = await sizes.fetch(`${catalogId} ${only} ${since} ${revision}`, { context: { since, only } });
-    return { catalogId, since, revision, ...size };
-  };
+/** Whether any barcode above `after`, and up to `through` if that is given, changed after revision `since`. */
+export async function hasChangedWithin(db, { since, after = '', through }) {
+  const changed = await db
+    .selectFrom('productBarcodes')
+    .select('barcode')
+    .where('barcode', '>', after)
+    .$if(Boolean(through), (all) => all.where('barcode', '<=', through))
+    .where(sql`revision + 0`, '>', since)
+    .orderBy('barcode')
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(changed);
 }
 
 /** Makes every device fetch the catalog afresh. Needed after a restore, which takes revisions back. */

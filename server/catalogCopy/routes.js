@@ -3,16 +3,19 @@ import { changePageSchema, copyPlanSchema } from '../../domain/catalogCopy.js';
 import { id } from '../../domain/fields.js';
 import { MINUTE_MS } from '../../domain/limits.js';
 import { PUBLIC } from '../http/access.js';
-import { createPlanner, readChanges } from './feed.js';
+import { createPages, gunzip } from './pages.js';
 
-const revision = z.coerce.number().int().min(0).default(0);
+// The first lets a proxy keep a page that is tied to a plan. The second makes it ask whether the page still holds.
+const CACHING = { forPlan: 'public, max-age=0, s-maxage=300', live: 'public, no-cache' };
+
+const revision = z.coerce.number().int().min(0);
 const only = z
   .literal('warned')
   .optional()
   .describe('Only barcodes that have or had a warning, with the warnings.');
 
 export function catalogCopyRoutes(app, { db }) {
-  const plan = createPlanner(db);
+  const pages = createPages(db);
 
   app.get(
     '/catalog-copy',
@@ -20,22 +23,25 @@ export function catalogCopyRoutes(app, { db }) {
       config: PUBLIC,
       schema: {
         summary: "What it takes to bring a device's copy of the catalog up to date",
-        querystring: z.strictObject({ catalogId: id.optional(), revision, only }),
+        querystring: z.strictObject({ catalogId: id.optional(), revision: revision.default(0), only }),
         response: { 200: copyPlanSchema },
       },
     },
-    ({ query }) => plan(query),
+    ({ query }) => pages.plan(query),
   );
 
   app.get(
     '/catalog-copy/changes',
     {
-      // A limit of its own, so that a long download never uses up the shopper's look-ups.
-      config: { ...PUBLIC, rateLimit: { max: 600, timeWindow: MINUTE_MS } },
+      // A limit of its own, and a high one: a download is hundreds of pages, and a carrier's phones share an address.
+      config: { ...PUBLIC, rateLimit: { max: 6000, timeWindow: MINUTE_MS } },
+      compress: false,
       schema: {
         summary: 'The change feed: barcodes that changed since a revision',
         querystring: z.strictObject({
-          since: revision,
+          since: revision.default(0),
+          catalogId: id.optional().describe("The plan's. With `revision`, it lets a proxy keep the page."),
+          revision: revision.optional().describe("The plan's. The page is never older."),
           only,
           cursor: z
             .string()
@@ -45,6 +51,17 @@ export function catalogCopyRoutes(app, { db }) {
         response: { 200: changePageSchema },
       },
     },
-    ({ query }) => readChanges(db, query),
+    async ({ query, headers }, reply) => {
+      const { body, etag, suitsPlan } = await pages.page(query);
+      reply.headers({
+        etag,
+        vary: 'accept-encoding',
+        'cache-control': suitsPlan ? CACHING.forPlan : CACHING.live,
+      });
+      if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+      reply.type('application/json; charset=utf-8');
+      if (!/\bgzip\b(?!\s*;\s*q=0(?!\.0*[1-9]))/.test(headers['accept-encoding'])) return gunzip(body);
+      return reply.header('content-encoding', 'gzip').send(body);
+    },
   );
 }

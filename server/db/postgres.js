@@ -3,8 +3,8 @@ import { CompiledQuery, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
-// Writes and slow reads together cannot take all the shared connections, and look-ups have their own.
-const CONNECTIONS = { shared: 10, writes: 6, slowReads: 3, lookUps: 4 };
+// Writes, slow reads and the offline copy's builder cannot take all the shared connections, and look-ups have their own.
+const CONNECTIONS = { shared: 10, writes: 5, slowReads: 3, lookUps: 4 };
 const LIMIT_LOCK_WAITS = CompiledQuery.raw("set lock_timeout = '5s'");
 const APPLICATION = 'skincare-verify';
 const DEADLOCK = '40P01';

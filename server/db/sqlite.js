@@ -5,7 +5,9 @@ import { BUSY_TIMEOUT_MS, connect, isBusy } from './sqliteConnection.js';
 import { Dialect } from './sqliteDialect.js';
 import { connectOnThread } from './sqliteThread.js';
 
-const READER_THREADS = 3;
+// Beside the slow reads, one thread can build the offline copy and one is left for everything else.
+const SLOW_READS = 2;
+const READER_THREADS = SLOW_READS + 2;
 // The look-up's is enough for the barcode index of a million products.
 const CACHE_MB = { writer: 32, lookUp: 64, reader: 4 };
 
@@ -74,7 +76,7 @@ export function sqliteEngine(file, { isServing = false } = {}) {
     name: 'sqlite',
     dialect: new Dialect(({ onlyReads }) => (onlyReads ? readers : writers).borrow()),
     types: { key: 'text', real: 'real', long: 'integer', clustered: 'without rowid' },
-    slowReadsAtOnce: READER_THREADS - 1,
+    slowReadsAtOnce: SLOW_READS,
     prepare(sql) {
       lookUps ??= connect({ ...reading, cacheMb: CACHE_MB.lookUp });
       const statement = lookUps.database.prepare(sql).raw();
