@@ -2,12 +2,12 @@ import { lstat } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { inBatches } from '../db/batches.js';
-import { MIGRATION_NAMES } from '../db/migrate.js';
+import { assertKnownMigrations } from '../db/migrate.js';
 import { OperatorError } from '../errors.js';
-import { fileNamesOf, isMissingFile, isPhoto } from '../media/store.js';
+import { fileNamesOf, isMissingFile, isPhoto } from '../media/fileNames.js';
 import { writeWholeFile } from '../media/wholeFile.js';
 import { FORMAT, bufferEntry, jsonEntry, packArchive } from './archive.js';
-import { describeTables, readPages } from './schema.js';
+import { describeTables, holdsData, readPages } from './schema.js';
 
 const ROWS_PER_PAGE = 2000;
 const RECORDS_AT_ONCE = 4;
@@ -50,8 +50,8 @@ async function* copyMedia(db, { files, copied, totals }) {
   return missing;
 }
 
-async function* copyRows(snapshot, totals) {
-  for (const table of await describeTables()) {
+async function* copyRows(snapshot, { tables, totals }) {
+  for (const table of tables) {
     let number = 0;
     for await (const page of readPages(snapshot, table, ROWS_PER_PAGE)) {
       const { name, columns } = table;
@@ -64,10 +64,10 @@ async function* copyRows(snapshot, totals) {
 
 // Files cannot be frozen as rows can. So most are copied first, and then the few that the snapshot adds.
 // If one of those has just been deleted, a later snapshot will not mention it.
-async function* listEntries(context, totals) {
+async function* listEntries(context, { migrations, tables, totals }) {
   const db = context.db.withoutPlugins();
   const progress = { files: context.files, copied: new Set(), totals };
-  yield jsonEntry('manifest.json', { format: FORMAT, createdAt: context.now(), migrations: MIGRATION_NAMES });
+  yield jsonEntry('manifest.json', { format: FORMAT, createdAt: context.now(), migrations });
   let missing = yield* copyMedia(db, progress);
 
   for (let tries = 0; tries < SNAPSHOT_TRIES; tries += 1) {
@@ -80,7 +80,7 @@ async function* listEntries(context, totals) {
       const missingBefore = new Set(missing);
       missing = yield* copyMedia(snapshot, progress);
       if (missing.some((name) => !missingBefore.has(name))) continue;
-      yield* copyRows(snapshot, totals);
+      yield* copyRows(snapshot, { tables, totals });
     } finally {
       await snapshot.rollback().execute();
     }
@@ -90,7 +90,7 @@ async function* listEntries(context, totals) {
   throw new OperatorError('Media kept being deleted while it was copied. Run the backup again.');
 }
 
-async function checkDestination(file, overwrite) {
+async function checkDestination(file, { overwrite, doubt }) {
   const [folder, existing] = await Promise.all(
     [path.dirname(file), file].map((name) => lstat(name).catch(() => null)),
   );
@@ -99,20 +99,34 @@ async function checkDestination(file, overwrite) {
     throw new OperatorError(`${file} is not a plain file. Name a file to write.`);
   if (existing && !overwrite)
     throw new OperatorError(`${file} exists. Choose another name, or add --overwrite.`);
+  if (existing && doubt) {
+    throw new OperatorError(
+      `${doubt}, so ${file} was left as it is. Check DATA_DIR, DATABASE_URL and S3_URL.`,
+    );
+  }
 }
 
 /**
  * Writes the database as of one moment, and its media, to `file`. Returns `{ rows, files, missing }`, where
- * `missing` names media records whose files were not in the store.
+ * `missing` names media records whose files were not in the store. Settings that lead to an empty database or
+ * the wrong store never cost an earlier backup.
  */
 export async function backUp(context, { file, overwrite = false, signal }) {
-  await checkDestination(file, overwrite);
+  // The database may be an earlier release's, which a backup must not migrate.
+  const applied = await context.db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
+  const migrations = applied.map(({ name }) => name);
+  assertKnownMigrations(migrations);
+  const tables = await describeTables(migrations.at(-1));
+  const isEmpty = !(await holdsData(context.db, tables));
+  await checkDestination(file, { overwrite, doubt: isEmpty && 'The database is empty' });
   const totals = { rows: 0, files: 0 };
-  const entries = listEntries(context, totals);
+  const entries = listEntries(context, { migrations, tables, totals });
 
   async function* bytes() {
     yield* packArchive(entries);
-    await checkDestination(file, overwrite);
+    // A photo is two files.
+    const isHollow = totals.missing.length > totals.files / 2;
+    await checkDestination(file, { overwrite, doubt: isHollow && 'Most of the media is not in the store' });
   }
 
   try {

@@ -2,7 +2,7 @@ import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { MIGRATION_NAMES, assertKnownMigrations } from '../db/migrate.js';
 import { OperatorError } from '../errors.js';
-import { isMediaFileName } from '../media/store.js';
+import { isMediaFileName, recordNameOf } from '../media/fileNames.js';
 import { FORMAT, readArchive } from './archive.js';
 
 const manifestSchema = z.object({ createdAt: z.iso.datetime(), migrations: z.array(z.string()).min(1) });
@@ -36,17 +36,19 @@ export async function* readContents(file) {
 
 async function tally(file) {
   const found = { rows: 0, files: 0 };
+  const mediaNames = new Set();
   for await (const { media, page, ...summary } of readContents(file)) {
     if (media) found.files += 1;
+    if (media) mediaNames.add(recordNameOf(media.name));
     if (page) found.rows += page.rows.length;
     Object.assign(found, summary);
   }
   const { manifest, totals, rows, files } = found;
   if (!manifest || totals?.rows !== rows || totals.files !== files) throw new Error('part of it is missing');
-  return { ...manifest, rows, files };
+  return { ...manifest, rows, files, mediaNames: [...mediaNames] };
 }
 
-/** Reads a whole archive against its checksum and totals. Returns `{ createdAt, migrations, rows, files }`. */
+/** Reads a whole archive against its checksum and totals. Returns `{ createdAt, migrations, rows, files, mediaNames }`. */
 export function verifyArchive(file) {
   return tally(file).catch((error) => {
     if (error instanceof OperatorError) throw error;

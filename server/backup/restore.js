@@ -1,33 +1,31 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { renewCatalogId } from '../catalogCopy/feed.js';
-import { insertRows } from '../db/batches.js';
-import { countRows } from '../db/count.js';
+import { inBatches, insertRows } from '../db/batches.js';
 import { MIGRATION_NAMES, repeatMigrations } from '../db/migrate.js';
 import { OperatorError } from '../errors.js';
-import { fileNamesOf, isPhoto, removeUnrecordedFiles } from '../media/store.js';
+import { isPhoto, recordNameOf } from '../media/fileNames.js';
+import { claimMedia, removeUnrecordedMedia } from '../media/ownership.js';
+import { deleteAccount } from '../profile/deletion.js';
 import { readContents, verifyArchive } from './contents.js';
-import { describeTables } from './schema.js';
+import { describeTables, holdsData } from './schema.js';
 
 const PHOTOS_AT_ONCE = 8;
+const IDS_PER_QUERY = 500;
 
 async function assertReplaceable({ db, engine }, { tables, overwrite }) {
   if (!(await engine.claim())) {
     throw new OperatorError('A server or another command is using this database. Stop it, then restore.');
   }
-  if (overwrite) return;
-  for (const { name, seededRows } of tables) {
-    if ((await countRows(db, db.selectFrom(name).limit(seededRows + 1))) > seededRows) {
-      throw new OperatorError(
-        'This database already holds data. Add --overwrite to replace it with the backup.',
-      );
-    }
+  if (!overwrite && (await holdsData(db, tables))) {
+    throw new OperatorError(
+      'This database already holds data. Add --overwrite to replace it with the backup.',
+    );
   }
 }
 
 // A few photos are stored at once, since each waits on a flush or a round trip. A video is streamed.
 function createMediaWriter(files) {
-  const names = [];
   const photos = [];
 
   async function flush() {
@@ -39,12 +37,11 @@ function createMediaWriter(files) {
   }
 
   async function add({ name, size, content }) {
-    names.push(name);
     if (!isPhoto(name)) return files.put(name, Readable.from(content, { objectMode: false }), size);
     if (photos.push({ name, bytes: await buffer(content) }) === PHOTOS_AT_ONCE) await flush();
   }
 
-  return { names, add, flush };
+  return { add, flush };
 }
 
 function insertPage(trx, tables, { table, columns, rows }) {
@@ -59,6 +56,7 @@ function insertPage(trx, tables, { table, columns, rows }) {
 
 // The tables are rebuilt as the backup's release had them, filled, and then brought up to date.
 async function replaceData(trx, { engine, file, migrations, tables, mediaWriter }) {
+  const ownMedia = await trx.selectFrom('ownMedia').selectAll().execute();
   const archivedTables = await describeTables(migrations.at(-1));
   for (const { name } of tables.toReversed()) await trx.schema.dropTable(name).execute();
   await repeatMigrations(trx, engine, migrations);
@@ -70,31 +68,62 @@ async function replaceData(trx, { engine, file, migrations, tables, mediaWriter 
   }
   await mediaWriter.flush();
   await repeatMigrations(trx, engine, MIGRATION_NAMES.slice(migrations.length));
+  // The backup lists the files that its own database stored, and this database keeps its own list.
+  await trx.deleteFrom('ownMedia').execute();
+  await insertRows(trx, 'ownMedia', ownMedia);
   await renewCatalogId(trx);
 }
 
-/** Replaces the database and media with a backup's, wholly or not at all. Returns what `verifyArchive` found. */
-export async function restore(context, { file, overwrite = false }) {
+// A file that is in the store already may belong to a database that is still in use.
+async function claimNewMedia({ db, files, now }, mediaNames) {
+  const alreadyStored = new Set();
+  for await (const { name } of files.list()) alreadyStored.add(recordNameOf(name));
+  await claimMedia(db, { names: mediaNames.filter((name) => !alreadyStored.has(name)), now: now() });
+}
+
+async function deleteAgain(context, deletedUsers) {
+  let count = 0;
+  for (const batch of inBatches(deletedUsers, IDS_PER_QUERY)) {
+    const ids = batch.map(({ id }) => id);
+    const alive = context.db.selectFrom('users').select('id').where('deletedAt', 'is', null);
+    for (const { id } of await alive.where('id', 'in', ids).execute()) {
+      await deleteAccount(context, { userId: id, deleteReviews: false });
+      count += 1;
+    }
+  }
+  return count;
+}
+
+/**
+ * Replaces the database and media with a backup's, wholly or not at all. Accounts that the replaced data knew as
+ * deleted are deleted again. `takeOver` makes the backup's files this database's own, even if another stored them.
+ * Returns what `verifyArchive` found, and the count `deletedAgain`.
+ */
+export async function restore(context, { file, overwrite = false, takeOver = false }) {
   const { db, engine, files } = context;
   const tables = await describeTables();
   await assertReplaceable(context, { tables, overwrite });
-  const archive = await verifyArchive(file);
+  const { mediaNames, ...archive } = await verifyArchive(file);
+  const deletedUsers = await db.selectFrom('users').select('id').where('deletedAt', 'is not', null).execute();
 
-  const formerMedia = await db.selectFrom('media').select('name').execute();
-  const alreadyStored = new Set();
-  for await (const { name } of files.list()) alreadyStored.add(name);
-  const mediaWriter = createMediaWriter(files);
-
+  await claimNewMedia(context, mediaNames);
   try {
-    const { migrations } = archive;
-    await db
-      .transaction()
-      .execute((trx) => replaceData(trx, { engine, file, migrations, tables, mediaWriter }));
+    const source = {
+      engine,
+      file,
+      migrations: archive.migrations,
+      tables,
+      mediaWriter: createMediaWriter(files),
+    };
+    await db.transaction().execute(async (trx) => {
+      await replaceData(trx, source);
+      if (takeOver) await claimMedia(trx, { names: mediaNames, now: context.now() });
+    });
   } finally {
     // Files were only added so far. Whichever data the database now holds, the other's files go.
-    const added = mediaWriter.names.filter((name) => !alreadyStored.has(name));
-    await removeUnrecordedFiles(context, [...added, ...formerMedia.flatMap(({ name }) => fileNamesOf(name))]);
+    await removeUnrecordedMedia(context);
   }
+  const deletedAgain = await deleteAgain(context, deletedUsers);
   await engine.analyze(tables.map(({ name }) => name));
-  return archive;
+  return { ...archive, deletedAgain };
 }

@@ -59,3 +59,11 @@ export async function* readPages(db, { name, columns, key }, pageSize) {
   for (let rows = await first.execute(); rows.length > 0; rows = await after(rows.at(-1)).execute())
     yield rows;
 }
+
+/** Whether any of `tables` has more rows than a new database does. */
+export async function holdsData(db, tables) {
+  for (const { name, seededRows } of tables) {
+    if ((await countRows(db, db.selectFrom(name).limit(seededRows + 1))) > seededRows) return true;
+  }
+  return false;
+}

@@ -1,4 +1,5 @@
 import { OperatorError } from '../errors.js';
+import { countBorrowedMedia } from '../media/ownership.js';
 import { withContext } from './withContext.js';
 
 const MISSING_SHOWN = 5;
@@ -23,10 +24,18 @@ async function backUpTo(context, file, { overwrite }) {
   );
 }
 
-async function restoreFrom(context, file, { overwrite }) {
+async function restoreFrom(context, file, { overwrite, takeOver }) {
   const { restore } = await import('../backup/restore.js');
-  const archive = await restore(context, { file, overwrite });
+  const archive = await restore(context, { file, overwrite, takeOver });
   console.log(`Restored ${describe(archive)} from the backup of ${archive.createdAt}.`);
+  if (archive.deletedAgain > 0)
+    console.log(`Accounts deleted since then, and now again: ${archive.deletedAgain}.`);
+  const borrowed = await countBorrowedMedia(context.db);
+  if (borrowed === 0) return;
+  console.log(
+    `Media that another database stored, which this one will never delete: ${borrowed}. ` +
+      'If that database is retired, restore again with --overwrite --take-over.',
+  );
 }
 
 export function addBackupCommands(program) {
@@ -34,10 +43,11 @@ export function addBackupCommands(program) {
     .command('backup <file>')
     .description('write the database and media to one .tar.gz file; the server can keep running')
     .option('--overwrite', 'replace the file if it exists')
-    .action(withContext(backUpTo));
+    .action(withContext(backUpTo, { ifMissing: 'refuse', migrates: false }));
   program
     .command('restore <file>')
     .description('load a backup into SQLite or PostgreSQL; stop every server first')
     .option('--overwrite', 'replace the data that is there')
+    .option('--take-over', "the backup's database is retired: its files in the media store become this one's")
     .action(withContext(restoreFrom));
 }

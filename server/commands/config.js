@@ -72,7 +72,10 @@ async function set({ db, settings }, typedKey, typedValue) {
 
 export function addConfigCommands(program) {
   const config = program.command('config').description('read or change the remote config');
-  config.command('get [key]').description('print one key, or all').action(withContext(get));
+  config
+    .command('get [key]')
+    .description('print one key, or all')
+    .action(withContext(get, { ifMissing: 'refuse' }));
   config
     .command('set <key> <value>')
     .description('change a key; separate a list with commas')

@@ -29,5 +29,8 @@ async function remove({ db }, address) {
 export function addModeratorCommands(program) {
   const moderator = program.command('moderator').description('choose who sees the Staff tab');
   moderator.command('add <email>').description('make this address a moderator').action(withContext(add));
-  moderator.command('remove <email>').description('take the flag away').action(withContext(remove));
+  moderator
+    .command('remove <email>')
+    .description('take the flag away')
+    .action(withContext(remove, { ifMissing: 'refuse' }));
 }

@@ -1,6 +1,7 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { CamelCasePlugin, Kysely } from 'kysely';
+import { OperatorError } from '../errors.js';
 import { createGate } from './gate.js';
 import { postgresEngine } from './postgres.js';
 import { sqliteEngine } from './sqlite.js';
@@ -9,16 +10,19 @@ const TRANSACTION_TRIES = 4;
 const WRITE_WAIT_MS = 5000;
 const SLOW_READ_WAIT_MS = 1000;
 
-export const sqliteFileIn = (folder) => path.join(folder, 'skincare.sqlite');
-
 /**
  * PostgreSQL when `DATABASE_URL` is set, otherwise a SQLite file in `DATA_DIR`. Beside its dialect, an engine has
  * `claim()` (whether this process is the database's only user), `forgetErased()` and `analyze(tables)`.
  */
-export function chooseEngine({ DATABASE_URL, DATA_DIR }, log, { isServing } = {}) {
+export function chooseEngine({ DATABASE_URL, DATA_DIR }, log, { isServing, ifMissing = 'create' } = {}) {
   if (DATABASE_URL) return postgresEngine(DATABASE_URL, { log, isServing });
-  mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
-  return sqliteEngine(sqliteFileIn(DATA_DIR), { isServing });
+  const file = path.join(DATA_DIR, 'skincare.sqlite');
+  if (ifMissing === 'create') mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  else if (!existsSync(file)) {
+    if (ifMissing === 'imagine') return sqliteEngine(':memory:');
+    throw new OperatorError(`There is no database at ${file}. Check DATA_DIR or DATABASE_URL.`);
+  }
+  return sqliteEngine(file, { isServing });
 }
 
 /**

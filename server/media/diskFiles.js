@@ -1,5 +1,6 @@
 import { mkdir, open, opendir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { isMissingFile } from './fileNames.js';
 import { writeWholeFile } from './wholeFile.js';
 
 /** Media files in one folder. `s3Files` has the same methods. */
@@ -16,14 +17,21 @@ export async function diskFiles(folder) {
       return (await open(pathOf(name))).createReadStream(range);
     },
 
+    has: (name) =>
+      stat(pathOf(name)).then(Boolean, (error) => (isMissingFile(error) ? false : Promise.reject(error))),
+
     remove: (name) => rm(pathOf(name), { force: true }),
 
-    async *list() {
+    /** Removes what a crash left half written before that time. */
+    async removeUnfinished(before) {
       for await (const { name } of await opendir(folder)) {
-        const details = await stat(pathOf(name)).catch(() => null);
-        if (details?.isFile())
-          yield { name, byteSize: details.size, modifiedAt: details.mtime.toISOString() };
+        const details = name.endsWith('.partial') && (await stat(pathOf(name)).catch(() => null));
+        if (details && details.mtime.toISOString() < before) await rm(pathOf(name), { force: true });
       }
+    },
+
+    async *list() {
+      for await (const entry of await opendir(folder)) if (entry.isFile()) yield { name: entry.name };
     },
   };
 }

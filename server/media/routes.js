@@ -6,7 +6,8 @@ import { uploadSchema } from '../../domain/media.js';
 import { Refusal, found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { uploadRouteSchema, withUpload } from '../http/upload.js';
-import { findMedia, isPhoto, storePhoto, thumbnailName } from './store.js';
+import { isPhoto, thumbnailName } from './fileNames.js';
+import { findMedia, storePhoto } from './store.js';
 
 const CONTENT_TYPES = { '.jpg': 'image/jpeg', '.mp4': 'video/mp4', '.webm': 'video/webm' };
 

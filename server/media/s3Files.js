@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { Client } from 'minio';
 import { OperatorError } from '../errors.js';
+import { isMissingFile } from './fileNames.js';
 
 const ANSWER_TIMEOUT_MS = 20_000;
 // The client holds one part of a video in memory.
@@ -58,12 +59,18 @@ export async function s3Files(settings) {
         ? client.getPartialObject(bucket, name, range.start, range.end - range.start + 1)
         : client.getObject(bucket, name),
 
+    has: (name) =>
+      client
+        .statObject(bucket, name)
+        .then(Boolean, (error) => (isMissingFile(error) ? false : Promise.reject(error))),
+
     remove: (name) => client.removeObject(bucket, name),
 
+    // An object appears whole or not at all.
+    async removeUnfinished() {},
+
     async *list() {
-      for await (const { name, size, lastModified } of client.listObjectsV2(bucket)) {
-        if (name) yield { name, byteSize: size, modifiedAt: lastModified.toISOString() };
-      }
+      for await (const { name } of client.listObjectsV2(bucket)) if (name) yield { name };
     },
   };
 }

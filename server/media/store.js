@@ -1,25 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MEDIA_PREFIX, mediaName } from '../../domain/media.js';
-import { inBatches } from '../db/batches.js';
 import { Refusal } from '../errors.js';
+import { fileNamesOf, thumbnailName } from './fileNames.js';
 import { decodePhoto } from './images.js';
-
-const NAMES_PER_QUERY = 500;
-
-export const isPhoto = (name) => name.endsWith('.jpg');
-export const thumbnailName = (name) => name.replace(/\.jpg$/, '.thumbnail.jpg');
-
-/** Every file that is kept for a media record. */
-export const fileNamesOf = (name) => (isPhoto(name) ? [name, thumbnailName(name)] : [name]);
-
-/** The media record that a file belongs to. */
-export const recordNameOf = (fileName) => fileName.replace(/\.thumbnail\.jpg$/, '.jpg');
-
-/** Whether this service could have given a file its name. */
-export const isMediaFileName = (name) => /^[\w-]{1,64}\.(thumbnail\.jpg|jpg|mp4|webm|partial)$/.test(name);
-
-/** Whether `files.read` failed because there is no such file. */
-export const isMissingFile = (error) => error.code === 'ENOENT' || error.code === 'NoSuchKey';
+import { claimOrShare } from './ownership.js';
 
 const namesOf = (urls) => urls.map(mediaName).filter(Boolean);
 
@@ -45,12 +29,14 @@ async function recordMedia({ db, now }, { name, ownerId, byteSize }) {
 export async function storePhoto(context, { bytes, ownerId = null, id = randomUUID() }) {
   const name = `${id}.jpg`;
   const { photo, thumbnail } = await decodePhoto(bytes, 'stored', ownerId === null ? 'operator' : 'upload');
+  await claimOrShare(context, name);
   await Promise.all([context.files.put(name, photo), context.files.put(thumbnailName(name), thumbnail)]);
   return recordMedia(context, { name, ownerId, byteSize: photo.length });
 }
 
 /** Stores an operator's video (`name` ends in .mp4 or .webm) and returns its address. */
 export async function storeVideo(context, { name, content, byteSize }) {
+  await claimOrShare(context, name);
   await context.files.put(name, content, byteSize);
   return recordMedia(context, { name, ownerId: null, byteSize });
 }
@@ -94,21 +80,4 @@ export async function releaseMedia(trx, urls) {
 /** Removes the files of media records whose deletion has been committed. */
 export async function removeFiles(files, names) {
   for (const name of names) await Promise.all(fileNamesOf(name).map((file) => files.remove(file)));
-}
-
-/** Removes those of these files that no media record accounts for, and returns how many. */
-export async function removeUnrecordedFiles({ db, files }, fileNames) {
-  let count = 0;
-  for (const batch of inBatches(fileNames, NAMES_PER_QUERY)) {
-    const records = await db
-      .selectFrom('media')
-      .select('name')
-      .where('name', 'in', batch.map(recordNameOf))
-      .execute();
-    const recorded = new Set(records.map(({ name }) => name));
-    const unrecorded = batch.filter((name) => !recorded.has(recordNameOf(name)));
-    for (const name of unrecorded) await files.remove(name);
-    count += unrecorded.length;
-  }
-  return count;
 }

@@ -13,12 +13,12 @@ const CHORES = {
   uploads: sweepUploads,
   erasedPages: ({ engine }) => engine.forgetErased(),
 };
-// Listing every file is slow, and a hosted bucket charges for it.
+// Finding stray files means reading every media record.
 const DAILY_CHORES = { ...CHORES, strayFiles: sweepStrayFiles };
 
 /** Removes what has expired. Any number of instances may do so at once, and one failed chore stops no other. */
-export async function sweep(context, { signal, listsFiles = true } = {}) {
-  for (const [chore, run] of Object.entries(listsFiles ? DAILY_CHORES : CHORES)) {
+export async function sweep(context, { signal, isDaily = true } = {}) {
+  for (const [chore, run] of Object.entries(isDaily ? DAILY_CHORES : CHORES)) {
     if (signal?.aborted) return;
     try {
       await run(context, signal);
@@ -39,7 +39,7 @@ export function startUpkeep(context, { intervalMs = INTERVAL_MS } = {}) {
     // Instances that start together then sweep at different moments.
     const firstPauseMs = ((1 + Math.random()) * intervalMs) / 20;
     for (let round = 0; await pause(round === 0 ? firstPauseMs : intervalMs); round += 1) {
-      await sweep(context, { signal, listsFiles: round % roundsPerDay === 0 });
+      await sweep(context, { signal, isDaily: round % roundsPerDay === 0 });
     }
   }
 

@@ -11,6 +11,7 @@ import { DAY_MS } from '../../domain/limits.js';
 import { startSeaweed } from '../../scripts/services/seaweed.js';
 import { backUp } from '../../server/backup/backUp.js';
 import { restore } from '../../server/backup/restore.js';
+import { claimMedia } from '../../server/media/ownership.js';
 import { storeVideo } from '../../server/media/store.js';
 import { sweep } from '../../server/upkeep/index.js';
 import { apiClient } from '../support/apiClient.js';
@@ -115,6 +116,7 @@ test('two instances on one database and one bucket', async (t) => {
 
   await t.test('sweeps on both, a deletion and a sign-out leave only what is in use', async () => {
     await succeeding(neighbour.upload(await testPhoto()));
+    await claimMedia(context.db, { names: ['stray.jpg'], now: context.now() });
     await context.files.put('stray.jpg', Buffer.from('x'));
     await succeeding(shopper.delete('/me'));
     await succeeding(neighbour.post('/auth/sign-out'));

@@ -8,8 +8,11 @@ import { bufferEntry, jsonEntry, packArchive } from '../../server/backup/archive
 import { backUp } from '../../server/backup/backUp.js';
 import { restore } from '../../server/backup/restore.js';
 import { insertRows } from '../../server/db/batches.js';
-import { MIGRATION_NAMES } from '../../server/db/migrate.js';
-import { removeFiles, storePhoto, storeVideo } from '../../server/media/store.js';
+import { countRows } from '../../server/db/count.js';
+import { MIGRATION_NAMES, migrate } from '../../server/db/migrate.js';
+import { removeOwnFiles } from '../../server/media/ownership.js';
+import { deleteAccount } from '../../server/profile/deletion.js';
+import { storePhoto, storeVideo } from '../../server/media/store.js';
 import { mediaName } from '../../domain/media.js';
 import { runCli } from '../support/cli.js';
 import { gatherPeople, runFlows } from '../support/flows.js';
@@ -78,7 +81,7 @@ test('a backup is of one moment, though rows and files come and go while it runs
   let expected;
   const drop = async (name) => {
     await server.db.deleteFrom('media').where('name', '=', name).execute();
-    await removeFiles(server.files, [name]);
+    await removeOwnFiles(server, [name]);
   };
   // Each step runs as the backup turns to its next photo: before its snapshot, inside it, and inside the next.
   // The new names sort before the first, so no pass meets a photo that was added during it.
@@ -117,6 +120,9 @@ test('a backup that fails leaves the earlier one as it was, and a lost file is r
   assert.equal((await stat(file)).mode & 0o777, 0o600);
 
   await context.files.remove(photo);
+  await assert.rejects(backUp(context, { file, overwrite: true }), /Most of the media/);
+  assert.deepEqual(await readFile(file), earlier);
+  await addPhoto(context);
   assert.deepEqual((await backUp(context, { file, overwrite: true })).missing, [photo]);
 });
 
@@ -165,6 +171,39 @@ test('a backup from an earlier release is brought up to date', async (t) => {
   const { tables, files } = await dumpInstallation(context);
   assert.match(tables.users[0], /"Ana"/);
   assert.deepEqual({ tables: { ...tables, users: [] }, files }, fresh);
+});
+
+test("a backup leaves an earlier release's database as it is, and restores whole", async (t) => {
+  const { folder, environment, open } = await installationFor(t);
+  const earlier = await open({ migrates: false });
+  await migrate(earlier, '013-reports');
+  await earlier.db
+    .insertInto('users')
+    .values({ id: 'u', displayName: 'Ana', createdAt: CREATED_AT })
+    .execute();
+  const file = path.join(folder, 'backup.tar.gz');
+  assert.equal((await runCli(['backup', file], environment)).stderr, '');
+  assert.equal(await countRows(earlier.db, earlier.db.selectFrom('kysely_migration')), 13);
+
+  const target = await (await installationFor(t)).open();
+  await restore(target, { file });
+  assert.match((await dumpInstallation(target)).tables.users[0], /"Ana"/);
+});
+
+test('an account that was deleted after the backup stays deleted, with its photos', async (t) => {
+  const { context, file } = await smallInstallation(t);
+  const seed = seeder(context);
+  const [{ user }] = [
+    await seed.session({ email: 'gone@example.com' }),
+    await seed.session({ email: 'stays@example.com' }),
+  ];
+  await storePhoto(context, { bytes: await testPhoto(), ownerId: user.id });
+  await backUp(context, { file });
+  await deleteAccount(context, { userId: user.id, deleteReviews: false });
+
+  assert.equal((await restore(context, { file, overwrite: true })).deletedAgain, 1);
+  const { tables, files } = await dumpInstallation(context);
+  assert.deepEqual([tables.identities.join().match(/\w+(?=@)/g), Object.keys(files).length], [['stays'], 2]);
 });
 
 test('the restore command waits for the server to stop, and for leave to replace data', async (t) => {

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFile, readdir, utimes } from 'node:fs/promises';
+import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/limits.js';
 import { insertRows } from '../../server/db/batches.js';
 import { countRows } from '../../server/db/count.js';
+import { storeVideo } from '../../server/media/store.js';
 import { deleteAccount } from '../../server/profile/deletion.js';
 import { startUpkeep, sweep } from '../../server/upkeep/index.js';
 import { installationFor } from '../support/installation.js';
@@ -69,20 +70,19 @@ test('an upload that is attached during a sweep is kept whole or refused', async
   }
 });
 
-test('files with no record go after a day, unless they are older than the database or not ours', async (t) => {
+test('what a crash left goes after a day, and no file that this database did not store ever does', async (t) => {
   const { context, advanceClock } = await standInFor(t);
-  const mediaFile = (name) => path.join(context.settings.DATA_DIR, 'media', name);
-  const later = new Date(Date.now() + 1000);
-  for (const name of ['a.jpg', 'a.thumbnail.jpg', 'b.partial', 'notes.txt', 'earlier.jpg']) {
-    await context.files.put(name, Buffer.from('x'));
-    await utimes(mediaFile(name), later, name === 'earlier.jpg' ? new Date(0) : later);
-  }
+  const crashing = { ...context.files, put: (...parts) => context.files.put(...parts).then(assert.fail) };
+  await assert.rejects(
+    storeVideo({ ...context, files: crashing }, { name: 'a.mp4', content: 'x', byteSize: 1 }),
+  );
+  for (const name of ['b.partial', 'notes.txt', 'theirs.jpg']) await context.files.put(name, 'x');
 
   await sweep(context);
-  assert.equal((await fileNames(context)).length, 5);
+  assert.equal((await fileNames(context)).length, 4);
   advanceClock(2 * DAY_MS);
   await sweep(context);
-  assert.deepEqual(await fileNames(context), ['earlier.jpg', 'notes.txt']);
+  assert.deepEqual(await fileNames(context), ['notes.txt', 'theirs.jpg']);
 });
 
 test("after the next sweep, SQLite's files hold nothing of a deleted account", async (t) => {

@@ -33,8 +33,10 @@ export async function dumpInstallation({ db, files }) {
   const dump = { tables: {}, files: {} };
   for (const { name } of await db.introspection.getTables()) {
     const rows = await db.withoutPlugins().selectFrom(name).selectAll().execute();
-    // A restore gives the catalog a new id on purpose.
-    dump.tables[name] = rows.map(({ catalog_id: catalogId, ...row }) => JSON.stringify(row)).sort();
+    // A restore gives the catalog a new id on purpose, and claims the media afresh.
+    dump.tables[name] = rows
+      .map(({ catalog_id: catalogId, claimed_at: claimedAt, ...row }) => JSON.stringify(row))
+      .sort();
   }
   for await (const { name } of files.list())
     dump.files[name] = hash('sha256', await buffer(await files.read(name)));

@@ -70,8 +70,10 @@ export async function prepareValidInput(context, origin) {
 
   async function openRequest(person, path, method) {
     const fields = { barcode: newBarcode(), name: 'Cream', brand: 'Fernleaf', categoryId: 'serums' };
+    // Nobody may decide their own request.
+    const sender = path.startsWith('/staff') ? await newPerson() : person;
     const request = await succeeding(
-      person.post('/requests', { ...fields, photoUrls: [await upload(person)] }),
+      sender.post('/requests', { ...fields, photoUrls: [await upload(sender)] }),
     );
     if (method !== 'PATCH') return request;
     await succeeding(
