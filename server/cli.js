@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addBackupCommands } from './commands/backup.js';
+import { addCheckCommand } from './commands/check.js';
 import { addConfigCommands } from './commands/config.js';
 import { addModeratorCommands } from './commands/moderator.js';
 import { addSampleCommands } from './commands/sample.js';
@@ -15,6 +16,7 @@ addSampleCommands(program);
 addModeratorCommands(program);
 addConfigCommands(program);
 addBackupCommands(program);
+addCheckCommand(program);
 
 try {
   await program.parseAsync();
