@@ -3,6 +3,7 @@ import parseRange from 'range-parser';
 import { z } from 'zod';
 import { MINUTE_MS } from '../../domain/limits.js';
 import { uploadSchema } from '../../domain/media.js';
+import { findPerson, refuseIfSuspended } from '../accounts/people.js';
 import { Refusal, found } from '../errors.js';
 import { PUBLIC } from '../http/access.js';
 import { uploadRouteSchema, withUpload } from '../http/upload.js';
@@ -32,6 +33,7 @@ export function mediaRoutes(app, context) {
     '/media',
     {
       config: { rateLimit: { max: 60, timeWindow: MINUTE_MS } },
+      preHandler: async ({ user }) => refuseIfSuspended(await findPerson(context.db, user.id)),
       schema: { summary: 'Upload a photo', ...uploadRouteSchema, response: { 200: uploadSchema } },
     },
     withUpload(async (bytes, { user }) => ({ url: await storePhoto(context, { bytes, ownerId: user.id }) })),

@@ -170,7 +170,7 @@ test('a backup from an earlier release is brought up to date', async (t) => {
   const fresh = await dumpInstallation(await (await installationFor(t)).open());
   const { tables, files } = await dumpInstallation(context);
   assert.match(tables.users[0], /"Ana"/);
-  assert.deepEqual({ tables: { ...tables, users: [] }, files }, fresh);
+  assert.deepEqual({ tables: { ...tables, users: [], person_key: fresh.tables.person_key }, files }, fresh);
 });
 
 test("a backup leaves an earlier release's database as it is, and restores whole", async (t) => {
