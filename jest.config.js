@@ -2,7 +2,7 @@ import android from 'jest-expo/android/jest-preset.js';
 import ios from 'jest-expo/ios/jest-preset.js';
 
 // These ship only as ES modules, so Babel has to see them.
-const UNTRANSPILED = 'marked|@noble|standard-navigation';
+const UNTRANSPILED = 'marked|entities|p-limit|yocto-queue|@noble|standard-navigation';
 
 const project = ({ watchPlugins, snapshotResolver, ...preset }, displayName) => ({
   ...preset,
