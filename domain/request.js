@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { barcodeKeys } from './barcode.js';
 import { barcodeText, symbology, text, timestamp, version } from './fields.js';
 import { uploadUrl } from './media.js';
-import { productFields } from './product.js';
+import { productFields, requiredBrand } from './product.js';
 
 export const REQUEST_PHOTO_LIMIT = 4;
 export const NOTE_LIMIT = 1000;
@@ -56,7 +56,7 @@ export const submissionFields = {
   barcode: barcodeText,
   symbology: symbology.nullish(),
   name: productFields.name,
-  brand: productFields.brand,
+  brand: requiredBrand,
   categoryId: productFields.categoryId,
 };
 
@@ -99,6 +99,10 @@ export const eventSchema = z.object({
 
 export const requestDetailSchema = requestSchema.extend({
   events: z.array(eventSchema),
+  canFinish: z
+    .boolean()
+    .default(false)
+    .describe('It needs information, but its product is verified already.'),
   queue: z
     .object({
       place: z.number().nullable().describe(`From 1, in barcodes. Null past ${PLACE_LIMIT}.`),

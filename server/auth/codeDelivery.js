@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { MINUTE_MS } from '../../domain/limits.js';
 import { CODE_LIFETIME_MS } from '../../domain/signIn.js';
-import { printsCodes } from './methods.js';
+import { printsCodes } from '../config/signInMethods.js';
 import { OUTSIDE_TIMEOUT_MS, callOutside } from './outsideCalls.js';
 
 const MESSAGES = createRequire(import.meta.url)('../../i18n/messages/auth.json').delivery;

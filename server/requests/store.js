@@ -2,6 +2,7 @@ import { isOpen, keysOfRequest } from '../../domain/request.js';
 import { countRows } from '../db/count.js';
 import { newId } from '../db/ids.js';
 import { paginate } from '../http/paging.js';
+import { queueNews } from '../mail/store.js';
 
 const STAFF_EVENTS = ['needs_info', 'product_listed', 'approved', 'rejected'];
 const EVENTS_WITH_PRODUCT = ['product_listed', 'approved'];
@@ -126,9 +127,11 @@ export async function insertRequest(trx, { fields, now }) {
 
 /**
  * Changes a request's `fields` and appends `event` to its timeline, so that neither happens without the other.
- * The version follows the status: a note alone does not make a shopper's unsent reply stale.
+ * What staff do is unread news for the sender, and is emailed to them unless `mail` is false. The version rises with
+ * the status and with a correction, so a note alone does not make the sender's unsent reply stale.
  */
-export async function changeRequest(trx, { request, fields, event, now }) {
+export async function changeRequest(trx, { request, fields, event, now, mail = true }) {
+  const isNews = STAFF_EVENTS.includes(event.type);
   const status = fields.status ?? request.status;
   const staysOpen = isOpen({ status });
   const eventCount = request.eventCount + 1;
@@ -138,9 +141,9 @@ export async function changeRequest(trx, { request, fields, event, now }) {
       ...fields,
       photoUrls: fields.photoUrls && JSON.stringify(fields.photoUrls),
       isOpen: Number(staysOpen),
-      version: request.version + Number(status !== request.status),
+      version: request.version + Number(status !== request.status || event.type === 'corrected'),
       eventCount,
-      unreadEvent: STAFF_EVENTS.includes(event.type) ? eventCount : null,
+      unreadEvent: isNews ? eventCount : null,
       updatedAt: now,
       decidedAt: staysOpen ? null : now,
     })
@@ -150,5 +153,9 @@ export async function changeRequest(trx, { request, fields, event, now }) {
   await trx.deleteFrom('openRequestKeys').where('requestId', '=', request.id).execute();
   if (staysOpen) await claimKeys(trx, row);
   await appendEvent(trx, row, event);
+  if (isNews && mail) {
+    const news = { kind: event.type, about: row.name, note: event.note, path: `/requests/${row.id}` };
+    await queueNews(trx, { userId: row.userId, ...news, now });
+  }
   return presentRequest(row);
 }
