@@ -16,6 +16,10 @@ function describe(entry, isOnline) {
       message: t('common.pending.confirmMessage'),
     };
   }
+  if (entry.state === 'held') {
+    const message = t('common.pending.heldMessage');
+    return { tone: 'waiting', icon: 'create-outline', title: t('common.pending.held'), message };
+  }
   if (entry.state === 'sending') {
     const { uploaded = 0, photoCount } = entry;
     const message = photoCount > 0 && t('common.pending.photos', { uploaded, count: photoCount });
@@ -39,7 +43,7 @@ export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
   const canRetry = entry.state !== 'waiting' || (isOnline && entry.error);
   const actions = [
     canRetry && {
-      title: t(entry.state === 'stale' ? 'common.pending.send' : 'common.retry'),
+      title: t(['stale', 'held'].includes(entry.state) ? 'common.pending.send' : 'common.retry'),
       onPress: () => retryWrite(entry.id),
     },
     onEdit && { title: t('common.edit'), onPress: onEdit },
@@ -57,7 +61,7 @@ export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
         visible={isAsking}
         destructive
         title={t('common.pending.discardTitle')}
-        message={t('common.pending.discardMessage')}
+        message={t(entry.mayHaveArrived ? 'common.pending.discardUnsure' : 'common.pending.discardMessage')}
         confirmTitle={t('common.discard')}
         onConfirm={discard}
         onClose={() => setIsAsking(false)}

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
+import { hasUnfinishedEdit } from '../services/drafts';
 import { getOutbox, onWriteDone } from '../services/outbox';
 import { useOutboxStore } from '../stores/outbox';
 import { useSession } from './useSession';
@@ -28,6 +29,18 @@ export async function queueWrite(command, payload, options) {
 
 export const retryWrite = (id) => getOutbox().retry(id);
 export const discardWrite = (id) => getOutbox().discard(id);
+
+/**
+ * Keeps a queued write from going out while its edit form is open, and afterwards for as long as that form has a
+ * draft. The draft's name must end with `/${id}`.
+ */
+export function useHoldWrite(id) {
+  useEffect(() => {
+    if (!id) return undefined;
+    getOutbox().hold(id, true);
+    return () => getOutbox().hold(id, hasUnfinishedEdit(id));
+  }, [id]);
+}
 
 /** The signed-in user's queued writes whose command begins with `prefix`, oldest first. */
 export function usePendingWrites(prefix = '') {

@@ -39,7 +39,7 @@ function useThread({ id, folder, replyCommand, ...read }) {
   return {
     query,
     unsent: notYetIn(query.data?.messages, useTicketWrites(replyCommand, id)),
-    sendReply: (body) => queueWrite(replyCommand, { ticketId: id, body }),
+    sendReply: (body, queue) => queue(replyCommand, { ticketId: id, body }),
   };
 }
 

@@ -1,26 +1,23 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MESSAGE_LIMIT, newMessageSchema } from '../../domain/ticket';
-import { useSchemaForm } from '../../hooks/useForms';
+import { useDraftForm } from '../../hooks/useForms';
 import { describeError, t } from '../../i18n';
 import { sizes, space } from '../../utils/theme';
 import FormField from '../FormField';
 import IconButton from '../IconButton';
-import UnsavedGuard from '../UnsavedGuard';
 
 const COUNTER_FROM = MESSAGE_LIMIT * 0.9;
 
 /** `onSend(body)` resolves once the reply is safely queued; until then the text stays here. */
-export default function ReplyBox({ onSend }) {
-  const { control, handleSubmit, reset, setError, formState } = useSchemaForm(newMessageSchema, {
-    defaultValues: { body: '' },
-  });
+export default function ReplyBox({ onSend, draftName }) {
+  const form = useDraftForm(newMessageSchema, { name: draftName, start: { body: '' }, emptiesOnQueue: true });
+  const { control, handleSubmit, setError, formState } = form;
   const typed = useWatch({ control, name: 'body' }).trim();
 
   const send = handleSubmit(async ({ body }) => {
     try {
-      await onSend(body);
-      reset();
+      await onSend(body, form.queue);
     } catch (error) {
       setError('body', { message: describeError(error) });
     }
@@ -49,7 +46,6 @@ export default function ReplyBox({ onSend }) {
         busy={formState.isSubmitting}
         onPress={send}
       />
-      <UnsavedGuard when={typed !== ''} />
     </View>
   );
 }

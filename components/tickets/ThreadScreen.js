@@ -52,7 +52,11 @@ export default function ThreadScreen({
         ref: scroller,
         onContentSizeChange: () => scroller.current?.scrollToEnd({ animated: false }),
       }}
-      footer={query.data && !isGone && canReply && <ReplyBox onSend={sendReply} />}
+      footer={
+        query.data &&
+        !isGone &&
+        canReply && <ReplyBox onSend={sendReply} draftName={`ticket/${query.data.id}`} />
+      }
     >
       <QueryView
         query={query}

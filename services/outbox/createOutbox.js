@@ -1,4 +1,4 @@
-import { createShelf } from './createShelf.js';
+import { createEntryList } from './createEntryList.js';
 import { deliver } from './deliver.js';
 import { backoffMs, findSuperseded, frontOfEachSubject, presentEntry, stateOf } from './entries.js';
 
@@ -9,12 +9,14 @@ const SENDS_AT_ONCE = 6;
  * session, and leave only when the server has answered for them or the user discards them.
  *
  * `records` ({ loadAll, save, remove }) and `photos` ({ form, remove }) are the device's storage; `clock`
- * ({ now, after }) is its time; `refresh(resources)` reloads what a write changed.
+ * ({ now, after }) is its time; `refresh(resources)` reloads what a write changed. An entry for which
+ * `hasUnfinishedEdit(id)` holds at start-up is held, as by `hold`.
  */
 export function createOutbox({
   commands,
   records,
   photos,
+  hasUnfinishedEdit = () => false,
   callApi,
   getSession,
   refresh,
@@ -25,14 +27,14 @@ export function createOutbox({
   onDone,
   onError,
 }) {
-  const shelf = createShelf({ commands, records, photos, onChange: publish });
+  const list = createEntryList({ commands, records, photos, hasUnfinishedEdit, onChange: publish });
   const nowText = () => new Date(clock.now()).toISOString();
   const outcomeListeners = new Map();
   let cancelTimer = () => {};
   let isStopped = false;
 
   function publish() {
-    if (!isStopped) onChange(shelf.all().map((entry) => presentEntry(entry, clock.now())));
+    if (list.isLoaded() && !isStopped) onChange(list.all().map((entry) => presentEntry(entry, clock.now())));
   }
 
   function announce(entry, outcome) {
@@ -44,39 +46,41 @@ export function createOutbox({
 
   async function attempt(entry, token) {
     const command = commands[entry.record.command];
-    const update = (changes) => shelf.update(entry, changes);
+    const update = (changes) => list.update(entry, changes);
     const outcome = await deliver({ entry, command, token, callApi, photos, update });
 
     if (outcome.status === 'failed') await update({ refusal: outcome.error });
     if (outcome.status === 'sent' || outcome.status === 'settled') {
-      await shelf.erase(entry);
+      await list.erase(entry);
       Object.assign(entry, { isSent: true, reply: outcome.reply });
     }
     return outcome;
   }
 
   async function send(entry, token) {
-    Object.assign(entry, { isSending: true, mayHaveArrived: true, tries: entry.tries + 1 });
+    Object.assign(entry, { isSending: true, tries: entry.tries + 1 });
     const outcome = await attempt(entry, token).catch((error) => {
       onError(error);
       return { status: 'waiting' };
     });
     const setback = outcome.status === 'waiting' ? outcome.error : null;
-    Object.assign(entry, { isSending: false, setback, dueAt: clock.now() + backoffMs(entry.tries, random) });
+    const notBefore = outcome.retryAfterMs ? clock.now() + outcome.retryAfterMs : 0;
+    const dueAt = Math.max(notBefore, clock.now()) + backoffMs(entry.tries, random);
+    Object.assign(entry, { isSending: false, setback, notBefore, dueAt });
     announce(entry, outcome);
     sendDue();
     if (outcome.status === 'waiting' || isStopped) return;
 
     // A sent entry stays listed until the screens hold the server's version, so nothing flickers back.
     await refresh(commands[entry.record.command].affects ?? []);
-    if (entry.isSent) await shelf.remove((other) => other === entry);
+    if (entry.isSent) await list.remove((other) => other === entry);
   }
 
-  // Screens show only the latest desired state, so these would block it with nothing for the user to press.
+  // Screens show only a subject's newest entry, so nobody could clear an older one that is stuck in front of it.
   function dropSuperseded() {
-    const superseded = findSuperseded(shelf.all(), commands, clock.now());
+    const superseded = findSuperseded(list.all(), commands, clock.now());
     if (superseded.length > 0)
-      shelf
+      list
         .remove((entry) => superseded.includes(entry))
         .then(sendDue)
         .catch(onError);
@@ -88,10 +92,10 @@ export function createOutbox({
     dropSuperseded();
     const { token, user } = getSession();
     const now = clock.now();
-    const waiting = frontOfEachSubject(shelf.all(), user?.id).filter(
+    const waiting = frontOfEachSubject(list.all(), user?.id).filter(
       (entry) => stateOf(entry, now) === 'waiting',
     );
-    const freeSlots = SENDS_AT_ONCE - shelf.all().filter((entry) => entry.isSending).length;
+    const freeSlots = SENDS_AT_ONCE - list.all().filter((entry) => entry.isSending).length;
     const [due, later] = [
       waiting.filter(({ dueAt = 0 }) => dueAt <= now),
       waiting.filter(({ dueAt }) => dueAt > now),
@@ -103,9 +107,9 @@ export function createOutbox({
     publish();
   }
 
-  /** Tries everything that waits right now: for a reconnect, a return to the app or a sign-in. */
+  /** Skips the backoff after a reconnect, a return to the app or a sign-in. The server's Retry-After still holds. */
   function wake() {
-    for (const entry of shelf.all()) entry.dueAt = 0;
+    for (const entry of list.all()) entry.dueAt = entry.notBefore;
     sendDue();
   }
 
@@ -124,7 +128,7 @@ export function createOutbox({
       record.subject === subject &&
       (record.refusal || !mayHaveArrived) &&
       !isSending;
-    const entry = await shelf.add(
+    const entry = await list.add(
       {
         id,
         ownerId,
@@ -142,22 +146,33 @@ export function createOutbox({
     return { entry: presentEntry(entry, clock.now()), outcome };
   }
 
-  /** Sends a waiting or failed entry again now, or confirms a stale one. */
-  async function retry(id) {
-    const entry = shelf.all().find(({ record }) => record.id === id);
+  const find = (id) => list.all().find(({ record }) => record.id === id);
+
+  /** Keeps an entry back while the user edits it, or lets it go again. */
+  function hold(id, isHeld) {
+    const entry = find(id);
     if (!entry) return;
-    await shelf.update(entry, { refusal: null, confirmedAt: nowText() });
-    Object.assign(entry, { dueAt: 0, tries: 0 });
+    entry.isHeld = isHeld;
+    sendDue();
+  }
+
+  /** Sends a waiting, held or failed entry now, or confirms a stale one. */
+  async function retry(id) {
+    const entry = find(id);
+    if (!entry) return;
+    await list.update(entry, { refusal: null, confirmedAt: nowText() });
+    Object.assign(entry, { dueAt: 0, tries: 0, isHeld: false });
     sendDue();
   }
 
   return {
-    loaded: shelf.loaded.then(sendDue),
+    loaded: list.loaded.then(sendDue),
     enqueue,
+    hold,
     retry,
     wake,
-    discard: (id) => shelf.remove(({ record }) => record.id === id).then(sendDue),
-    forget: (ownerId) => shelf.remove(({ record }) => record.ownerId === ownerId),
+    discard: (id) => list.remove(({ record }) => record.id === id).then(sendDue),
+    forget: (ownerId) => list.remove(({ record }) => record.ownerId === ownerId),
     stop() {
       isStopped = true;
       cancelTimer();

@@ -13,7 +13,7 @@ async function uploadPhotos({ entry, token, callApi, photos, update }) {
   }
 }
 
-// False when none of them came from this device, as with the photos of an earlier request.
+// Returns whether this device has any of the missing photos to upload again.
 async function forgetUploads(entry, missingUrls, update) {
   const uploads = Object.entries(entry.record.uploads);
   const kept = uploads.filter(([, url]) => !missingUrls.includes(url));
@@ -21,7 +21,7 @@ async function forgetUploads(entry, missingUrls, update) {
   return kept.length < uploads.length;
 }
 
-function verdictOn(error, command) {
+function statusAfter(error, command) {
   if (!(error instanceof ApiError) || isTransient(error)) return 'waiting';
   if (error.code === 'unauthorized') return 'waiting';
   return command.settledBy?.includes(error.code) ? 'settled' : 'failed';
@@ -34,19 +34,21 @@ function verdictOn(error, command) {
 export async function deliver({ entry, command, token, callApi, photos, update }) {
   try {
     await uploadPhotos({ entry, token, callApi, photos, update });
-    if (entry.isRemoved) return { status: 'waiting' };
+    if (entry.isRemoved || entry.isHeld) return { status: 'waiting' };
 
     const { id, payload, uploads } = entry.record;
     const photoUrls = entry.photoNames.map((name) => uploads[name]);
-    const { path, ...request } = command.request(payload, photoUrls);
+    const { path, ...request } = command.request(payload, photoUrls, id);
+    entry.mayHaveArrived = true;
     return { status: 'sent', reply: await callApi(path, { ...request, token, idempotencyKey: id }) };
   } catch (error) {
-    const { code = 'storage_failed', message, details } = error;
+    const { code = 'storage_failed', message, details, retryAfterMs } = error;
     const canUploadAgain =
       code === 'upload_missing' && (await forgetUploads(entry, details.missingUrls, update));
     return {
-      status: canUploadAgain ? 'waiting' : verdictOn(error, command),
+      status: canUploadAgain ? 'waiting' : statusAfter(error, command),
       error: { code, message, details },
+      retryAfterMs,
     };
   }
 }

@@ -23,11 +23,15 @@ export function backoffMs(tries, random) {
   return Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS) * (0.5 + random() / 2);
 }
 
-/** 'sent', 'sending', 'failed' (refused, until edited or discarded), 'stale' (until confirmed) or 'waiting'. */
-export function stateOf({ record, isSending, isSent }, nowMs) {
+/**
+ * 'sent', 'sending', 'failed' (refused, until edited or discarded), 'held' (being edited), 'stale' (until
+ * confirmed) or 'waiting'.
+ */
+export function stateOf({ record, isSending, isSent, isHeld }, nowMs) {
   if (isSent) return 'sent';
   if (isSending) return 'sending';
   if (record.refusal) return 'failed';
+  if (isHeld) return 'held';
   return nowMs - Date.parse(record.confirmedAt) > WRITE_STALE_MS ? 'stale' : 'waiting';
 }
 
@@ -68,6 +72,7 @@ export function presentEntry(entry, nowMs) {
     createdAt,
     state: stateOf(entry, nowMs),
     error: refusal ?? entry.setback ?? null,
+    mayHaveArrived: Boolean(entry.mayHaveArrived) && !refusal,
     uploaded: Object.keys(uploads).length,
     photoCount: entry.photoNames.length,
     reply: entry.reply,

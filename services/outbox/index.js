@@ -3,10 +3,18 @@ import { useSessionStore } from '../../stores/session';
 import { createLogger } from '../../utils/logger';
 import { callApi } from '../api';
 import { onWake } from '../connection';
+import {
+  hasUnfinishedEdit,
+  loadDrafts,
+  removeDraftsOf,
+  removeFinishedDrafts,
+  removeUnfinishedEdit,
+  returnDraft,
+} from '../drafts';
 import { newId } from '../ids';
 import { photoForm, removePhoto } from '../photos/kept';
 import { refreshResources } from '../queries';
-import { ownerKey, readStored, removeStoredWhere, storedKeys, writeStored } from '../storage';
+import { ownerKey, readStored, removeStored, storedKeys, writeStored } from '../storage';
 import { commands } from './commands';
 import { createOutbox } from './createOutbox';
 import { recordSchema } from './entries';
@@ -19,12 +27,12 @@ const keyOf = ({ ownerId, id }) => ownerKey(ownerId, `outbox/${id}`);
 
 const records = {
   async loadAll() {
+    await loadDrafts();
     const keys = (await storedKeys()).filter((key) => key.split('/')[2] === 'outbox');
     return (await Promise.all(keys.map((key) => readStored(key, recordSchema)))).filter(Boolean);
   },
   save: (record) => writeStored(keyOf(record), record),
-  // The key of a draft that edits an entry also ends with its id, and nothing can open that draft afterwards.
-  remove: ({ id }) => removeStoredWhere((key) => key.endsWith(`/${id}`)),
+  remove: (record) => Promise.all([removeStored(keyOf(record)), removeUnfinishedEdit(record.id)]),
 };
 
 const clock = {
@@ -45,20 +53,31 @@ export function onWriteDone(listener) {
 
 /** Starts the outbox on this device's storage. Returns a function that stops it. */
 export function startOutbox() {
-  outbox = createOutbox({
+  const started = createOutbox({
     commands,
     records,
     photos: { form: photoForm, remove: removePhoto },
+    hasUnfinishedEdit,
     callApi,
     getSession: useSessionStore.getState,
     refresh: refreshResources,
     clock,
     random: Math.random,
     newId,
-    onChange: (entries) => useOutboxStore.setState({ entries }),
-    onDone: (ending) => doneListeners.forEach((listener) => listener(ending)),
+    onChange(entries) {
+      useOutboxStore.setState({ entries });
+      removeFinishedDrafts(entries);
+    },
+    onDone(ending) {
+      if (ending.status === 'settled') returnDraft(ending.entry.id);
+      for (const listener of doneListeners) listener(ending);
+    },
     onError: (error) => log.error('A queued write hit a device error', error),
   });
+  outbox = {
+    ...started,
+    forget: (ownerId) => Promise.all([started.forget(ownerId), removeDraftsOf(ownerId)]),
+  };
   const { wake, stop } = outbox;
   const stops = [
     stop,

@@ -72,3 +72,27 @@ test('a moderator replies, and cannot close over a message that they have not se
   await screen.findByText('This ticket is closed. Only the shopper can reopen it.');
   expect(screen.queryByLabelText('Reply')).toBeNull();
 });
+
+test('a half-typed reply outlasts a restart, and comes back when it is refused', async () => {
+  const shopper = await standIn.signIn();
+  const { id } = (await shopper.post('/tickets', FORM)).body;
+  await openApp(`/tickets/${id}`, { as: shopper });
+  await type('Reply', 'Half a thou');
+  await restartApp(`/tickets/${id}`);
+  await screen.findByDisplayValue('Half a thou');
+
+  await setOnline(false);
+  await reply('Half a thought');
+  await screen.findByText('Waiting to send');
+  await waitFor(() => expect(screen.getByLabelText('Reply')).toHaveDisplayValue(''));
+  standIn.faults.add({ kind: 'refuse', code: 'ticket_full', method: 'POST', times: 1 });
+  await setOnline(true);
+  await screen.findByDisplayValue('Half a thought');
+
+  await reply('A whole thought');
+  await waitFor(async () => expect((await shopper.get(`/tickets/${id}`)).body.messages).toHaveLength(2));
+  await restartApp(`/tickets/${id}`);
+  await screen.findByText('A whole thought');
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
+  expect(screen.queryByText('Not sent')).toBeNull();
+});

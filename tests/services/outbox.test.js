@@ -71,6 +71,38 @@ test('transient failures back off, keep one key, and are never dropped', async (
   assert.deepEqual(states(), [['patient', 'waiting']]);
 });
 
+test("a retry waits out the server's Retry-After, through a reconnect too", async () => {
+  const { phone, server, reply } = setUp();
+  server.refuse = () => ({ code: 'busy', status: 503, retryAfterMs: 2 * MINUTE_MS });
+  await reply('t', 'patient');
+  await phone.settle();
+
+  server.refuse = () => null;
+  phone.pass(2 * MINUTE_MS - 1);
+  phone.outbox.wake();
+  await phone.settle();
+  assert.equal(server.calls.length, 1);
+  phone.pass(1);
+  await phone.settle();
+  assert.deepEqual([server.calls.length, phone.entries], [2, []]);
+});
+
+test('a write that is being edited stays back until it is let go', async () => {
+  const { phone, server, reply, states } = setUp();
+  server.refuse = () => OFFLINE;
+  const { entry } = await reply('t', 'typo');
+  await phone.settle();
+
+  server.refuse = () => null;
+  phone.outbox.hold(entry.id, true);
+  phone.outbox.wake();
+  await phone.settle();
+  assert.deepEqual(states(), [['typo', 'held']]);
+  phone.outbox.hold(entry.id, false);
+  await phone.settle();
+  assert.deepEqual(states(), []);
+});
+
 test('a refused write keeps its text across a restart, and blocks only its own subject', async () => {
   const { phone, server, reply, states } = setUp();
   server.refuse = ({ body }) => body.body === 'refused' && { code: 'ticket_full', status: 409 };

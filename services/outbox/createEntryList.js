@@ -1,11 +1,12 @@
-import { createTurns } from '../turns.js';
+import pLimit from 'p-limit';
 
 /**
- * The outbox's entries, in order, each backed by one record on the device. Changes take turns and start
- * only after loading, and each reaches the disk before the list shows it.
+ * The outbox's entries, in order, each backed by one record on the device. Changes run one at a time, after
+ * loading, and each reaches the disk before the list shows it.
  */
-export function createShelf({ commands, records, photos, onChange }) {
+export function createEntryList({ commands, records, photos, hasUnfinishedEdit, onChange }) {
   let entries = [];
+  let isLoaded = false;
 
   // The subject is worked out afresh, so that a later release can group its commands differently.
   function toEntry(record) {
@@ -20,18 +21,22 @@ export function createShelf({ commands, records, photos, onChange }) {
   // A record whose command or payload this release cannot read is left on the device for one that can.
   function restore(record) {
     try {
-      return [{ ...toEntry(record), mayHaveArrived: true }];
+      const entry = toEntry(record);
+      // The write itself is tried only once all of its photos are up.
+      const mayHaveArrived = !record.refusal && entry.photoNames.every((name) => record.uploads[name]);
+      return [{ ...entry, mayHaveArrived, isHeld: hasUnfinishedEdit(record.id) }];
     } catch {
       return [];
     }
   }
 
-  const takeTurn = createTurns();
-  const inTurn = (change) => takeTurn(() => change().finally(onChange));
+  const oneAtATime = pLimit(1);
+  const inTurn = (change) => oneAtATime(() => change().finally(onChange));
 
   const loaded = inTurn(async () => {
     const stored = await records.loadAll();
     entries = stored.sort((a, b) => a.position - b.position).flatMap(restore);
+    isLoaded = true;
   });
 
   async function erase(entry) {
@@ -41,22 +46,19 @@ export function createShelf({ commands, records, photos, onChange }) {
     await Promise.all(entry.photoNames.filter((name) => !inUse.includes(name)).map(photos.remove));
   }
 
-  function hide(entry) {
-    entries = entries.filter((other) => other !== entry);
-  }
-
   async function remove(isUnwanted) {
     for (const entry of entries.filter(isUnwanted)) {
-      hide(entry);
+      entries = entries.filter((other) => other !== entry);
       await erase(entry);
     }
   }
 
   return {
     loaded,
+    isLoaded: () => isLoaded,
     all: () => entries,
 
-    /** Adds a record, then removes the entries that it makes needless. */
+    /** Adds a record, then removes the entries that it replaces. */
     add: (fields, isReplaced) =>
       inTurn(async () => {
         const position = (entries.at(-1)?.record.position ?? 0) + 1;
