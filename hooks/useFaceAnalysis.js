@@ -7,9 +7,8 @@ import { useSessionStore } from '../stores/session';
 import { haptics } from '../utils/haptics';
 import { createLogger } from '../utils/logger';
 import { useAction } from './useApi';
-import { useConfig } from './useConfig';
+import { useConfig, useRegion } from './useConfig';
 import { discardWrite, usePendingWrites } from './useOutbox';
-import { useSession } from './useSession';
 
 const log = createLogger('face');
 
@@ -49,17 +48,19 @@ export function useFaceAnalysis(onHints) {
   return { status, analyze };
 }
 
-/** Goes by the account's region, as the server does when it takes the traits. */
-export const useIsFaceAnalysisOffered = () => offersFaceAnalysis(useConfig(), useSession().user?.region);
+export const useIsFaceAnalysisOffered = () => offersFaceAnalysis(useConfig(), useRegion());
 
 /** Saves accepted traits at once or not at all: face analysis is never queued. */
 export function useSaveFaceTraits() {
   const token = useSessionStore((session) => session.token);
   const erasures = usePendingWrites('skin.eraseFaceTraits');
   return useAction(async (faceTraits) => {
+    // An erasure still waiting to be sent was meant for the earlier traits, so it goes first.
+    for (const { id } of erasures) {
+      await callApi('/me/face-traits', { method: 'DELETE', token });
+      await discardWrite(id);
+    }
     await callApi('/me/face-traits', { method: 'PUT', body: faceTraits, token });
-    // An erasure still waiting to be sent was meant for the traits that these replace.
-    await Promise.all(erasures.map(({ id }) => discardWrite(id)));
     await refreshResources(['skinProfile']);
   });
 }

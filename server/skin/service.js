@@ -24,8 +24,13 @@ export async function saveAnswers(trx, { userId, answers, now }) {
   };
 }
 
-/** Replaces the accepted face traits, where face analysis is offered in the user's region. */
+/** Saves the accepted face traits and keeps any other, where face analysis is offered in the user's region. */
 export async function saveFaceTraits(trx, { user, faceTraits, now }) {
   if (!offersFaceAnalysis(await readConfig(trx), user.region)) throw new Refusal('not_offered');
-  await changeSkinProfile(trx, { userId: user.id, changes: { faceTraits }, now });
+  const { faceTraits: earlier } = await readSkinProfile(trx, user.id);
+  await changeSkinProfile(trx, {
+    userId: user.id,
+    changes: { faceTraits: { ...earlier, ...faceTraits } },
+    now,
+  });
 }

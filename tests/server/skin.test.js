@@ -83,11 +83,11 @@ test('bad answers and traits are refused, and change nothing', async (t) => {
   assert.deepEqual(await read(), before);
 });
 
-test('accepted traits replace the earlier ones', async (t) => {
+test('a second analysis changes the trait that was accepted and keeps the other', async (t) => {
   const { shopper, read } = await start(t);
   await shopper.put(TRAITS, { oiliness: 'high', redness: 'low' });
   assert.equal((await shopper.put(TRAITS, { redness: 'moderate' })).status, 204);
-  assert.deepEqual((await read()).faceTraits, { redness: 'moderate' });
+  assert.deepEqual((await read()).faceTraits, { oiliness: 'high', redness: 'moderate' });
 });
 
 test('traits are refused where face analysis is not offered, and can still be erased there', async (t) => {
