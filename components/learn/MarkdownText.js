@@ -1,12 +1,15 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { isSafeLink, openLink } from '../../services/links';
 import { colors } from '../../utils/theme';
 
-function Span({ token: { type, text, tokens, href } }) {
+function Span({ token: { type, text = '', tokens, href: typedHref, autolink } }) {
   if (type === 'br') return '\n';
   // Markup that we do not draw, such as HTML, is shown as it was typed.
-  const content = tokens ? <MarkdownText tokens={tokens} /> : text.replaceAll('\n', ' ');
-  const link = type === 'link' &&
+  const words = type === 'text' ? decodeHTMLStrict(text) : text;
+  const content = tokens ? <MarkdownText tokens={tokens} /> : words.replaceAll('\n', ' ');
+  const href = type === 'link' && (autolink ? typedHref : decodeHTMLStrict(typedHref));
+  const link = href &&
     isSafeLink(href) && { role: 'link', onPress: () => openLink(href), style: styles.anchor };
   return (
     <NativeText style={styles[type]} {...link}>

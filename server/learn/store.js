@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { sql } from 'kysely';
 import { Lexer } from 'marked';
 import { TAGS, tagsOfMask } from '../../domain/tags.js';
@@ -9,7 +10,8 @@ const RANKING = { matchCount: 'integer', publishedAt: 'text', id: 'text' };
 
 const plainText = ({ type, tokens, text = '' }) => {
   if (type === 'html' || type === 'image') return '';
-  return tokens ? tokens.map(plainText).join('') : text;
+  if (tokens) return tokens.map(plainText).join('');
+  return type === 'text' ? decodeHTMLStrict(text) : text;
 };
 
 function excerptOf(markdown) {
