@@ -14,3 +14,6 @@ export const SESSION_IDLE_MS = 30 * DAY_MS;
 /** A queued write older than this waits for the user to confirm it, well before its receipt could expire. */
 export const WRITE_STALE_MS = 30 * DAY_MS;
 export const RECEIPT_LIFETIME_MS = 60 * DAY_MS;
+
+/** A button that appears under the finger waits this long, so that the second half of a double tap misses it. */
+export const DOUBLE_TAP_MS = 600;

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS } from '../../domain/limits';
 import { useClearance, useIsCramped } from '../../hooks/useLayout';
 import { useAnnouncement } from '../../hooks/useScreen';
+import { useHasLasted } from '../../hooks/useTimers';
 import { t } from '../../i18n';
 import { savePreferences } from '../../services/preferences';
 import { keyboardScrolling } from '../../utils/focus';
@@ -44,6 +46,8 @@ export default function Onboarding() {
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { words, ...picture } = CARDS[position];
   const title = t(`${words}.title`);
+  const isDisclaimer = position === CARDS.length - 1;
+  const canAcknowledge = useHasLasted(isDisclaimer, DOUBLE_TAP_MS);
   useAnnouncement(title);
 
   useEffect(() => {
@@ -56,10 +60,9 @@ export default function Onboarding() {
   }, [position]);
 
   const acknowledge = () => savePreferences({ disclaimerAck: true }).catch(() => setHasSaveFailed(true));
-  const forward =
-    position < CARDS.length - 1
-      ? { title: t('common.next'), onPress: () => setPosition(position + 1) }
-      : { title: t('onboarding.understand'), onPress: acknowledge };
+  const forward = isDisclaimer
+    ? { title: t('onboarding.understand'), disabled: !canAcknowledge, onPress: acknowledge }
+    : { title: t('common.next'), onPress: () => setPosition(position + 1) };
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { currentPath, openApp, press, restartApp } from '../support/app';
 
 async function readTheCards() {
@@ -21,9 +21,13 @@ test('three cards and the disclaimer lead to Home, and are shown once', async ()
   expect(screen.queryByRole('tab', { name: 'Staff' })).toBeNull();
 });
 
-test('leaving before "I understand" shows onboarding again', async () => {
+test('a double tap on Next does not accept the disclaimer, so onboarding is shown again', async () => {
   await openApp('/', { onboarded: false });
-  await readTheCards();
+  await press('Next');
+  await press('Next');
+  const button = screen.getByRole('button', { name: 'Next' });
+  fireEvent.press(button);
+  fireEvent.press(screen.getByRole('button', { name: 'I understand' }));
   await restartApp('/');
   expect(await screen.findByRole('heading', { name: 'Check before you buy' })).toBeOnTheScreen();
 });
