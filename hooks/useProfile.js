@@ -39,10 +39,11 @@ export async function chooseAvatar(source) {
   return status;
 }
 
-/** Sets the region on this device and, for someone signed in, on their account. */
-export async function saveRegion(region) {
-  if (useSessionStore.getState().user) await queueWrite('profile.region', { region });
-  await savePreferences({ region });
+/** Sets the region of the account or, for a guest, of this device. */
+export function saveRegion(region) {
+  return useSessionStore.getState().user
+    ? queueWrite('profile.region', { region })
+    : savePreferences({ region });
 }
 
 export function usePointsHistory() {

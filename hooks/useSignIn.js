@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { SIGN_IN_PATH } from '../domain/signIn';
 import { describeError } from '../i18n';
 import { clearIntent, readIntent, saveIntent } from '../services/intent';
+import { savePreferences } from '../services/preferences';
 import { saveSession } from '../services/session';
 import { redeemCode, requestCode } from '../services/signIn/codes';
 import { abandonSignIn, clearAwaitedCode, clearProgress, readAwaitedCode } from '../services/signIn/progress';
@@ -33,13 +34,11 @@ export function useSignInGate() {
   return async (action = {}) => {
     const intent = { from, ...action };
     if (useSessionStore.getState().user) return act(intent);
-    // An action that was interrupted by a restart is still wanted.
-    if (Object.values(action).some(Boolean) || !(await readIntent())) await saveIntent(intent);
+    // This replaces any action left from an earlier try, which may have been someone else's.
+    await saveIntent(intent);
     router.navigate(SIGN_IN_PATH);
   };
 }
-
-const leaveSignIn = (intent) => goBack(intent?.from);
 
 async function takeIntent() {
   const intent = await readIntent();
@@ -47,32 +46,23 @@ async function takeIntent() {
   return intent;
 }
 
-const signInExit = {
-  async finish(session) {
-    // In this order, a keychain that refuses the session leaves the action for the next try.
-    await saveSession(session);
-    const intent = await takeIntent();
-    leaveSignIn(intent);
-    if (intent) await act(intent);
-  },
-  cancel: async () => leaveSignIn(await takeIntent()),
-};
+/** Leaves the sign-in screen for the one that the guest came from, and drops their action. */
+export const cancelSignIn = async () => goBack((await takeIntent())?.from);
 
-/** The two ways out of the sign-in screen. Both return to where the guest came from. */
-export function useSignInExit() {
-  return signInExit;
-}
+/** `guestRegion` is what the sign-in screen went by. It fills in for an account that has none. */
+async function completeSignIn(session, guestRegion) {
+  await clearProgress();
+  // In this order, a keychain that refuses the session leaves the action for the next try.
+  await saveSession(session);
+  const intent = await takeIntent();
+  goBack(intent?.from);
+  haptics.success();
+  if (intent) await act(intent);
 
-function useCompletion() {
-  const { finish } = useSignInExit();
-  return async (session) => {
-    await clearProgress();
-    await finish(session);
-    haptics.success();
-    // A region chosen on this device outranks the account's, and the server has to agree with what is shown.
-    const { region } = usePreferences.getState();
-    if (region && region !== session.user.region) await queueWrite('profile.region', { region });
-  };
+  // A region that the guest chose becomes the account's, and the device no longer has one of its own.
+  const region = usePreferences.getState().region ?? session.user.region ?? guestRegion;
+  if (region !== session.user.region) await queueWrite('profile.region', { region });
+  await savePreferences({ region: null });
 }
 
 /** Drops the waiting action when the screen is left, whether by button, gesture or the browser's Back. */
@@ -91,10 +81,13 @@ export function useAbandonOnLeaving() {
 /** Signing in with a code. `awaited` is undefined while it loads, and null until a code has been asked for. */
 export function useCodeSignIn() {
   const region = useRegion();
-  const complete = useCompletion();
+  const complete = (session) => completeSignIn(session, region);
   const [awaited, setAwaited] = useState();
   useEffect(() => {
-    readAwaitedCode().then(setAwaited, () => setAwaited(null));
+    readAwaitedCode().then(
+      (stored) => setAwaited(stored && { ...stored, isFromEarlierStart: true }),
+      () => setAwaited(null),
+    );
   }, []);
 
   const verifying = useAction(async (code) => complete(await redeemCode({ ...awaited, region, code })));
@@ -107,7 +100,8 @@ export function useCodeSignIn() {
   function changeAddress() {
     sending.reset();
     setAwaited(null);
-    return clearAwaitedCode();
+    // Another address after a restart may be another person, who should not inherit the waiting action.
+    return awaited.isFromEarlierStart ? abandonSignIn() : clearAwaitedCode();
   }
 
   return { awaited, sending, verifying, changeAddress };
@@ -119,7 +113,7 @@ export function useCodeSignIn() {
  */
 export function useProviderSignIn() {
   const region = useRegion();
-  const complete = useCompletion();
+  const complete = (session) => completeSignIn(session, region);
   const navigation = useNavigation();
   const { handoff, failure } = useLocalSearchParams();
 

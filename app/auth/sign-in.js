@@ -3,17 +3,16 @@ import { useState } from 'react';
 import SignInSteps from '../../components/auth/SignInSteps';
 import Screen from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
-import { useSignInExit } from '../../hooks/useSignIn';
+import { cancelSignIn } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 
 export default function SignInScreen() {
   const { user } = useSession();
-  const { cancel } = useSignInExit();
   const [cameSignedIn] = useState(Boolean(user));
 
   if (cameSignedIn) return <Redirect href="/profile" />;
   return (
-    <Screen title={t('auth.title')} onBack={cancel}>
+    <Screen title={t('auth.title')} onBack={cancelSignIn}>
       <SignInSteps />
     </Screen>
   );

@@ -25,12 +25,12 @@ const signedInUser = () => JSON.parse(keychain.get('session') ?? '{}').user;
 // Opens sign-in from Profile, with an action waiting that shows when it has run.
 async function openSignIn() {
   await openApp('/profile');
+  await press('Sign in');
+  await screen.findByLabelText('Email');
   await saveIntent({
     from: '/profile',
     write: { command: 'profile.name', payload: { displayName: 'Resumed' } },
   });
-  await press('Sign in');
-  await screen.findByLabelText('Email');
 }
 
 describe('with a code', () => {
