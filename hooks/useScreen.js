@@ -1,7 +1,7 @@
 import { CormorantGaramond_600SemiBold } from '@expo-google-fonts/cormorant-garamond/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { t } from '../i18n';
@@ -41,4 +41,21 @@ export function useSelection() {
     open: (row) => setState({ selected: row, isOpen: true }),
     close: () => setState((state) => ({ ...state, isOpen: false })),
   };
+}
+
+/**
+ * For a tab that a "See all" link opens with the parameter `name`. `opening` counts those links: use it as the
+ * content's key, so that nothing of the earlier visit stays. The parameter is cleared, so the same link works again.
+ */
+export function useOpeningParam(name) {
+  const navigation = useNavigation();
+  const given = useLocalSearchParams()[name];
+  const [state, setState] = useState({ given, value: given, opening: 0 });
+  if (given !== state.given) {
+    setState(given ? { given, value: given, opening: state.opening + 1 } : { ...state, given });
+  }
+  useEffect(() => {
+    if (given) navigation.setParams({ [name]: undefined });
+  }, [given, name, navigation]);
+  return state;
 }

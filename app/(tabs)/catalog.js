@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import CatalogFilters from '../../components/catalog/CatalogFilters';
 import NoProducts from '../../components/catalog/NoProducts';
@@ -10,18 +9,12 @@ import TabHeader from '../../components/TabHeader';
 import { SORTS } from '../../domain/catalog';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useGridColumns } from '../../hooks/useLayout';
+import { useOpeningParam } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 
-export default function CatalogScreen() {
-  // The sort is in the address, so that Home's rails can open the list in their own order.
-  const { sort } = useLocalSearchParams();
-  const [narrowing, setNarrowing] = useState({ q: '', categoryId: '', verified: true });
-  const filters = { ...narrowing, sort: SORTS.includes(sort) ? sort : 'new' };
-
-  function change({ sort: newSort, ...changes }) {
-    if (newSort) router.setParams({ sort: newSort });
-    setNarrowing((current) => ({ ...current, ...changes }));
-  }
+function Catalog({ sort }) {
+  const [filters, setFilters] = useState({ q: '', categoryId: '', verified: true, sort });
+  const change = (changes) => setFilters((current) => ({ ...current, ...changes }));
 
   return (
     <Screen documentTitle={t('catalog.title')} header={<TabHeader />} layout="list">
@@ -35,4 +28,9 @@ export default function CatalogScreen() {
       />
     </Screen>
   );
+}
+
+export default function CatalogScreen() {
+  const { value: sort, opening } = useOpeningParam('sort');
+  return <Catalog key={opening} sort={SORTS.includes(sort) ? sort : 'new'} />;
 }

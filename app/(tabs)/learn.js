@@ -10,12 +10,13 @@ import Screen from '../../components/Screen';
 import TabHeader from '../../components/TabHeader';
 import { useGridColumns } from '../../hooks/useLayout';
 import { useLessons } from '../../hooks/useLearn';
+import { useOpeningParam } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 
 const ICONS = { articles: 'book-outline', videos: 'play-circle-outline' };
 
-export default function LearnScreen() {
-  const [kind, setKind] = useState('articles');
+function Learn({ initialKind }) {
+  const [kind, setKind] = useState(initialKind);
   // A lesson's card is as wide as two of a product's.
   const columns = Math.max(1, Math.floor(useGridColumns() / 2));
   const tabs = Object.entries(ICONS).map(([value, icon]) => ({
@@ -48,6 +49,11 @@ export default function LearnScreen() {
       />
     </Screen>
   );
+}
+
+export default function LearnScreen() {
+  const { value: kind, opening } = useOpeningParam('kind');
+  return <Learn key={opening} initialKind={kind === 'videos' ? kind : 'articles'} />;
 }
 
 const styles = StyleSheet.create({

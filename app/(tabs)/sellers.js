@@ -9,14 +9,15 @@ import NearbyControls from '../../components/sellers/NearbyControls';
 import NoSellers from '../../components/sellers/NoSellers';
 import SellerCard from '../../components/sellers/SellerCard';
 import TabHeader from '../../components/TabHeader';
-import { useNearby, useSellers } from '../../hooks/useSellers';
+import { useNearby } from '../../hooks/useNearby';
+import { useSellers } from '../../hooks/useSellers';
 import { t } from '../../i18n';
 
 export default function SellersScreen() {
   const [tab, setTab] = useState('all');
   const [q, setQ] = useState('');
-  const nearby = useNearby();
-  const isNear = nearby.isOffered && tab === 'near';
+  const nearby = useNearby(tab === 'near');
+  const isNear = nearby.isOpen;
   const needsPlace = isNear && !nearby.place;
   const near = isNear ? { ...nearby.place, radiusKm: nearby.radiusKm } : undefined;
   const query = useSellers({ q, near, enabled: !needsPlace });

@@ -16,7 +16,11 @@ export default function RecommendedArticles() {
     <Section
       title={title}
       icon="book-outline"
-      action={{ title: t('common.seeAll'), label: t('common.seeAllOf', { title }), href: '/learn' }}
+      action={{
+        title: t('common.seeAll'),
+        label: t('common.seeAllOf', { title }),
+        href: '/learn?kind=articles',
+      }}
     >
       <Rail>
         {articles.map((article) => (

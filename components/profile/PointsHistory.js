@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { DAILY_REVIEW_POINTS, POINTS } from '../../domain/points';
 import { usePointsHistory } from '../../hooks/useProfile';
+import { useSession } from '../../hooks/useSession';
+import { useSkinProfile } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';
 import { space } from '../../utils/theme';
@@ -37,17 +39,27 @@ function Entry({ entry: { action, delta, createdAt } }) {
 }
 
 function Rules() {
+  const { user } = useSession();
+  const { profile } = useSkinProfile();
+  // A profile earns only at the moment it is first finished, and a moderator's own request never does.
+  const canEarn = {
+    approved_submission: !user.isModerator,
+    profile_complete: profile?.completedAt === null,
+    review: true,
+  };
   return (
     <RowGroup title={t('profile.points.howToEarn')}>
-      {Object.entries(ACTIONS).map(([action, { icon, hasLimit }]) => (
-        <Row
-          key={action}
-          icon={icon}
-          title={t(`profile.points.rules.${action}`)}
-          subtitle={hasLimit && t(`profile.points.limits.${action}`, { daily: DAILY_REVIEW_POINTS })}
-          value={t('profile.points.balance', { count: POINTS[action] })}
-        />
-      ))}
+      {Object.entries(ACTIONS)
+        .filter(([action]) => canEarn[action])
+        .map(([action, { icon, hasLimit }]) => (
+          <Row
+            key={action}
+            icon={icon}
+            title={t(`profile.points.rules.${action}`)}
+            subtitle={hasLimit && t(`profile.points.limits.${action}`, { daily: DAILY_REVIEW_POINTS })}
+            value={t('profile.points.balance', { count: POINTS[action] })}
+          />
+        ))}
     </RowGroup>
   );
 }

@@ -11,9 +11,12 @@ function describePlace({ isLocating, city, place }) {
 }
 
 export default function NearbyControls({ nearby }) {
-  const { place, city, problem, radiusKm, setRadiusKm, setPicking, locate } = nearby;
+  const { place, city, problem, isLocating, radiusKm, setRadiusKm, setPicking, locate } = nearby;
   const pickCity = { title: t('sellers.changeCity'), onPress: () => setPicking(true) };
-  const useLocation = { title: t('sellers.useLocation'), onPress: locate };
+  const findMe = {
+    title: t(place && !city ? 'sellers.updateLocation' : 'sellers.useLocation'),
+    onPress: locate,
+  };
   const radii = RADII_KM.map((km) => ({ value: km, label: t('sellers.distance', { km }) }));
 
   return (
@@ -23,7 +26,7 @@ export default function NearbyControls({ nearby }) {
         icon="navigate-outline"
         title={describePlace(nearby)}
         message={problem && t(`sellers.reasons.${problem}`)}
-        actions={city || problem ? [pickCity, useLocation] : [pickCity]}
+        actions={isLocating ? [pickCity] : [pickCity, findMe]}
       />
       {place && (
         <PillBar label={t('sellers.radius')} options={radii} value={radiusKm} onChange={setRadiusKm} />

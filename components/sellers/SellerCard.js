@@ -10,7 +10,9 @@ import Text from '../Text';
 /** A seller in a list, with their distance or their price when the list gives one. */
 export default function SellerCard({ seller }) {
   const { id, name, logoUrl, addressText, distanceKm, priceText } = seller;
-  const note = distanceKm === undefined ? priceText : t('sellers.distance', { km: distanceKm.toFixed(1) });
+  // The shopper's position is approximate, so tenths of a kilometre would mean nothing.
+  const km = Math.max(1, Math.round(distanceKm));
+  const note = distanceKm === undefined ? priceText : t('sellers.roughDistance', { km });
 
   return (
     <Card href={`/seller/${id}`} label={[name, addressText, note].filter(Boolean).join(', ')}>

@@ -10,7 +10,10 @@ import { bundledAsset, location } from '../support/device/places';
 import { video } from '../support/device/video';
 import { signInThroughScreen } from '../support/signInScreen';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => {}),
+}));
 
 const MANHATTAN = { id: 'manhattan', name: 'Corner Shop', lat: 40.73, lng: -73.99, hours: 'Daily 9–5' };
 let content;
@@ -67,7 +70,7 @@ test('acceptance check 11: with no network Home shows its cached rails and the O
 
   await setOnline(false);
   await restartApp('/');
-  expect(await screen.findAllByText('Dew Serum')).toHaveLength(2);
+  expect(await screen.findByText('Dew Serum')).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
@@ -112,7 +115,7 @@ test('acceptance check 9: with location denied, Near me opens the city picker', 
 
   expect(await screen.findByRole('heading', { name: 'Pick a city' })).toBeOnTheScreen();
   await press('New York City, NY');
-  expect(await screen.findByText('2.8 km')).toBeOnTheScreen();
+  expect(await screen.findByText('About 3 km')).toBeOnTheScreen();
 });
 
 test('Near me widens from 10 km, and the position is never stored', async () => {
@@ -122,10 +125,10 @@ test('Near me widens from 10 km, and the position is never stored', async () => 
   await openApp('/sellers');
   await press('Near me', 'tab');
   await press('Look within 25 km');
-  expect(await screen.findByText('20.2 km')).toBeOnTheScreen();
+  expect(await screen.findByText('About 20 km')).toBeOnTheScreen();
 
   await restartApp('/sellers');
-  expect([...disk.values()].map((bytes) => new TextDecoder().decode(bytes)).join()).not.toContain('40.912');
+  expect([...disk.values()].map((bytes) => new TextDecoder().decode(bytes)).join()).not.toContain('40.91');
 });
 
 test("a seller's map uses bundled tiles, and never mounts Google's map without a key", async () => {

@@ -11,6 +11,7 @@ onReset(() => Object.assign(location, { isAllowed: true, coords: null }));
 export const locationModule = {
   Accuracy: { Balanced: 3 },
   requestForegroundPermissionsAsync: async () => ({ granted: location.isAllowed }),
+  getForegroundPermissionsAsync: async () => ({ granted: location.isAllowed }),
   async getCurrentPositionAsync() {
     if (!location.coords) throw new Error('Current location is unavailable');
     return { coords: location.coords };
