@@ -1,5 +1,5 @@
 import NAMES from '../data/countries.json';
-import { indexWords, queryWords } from '../domain/search';
+import { hasWords, queryWords } from '../domain/search';
 
 export const countryName = (code) => NAMES[code] ?? code;
 
@@ -7,8 +7,7 @@ export const countryName = (code) => NAMES[code] ?? code;
 export function findCountries(query) {
   const wanted = queryWords(query);
   if (wanted.length === 0) return Object.keys(NAMES);
-  return Object.keys(NAMES).filter((code) => {
-    const words = indexWords(`${NAMES[code]} ${code === 'GB' ? 'GB UK' : code}`);
-    return wanted.every((start) => words.some((word) => word.startsWith(start)));
-  });
+  return Object.keys(NAMES).filter((code) =>
+    hasWords(`${NAMES[code]} ${code === 'GB' ? 'GB UK' : code}`, wanted),
+  );
 }

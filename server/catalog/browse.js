@@ -3,7 +3,7 @@ import { barcodeKeys } from '../../domain/barcode.js';
 import { queryWords } from '../../domain/search.js';
 import { afterCursor, toPage } from '../http/paging.js';
 import { findByBarcodes, presentProduct, selectProducts } from '../products/store.js';
-import { COUNT_CAP, findCandidates, matchingWords } from '../search/wordSearch.js';
+import { COUNT_CAP, findCandidates, findTerms, matchingTerms } from '../search/wordSearch.js';
 import { expireRecentReviews } from './popularity.js';
 
 const ORDERS = {
@@ -37,9 +37,9 @@ function listed(db, { verified, categoryId, since, isRail, by, cursor }) {
 }
 
 // Null when the walk ran out before it filled a page or reached the end of the list.
-async function walk(db, side, { words, size }) {
-  const stretch = listed(db, side).select('searchWords').limit(WALK_LENGTH).as('products');
-  const matches = matchingWords(db.selectFrom(stretch).select(Object.keys(side.by)), words);
+async function walk(db, side, { terms, size }) {
+  const stretch = listed(db, side).select(['searchWords', 'categoryId']).limit(WALK_LENGTH).as('products');
+  const matches = matchingTerms(db.selectFrom(stretch).select(Object.keys(side.by)), terms);
   const rows = await afterCursor(matches, { by: side.by }).limit(size).execute();
   if (rows.length === size) return rows;
   const beyond = await listed(db, side).limit(1).offset(WALK_LENGTH).executeTakeFirst();
@@ -47,7 +47,7 @@ async function walk(db, side, { words, size }) {
 }
 
 // The filters are written as expressions so that neither planner prefers a sort index to the candidates.
-function amongCandidates(db, { sides, categoryId, by, cursor }, { numbers, words, size }) {
+function amongCandidates(db, { sides, categoryId, by, cursor }, { numbers, terms, size }) {
   const query = db
     .selectFrom('products')
     .select(Object.keys(by))
@@ -55,7 +55,7 @@ function amongCandidates(db, { sides, categoryId, by, cursor }, { numbers, words
     .where(sql`coalesce(hidden_at, '')`, '=', '')
     .where(sql`verified + 0`, 'in', sides)
     .$if(Boolean(categoryId), (all) => all.where(sql`category_id || ''`, '=', categoryId));
-  return afterCursor(matchingWords(query, words), { by, cursor }).limit(size).execute();
+  return afterCursor(matchingTerms(query, terms), { by, cursor }).limit(size).execute();
 }
 
 // A walk fills a page only if the candidates are a large enough share of the catalog.
@@ -69,12 +69,13 @@ async function findRows(db, filters, { words, size }) {
   const eachSide = (read) => Promise.all(filters.sides.map((verified) => read({ ...filters, verified })));
   if (words.length === 0) return (await eachSide((side) => listed(db, side).limit(size).execute())).flat();
 
-  const { numbers, count } = await findCandidates(db, words);
+  const terms = await findTerms(db, words);
+  const { numbers, count } = await findCandidates(db, terms);
   if (await isWorthWalking(db, count, size)) {
-    const walked = await eachSide((side) => walk(db, side, { words, size }));
+    const walked = await eachSide((side) => walk(db, side, { terms, size }));
     if (!walked.includes(null)) return walked.flat();
   }
-  return amongCandidates(db, filters, { numbers, words, size });
+  return amongCandidates(db, filters, { numbers, terms, size });
 }
 
 /** Whole products for rows that hold only `number`, in the same order. */
@@ -93,8 +94,8 @@ async function findByWholeBarcode(db, q) {
 }
 
 /**
- * A page of the catalog. Every word of `q` must begin a word of the name, brand or barcode; a whole
- * barcode finds its product whatever the filters say. `since` keeps only products created from then on.
+ * A page of the catalog. Every word of `q` must begin a word of the name, brand, category or barcode; a
+ * whole barcode finds its product whatever the filters say. `since` keeps only products created from then on.
  * A rail on Home (`isRail`) recommends, so it leaves out products with a warning, and Popular those with no score.
  */
 export async function browseProducts(

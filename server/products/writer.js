@@ -1,7 +1,7 @@
 import { listChanges } from '../../domain/request.js';
 import { tagMask, tagsOfMask } from '../../domain/tags.js';
 import { recordAudit } from '../audit.js';
-import { insertRows } from '../db/batches.js';
+import { insertRows, selectInBatches, updateRows } from '../db/batches.js';
 import { newId } from '../db/ids.js';
 import { Refusal, found } from '../errors.js';
 import { addToIndex, removeFromIndex, searchWordsOf } from '../search/wordIndex.js';
@@ -48,14 +48,14 @@ function pointBarcodes(trx, rows) {
 }
 
 async function assertFree(trx, barcodes) {
-  if (barcodes.length === 0) return;
-  const taken = await trx
-    .selectFrom('productBarcodes')
-    .select('barcode')
-    .where('barcode', 'in', barcodes)
-    .where('productNumber', 'is not', null)
-    .executeTakeFirst();
-  if (taken || new Set(barcodes).size < barcodes.length) throw new Refusal('barcode_taken');
+  const taken = await selectInBatches(barcodes, (some) =>
+    trx
+      .selectFrom('productBarcodes')
+      .select('barcode')
+      .where('barcode', 'in', some)
+      .where('productNumber', 'is not', null),
+  );
+  if (taken.length > 0 || new Set(barcodes).size < barcodes.length) throw new Refusal('barcode_taken');
 }
 
 // In the form in which they are stored, so that saying the same thing another way is not a change.
@@ -154,6 +154,27 @@ function planEdit(row, { id, by, ...edit }, now) {
   return { id, by, row, columns: Object.fromEntries(changed), actions };
 }
 
+// One statement sets the same columns in all its rows, and leaves the indexes on other columns alone.
+async function saveColumns(trx, plans, revision) {
+  const alike = new Map();
+  for (const { row, columns } of plans) {
+    const names = Object.keys(columns).join();
+    if (!alike.has(names)) alike.set(names, []);
+    alike.get(names).push({ number: row.number, revision, version: row.version + 1, ...columns });
+  }
+  for (const rows of alike.values()) await updateRows(trx, 'products', { key: 'number', rows });
+
+  const reworded = plans.filter(({ columns }) => columns.searchWords !== undefined);
+  await removeFromIndex(
+    trx,
+    reworded.map(({ row }) => row),
+  );
+  await addToIndex(
+    trx,
+    reworded.map(({ row, columns }) => ({ number: row.number, searchWords: columns.searchWords })),
+  );
+}
+
 /**
  * Applies edits `{ id, changes, by }`, each to another product. `changes` holds any fields that `insertProducts` takes,
  * and `warnings`. `barcodes` replaces the keys. `verified: true` gives the badge anew, with its `checks`, and
@@ -163,7 +184,9 @@ export async function updateProducts(trx, edits, now) {
   if (edits.length === 0) return;
   await lockCatalog(trx);
   const ids = edits.map(({ id }) => id);
-  const stored = await trx.selectFrom('products').selectAll().where('id', 'in', ids).execute();
+  const stored = await selectInBatches(ids, (some) =>
+    trx.selectFrom('products').selectAll().where('id', 'in', some),
+  );
   const rows = new Map(stored.map((row) => [row.id, row]));
   const plans = edits
     .map((edit) => planEdit(found(rows.get(edit.id)), edit, now))
@@ -185,16 +208,8 @@ export async function updateProducts(trx, edits, now) {
         wasWarned,
       });
     }
-    await trx
-      .updateTable('products')
-      .set({ ...columns, revision, version: row.version + 1 })
-      .where('number', '=', row.number)
-      .execute();
-    if (columns.searchWords !== undefined) {
-      await removeFromIndex(trx, row);
-      await addToIndex(trx, [after]);
-    }
   }
+  await saveColumns(trx, plans, revision);
   await assertFree(trx, gained);
   await pointBarcodes(trx, pointers);
   await recordAudit(
@@ -214,7 +229,7 @@ export async function deleteProduct(trx, id) {
     .set({ productNumber: null, revision })
     .where('productNumber', '=', product.number)
     .execute();
-  await removeFromIndex(trx, product);
+  await removeFromIndex(trx, [product]);
   await trx.deleteFrom('favorites').where('targetType', '=', 'product').where('targetId', '=', id).execute();
   await trx.deleteFrom('products').where('id', '=', id).execute();
 }

@@ -1,5 +1,5 @@
 import { toMapPixels } from '../../domain/mapTiles';
-import { indexWords, queryWords } from '../../domain/search';
+import { hasWords, queryWords } from '../../domain/search';
 import { loadCityRows } from './cityRows';
 
 const LABEL = { width: 96, height: 24 };
@@ -23,9 +23,8 @@ export const cityTitle = ({ name, division }) => (division ? `${name}, ${divisio
 /** A region's cities in whose name every word of `search` begins a word, whatever the accents. */
 export function searchCities(cities, { region, search }) {
   const wanted = queryWords(search);
-  const matches = (words) => wanted.every((start) => words.some((word) => word.startsWith(start)));
   return cities.filter(
-    (city) => city.region === region && (wanted.length === 0 || matches(indexWords(cityTitle(city)))),
+    (city) => city.region === region && (wanted.length === 0 || hasWords(cityTitle(city), wanted)),
   );
 }
 

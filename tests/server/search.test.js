@@ -30,6 +30,55 @@ test('search matches word beginnings whatever the case, accents, apostrophes or 
   }
 });
 
+test('punctuation, spaces in a brand or beside a number, and "and" do not matter either way round', async (t) => {
+  const { seed, guest } = await standInFor(t);
+  const alike = [
+    ['brand', ['A-Derma', 'Aderma', 'a derma']],
+    ['brand', ['La Roche-Posay', 'LaRoche Posay', 'larocheposay']],
+    ['brand', ['q.r.s.', 'QRS', 'Q R S']],
+    ['brand', ['Salt & Fig', 'Salt and Fig', 'salt&fig']],
+    ['brand', ["Dr. O'Hara+", 'DrOHara', 'dr ohara']],
+    ['name', ['Fluid SPF50+', 'Fluid SPF 50', 'fluid spf-50']],
+    ['name', ['Mist 30ml', 'Mist 30 ml']],
+    ['name', ['Anti-Age', 'Antiage']],
+  ];
+  for (const [field, spellings] of alike) {
+    for (const spelling of spellings)
+      await seed.product({ name: 'Thing', brand: 'House', [field]: spelling });
+  }
+  for (const [field, spellings] of alike) {
+    for (const q of spellings) {
+      const found = await readAllPages(guest, '/products', { q });
+      assert.deepEqual(found.map((product) => product[field]).sort(), spellings.toSorted(), q);
+    }
+  }
+  assert.equal((await namesFor(guest, 'saltandfig')).length, 3);
+  assert.equal((await namesFor(guest, 'laroche')).length, 3);
+});
+
+test("a number typed against its letters stays with them, and is not a barcode's start", async (t) => {
+  const { seed, guest } = await standInFor(t);
+  await seed.product({ name: 'Balm SPF 30 5 ml', barcode: '5000000000005' });
+  await seed.product({ name: 'Vitamin B5' });
+  assert.deepEqual(await namesFor(guest, 'b5'), ['Vitamin B5']);
+  assert.deepEqual(await namesFor(guest, 'spf 50'), []);
+  assert.deepEqual(await namesFor(guest, 'balm 50000'), ['Balm SPF 30 5 ml']);
+});
+
+test("a category's name finds its products, in the singular or plural, and follows a new name", async (t) => {
+  const { seed, guest, context } = await standInFor(t);
+  const sun = await seed.category({ id: 'sun', name: 'Sunscreens' });
+  const serum = await seed.category({ id: 'serum', name: 'Serum' });
+  await seed.product({ name: 'Open Sky', brand: 'Moor', categoryId: sun.id });
+  await seed.product({ name: 'Deep Well', brand: 'Moor', categoryId: serum.id });
+  await seed.product({ name: 'Sunscreen Stick', brand: 'Fell', categoryId: serum.id });
+
+  assert.deepEqual(await namesFor(guest, 'sunscreen'), ['Sunscreen Stick', 'Open Sky']);
+  assert.deepEqual(await namesFor(guest, 'moor serums'), ['Deep Well']);
+  await context.db.updateTable('categories').set({ name: 'Sun care' }).where('id', '=', sun.id).execute();
+  assert.deepEqual(await namesFor(guest, 'care'), ['Open Sky']);
+});
+
 test('a barcode in any form finds its product, unverified too, and its first digits find it', async (t) => {
   const { seed, guest } = await standInFor(t);
   await seed.product({ name: 'Unchecked', barcode: '0897580000168', verified: false });
