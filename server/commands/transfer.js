@@ -5,7 +5,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import { OperatorError } from '../errors.js';
 import { withContext } from './withContext.js';
 
-const KIND_HELP = 'products, categories, sellers, offers, articles or videos';
+const KIND_HELP = 'products, warnings, categories, sellers, offers, articles or videos';
 const PROGRESS_INTERVAL_MS = 2000;
 
 const total = (counts) => Object.values(counts).reduce((sum, count) => sum + count);
@@ -98,10 +98,12 @@ export function addTransferCommands(program) {
     .addOption(
       new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(['dmy', 'mdy']),
     )
-    .action(withContext(importFile));
+    .action((kind, file, options) =>
+      withContext(importFile, { ifMissing: options.dryRun ? 'imagine' : 'create' })(kind, file, options),
+    );
   program
     .command('export')
     .description('print records as CSV')
     .argument('<kind>', KIND_HELP)
-    .action(withContext(exportKind));
+    .action(withContext(exportKind, { ifMissing: 'refuse' }));
 }

@@ -1,23 +1,29 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { mediaName } from '../../domain/media.js';
-import { takeDownUnshown } from '../media/takeDown.js';
+import { noteReplaced, takeDownReplaced } from '../media/takeDown.js';
 import { lockCatalog } from '../products/writer.js';
 import { readCell } from './cells.js';
 import { countMissingMedia, locateFiles } from './mediaCells.js';
 import { planRows } from './plan.js';
 import { noteProblem } from './problems.js';
+import { emptyNotes } from './report.js';
 import { openScratchMap } from './scratchMap.js';
 import { inSizedBatches, rowBatch } from './streams.js';
 
-// A batch ends at whichever it reaches first, which bounds both memory and the time that a lock is held.
-const BATCH_ROWS = 500;
-// An update costs about as much as this many additions.
-const UPDATE_COST = 10;
-const PAUSE_BETWEEN_WRITES_MS = 15;
+// A larger transaction costs less for each row, but a server's writes wait for it. So each takes as many rows as
+// fit in this time, going by the one before.
+const TRANSACTION_MS = 400;
+const FIRST_TRANSACTION_ROWS = 250;
+const BATCH_ROWS = 5000;
+// SQLite does not queue its writers: a waiting one tries again every 100 ms, and needs to find the lock free.
+const PAUSE_BETWEEN_WRITES_MS = 25;
 
 const planned = (rows, outcome) =>
   rows.filter(({ plan }) => plan.outcome === outcome).map(({ plan }) => plan);
 const isWrite = ({ plan }) => plan.outcome === 'added' || plan.outcome === 'updated';
+const mediaOf = (record, { mediaColumns }) => mediaColumns.flatMap(({ name }) => record[name] ?? []);
+
+const currentRevision = async (db) =>
+  (await db.selectFrom('catalogState').select('revision').executeTakeFirstOrThrow()).revision;
 
 async function readValues(row, run) {
   const { kind, found, mediaColumns, folder } = run;
@@ -25,6 +31,7 @@ async function readValues(row, run) {
     row.values = { ...run.emptyValues };
     for (const { column, index } of found)
       row.values[column.name] = readCell(column, row.cells[index] ?? '', run);
+    if (!row.values.barcode) run.notes.withoutBarcode += 1;
     if (mediaColumns.length === 0) return;
     const owner = String(kind.needs.map((name) => row.values[name]));
     row.files = await locateFiles(row.values, { columns: mediaColumns, owner, folder });
@@ -35,68 +42,78 @@ async function readValues(row, run) {
 
 async function storeFiles(context, row) {
   try {
-    for (const file of row.files ?? []) await file.store(context);
+    for (const file of row.files) await file.store(context);
   } catch (error) {
     noteProblem(row, error);
   }
 }
 
-async function write(context, rows, run) {
-  for (const row of rows) await storeFiles(context, row);
-  await context.transact(async (trx) => {
-    // Staff, or another import, may have written since the rows were planned.
+/** The media that updates take off their records, and that no row beside them shows. */
+function replacedMedia(rows, run) {
+  const shown = new Set(rows.filter(isWrite).flatMap(({ values }) => mediaOf(values, run)));
+  return planned(rows, 'updated')
+    .flatMap(({ stored, changes }) =>
+      run.mediaColumns.flatMap(({ name }) => (changes[name] && stored[name]) ?? []),
+    )
+    .filter((url) => !shown.has(url));
+}
+
+/** Writes rows that were planned at `revision`. Returns the new revision if nobody else has written since then. */
+function write(context, rows, { run, revision }) {
+  return context.transact(async (trx) => {
     await lockCatalog(trx);
-    await planRows(trx, rows, run);
+    const isUndisturbed = run.kind.followsRevision && revision === (await currentRevision(trx));
+    if (!isUndisturbed || rows.some(({ problem }) => problem)) await planRows(trx, rows, run);
+    const now = context.now();
     const added = planned(rows, 'added').map(({ values }) => values);
-    await run.kind.save(trx, { added, updated: planned(rows, 'updated'), now: context.now() });
+    await run.kind.save(trx, { added, updated: planned(rows, 'updated'), now });
+    await noteReplaced(trx, replacedMedia(rows, run), now);
+    return isUndisturbed ? currentRevision(trx) : undefined;
   });
 }
 
-/** This server's media that an update has taken off its record. */
-function replacedMedia({ stored, changes }, { mediaColumns }) {
-  return mediaColumns.flatMap(({ name }) => {
-    if (changes[name] === undefined) return [];
-    const kept = [changes[name]].flat();
-    return [stored[name] ?? []].flat().filter((url) => mediaName(url) && !kept.includes(url));
-  });
+async function writeInTurns(context, writes, { run, revision }) {
+  for (let start = 0; start < writes.length;) {
+    const rows = writes.slice(start, start + run.transactionRows);
+    start += rows.length;
+    for (const row of rows) if (row.files) await storeFiles(context, row);
+    await pause(Math.max(0, run.committedAt + PAUSE_BETWEEN_WRITES_MS - performance.now()));
+
+    const startedAt = performance.now();
+    revision = await write(context, rows, { run, revision });
+    run.committedAt = performance.now();
+    const fitting = Math.ceil((rows.length * TRANSACTION_MS) / (run.committedAt - startedAt));
+    if (rows.length === run.transactionRows)
+      run.transactionRows = Math.min(Math.max(fitting, 50), 2 * rows.length, BATCH_ROWS);
+  }
 }
 
 async function importBatch(context, rows, run) {
+  const { db } = context;
+  const { notes } = run;
   for (const row of rows) if (!row.problem) await readValues(row, run);
-  await planRows(context.db, rows, run);
+  const revision = await currentRevision(db);
+  await planRows(db, rows, run);
   const writes = rows.filter(isWrite);
-  const records = writes.map(({ plan }) => plan.changes ?? plan.values);
-  await run.kind.takeNotes?.(context.db, {
+  await run.kind.takeNotes?.(db, {
     added: planned(rows, 'added').map(({ values }) => values),
-    records,
-    notes: run.notes,
+    records: writes.map(({ plan }) => plan.changes ?? plan.values),
+    notes,
   });
-  const urls = writes.flatMap(({ values }) => run.mediaColumns.flatMap(({ name }) => values[name] ?? []));
-  run.notes.insecureMedia += urls.filter((url) => /^http:/i.test(url)).length;
-  run.notes.webmVideos += urls.filter((url) => /\.webm([?#]|$)/i.test(url)).length;
-  run.notes.withoutBarcode += rows.filter(({ values, problem }) => !problem && !values.barcode).length;
+  const urlsIn = (some) => some.flatMap(({ values }) => mediaOf(values, run));
+  for (const url of urlsIn(writes)) {
+    if (/^http:/i.test(url)) notes.insecureMedia += 1;
+    if (/\.webm([?#]|$)/i.test(url)) notes.webmVideos += 1;
+  }
   if (run.dryRun) return;
 
-  let isFirst = true;
-  for await (const part of inSizedBatches(writes, {
-    size: BATCH_ROWS,
-    sizeOf: ({ plan }) => (plan.changes ? UPDATE_COST : 1),
-  })) {
-    // SQLite does not queue its writers, so a server gets its turn only in a gap.
-    if (!isFirst) await pause(PAUSE_BETWEEN_WRITES_MS);
-    isFirst = false;
-    await write(context, part, run);
-  }
-  const storedUrls = writes
-    .filter(isWrite)
-    .flatMap(({ values }) => run.mediaColumns.flatMap(({ name }) => values[name] ?? []));
-  run.replacedUrls.push(...planned(writes, 'updated').flatMap((plan) => replacedMedia(plan, run)));
-  run.notes.missingMedia += await countMissingMedia(context.db, storedUrls);
+  await writeInTurns(context, writes, { run, revision });
+  notes.missingMedia += await countMissingMedia(db, urlsIn(writes.filter(isWrite)));
 }
 
 /**
- * Imports a table, as `readTable` gives it, in short transactions. `onProblem({ line, message })` hears of
- * each bad or skipped row in order, and `onProgress(counts)` of each batch. Local media is found from `folder`.
+ * Imports a table, as `readTable` gives it, in short transactions. `onProblem({ line, message })` hears of each row
+ * that the report mentions, in order, and `onProgress(counts)` of each batch. Local media is found from `folder`.
  * Returns the `counts` by outcome, `notes` for the operator, and whether the file was read to its end.
  */
 export async function importRows(context, { found, rows }, { onProblem, onProgress, ...options }) {
@@ -109,16 +126,9 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
     emptyValues: Object.fromEntries(options.kind.columns.map(({ name }) => [name, undefined])),
     now: context.now(),
     seen: openScratchMap(),
-    replacedUrls: [],
-    notes: {
-      newCategories: new Map(),
-      unknownTags: new Map(),
-      unverified: 0,
-      withoutBarcode: 0,
-      missingMedia: 0,
-      insecureMedia: 0,
-      webmVideos: 0,
-    },
+    notes: emptyNotes(),
+    transactionRows: FIRST_TRANSACTION_ROWS,
+    committedAt: -Infinity,
   };
   let isComplete = true;
 
@@ -136,6 +146,6 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
     run.seen.close();
   }
   // Only now, since a later row may have given a picture to another record.
-  await takeDownUnshown(context.db, run.replacedUrls);
+  if (!run.dryRun) await takeDownReplaced(context.db, context.now());
   return { counts, notes: run.notes, isComplete };
 }

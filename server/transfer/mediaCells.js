@@ -5,6 +5,7 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { PHOTO_LIMIT_BYTES } from '../../domain/limits.js';
 import { MEDIA_PREFIX, mediaName } from '../../domain/media.js';
+import { selectInBatches } from '../db/batches.js';
 import { Refusal } from '../errors.js';
 import { openImage } from '../media/images.js';
 import { findMedia, publishMedia, storePhoto, storeVideo } from '../media/store.js';
@@ -114,12 +115,8 @@ export async function locateFiles(values, { columns, owner, folder, prefix }) {
 /** How many of these addresses point at this server and answer nothing, as after a move from another one. */
 export async function countMissingMedia(db, urls) {
   const names = [...new Set(urls.map(mediaName).filter(Boolean))];
-  if (names.length === 0) return 0;
-  const held = await db
-    .selectFrom('media')
-    .select('name')
-    .where('name', 'in', names)
-    .where('isPublic', '=', 1)
-    .execute();
+  const held = await selectInBatches(names, (some) =>
+    db.selectFrom('media').select('name').where('name', 'in', some).where('isPublic', '=', 1),
+  );
   return names.length - held.length;
 }

@@ -1,5 +1,5 @@
 import { isSameValue } from './cells.js';
-import { RowProblem } from './problems.js';
+import { RowProblem, RowSkipped } from './problems.js';
 
 function findChanges(columns, { values, stored }) {
   const changed = columns.filter(
@@ -13,7 +13,7 @@ function findChanges(columns, { values, stored }) {
 
 function decide(row, match, { kind, overwrite, seen }) {
   const isRepeat = (key) => !row.keys?.includes(key) && seen.get(key) !== undefined;
-  const { keys, values = row.values, stored } = match(row.values, isRepeat);
+  const { keys, values = row.values, stored, remark: message } = match(row.values, isRepeat);
   const repeated = keys.find(isRepeat);
   if (repeated !== undefined) {
     throw new RowProblem(`The same ${kind.singular} is on line ${seen.get(repeated)}, which was used.`);
@@ -25,16 +25,15 @@ function decide(row, match, { kind, overwrite, seen }) {
   }
   for (const key of keys) if (!row.keys?.includes(key)) seen.set(key, row.line);
   row.keys = keys;
-  if (!stored) return { outcome: 'added', values };
+  if (!stored) return { outcome: 'added', values, message };
 
   const changes = findChanges(kind.columns, { values, stored });
-  if (Object.keys(changes).length === 0) return { outcome: 'unchanged' };
-  const protection = !overwrite && kind.protection?.(stored);
-  if (!protection) return { outcome: 'updated', stored, changes };
-  return {
-    outcome: 'skipped',
-    message: `Skipped: it would change ${Object.keys(changes).join(', ')} of ${protection}. Pass --overwrite to apply it.`,
-  };
+  if (Object.keys(changes).length === 0) return { outcome: 'unchanged', message };
+  const protection = !overwrite && kind.protection?.(stored, changes);
+  if (!protection) return { outcome: 'updated', stored, values, changes, message };
+  throw new RowSkipped(
+    `it would change ${Object.keys(changes).join(', ')} of ${protection}. Pass --overwrite to apply it.`,
+  );
 }
 
 /**
@@ -48,13 +47,17 @@ export async function planRows(db, rows, run) {
     (await run.kind.matcher(
       db,
       readable.map((row) => row.values),
+      run,
     ));
   for (const row of rows) {
     try {
       row.plan = row.problem ? { outcome: 'bad', message: row.problem } : decide(row, match, run);
     } catch (error) {
       if (!(error instanceof RowProblem)) throw error;
-      row.plan = { outcome: 'bad', message: error.message };
+      row.plan =
+        error instanceof RowSkipped
+          ? { outcome: 'skipped', message: `Skipped: ${error.message}` }
+          : { outcome: 'bad', message: error.message };
     }
   }
 }

@@ -5,6 +5,9 @@ const MEGABYTE = 1024 * 1024;
 /** Why one row cannot be imported. The other rows still load. */
 export class RowProblem extends Error {}
 
+/** Why a sound row is left out, since it would undo what staff decided. */
+export class RowSkipped extends RowProblem {}
+
 export const ENCODING_ADVICE =
   'Name the file\'s encoding, as in --encoding windows-1252, or save it as "CSV UTF-8".';
 

@@ -12,6 +12,18 @@ function listNames(names) {
   return names.slice(0, NAMES_SHOWN).map(shown).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
+/** What an import collects for its report, beside the counts. The maps hold each name under its loose form. */
+export const emptyNotes = () => ({
+  newCategories: new Map(),
+  unknownTags: new Map(),
+  unverified: 0,
+  newProducts: 0,
+  withoutBarcode: 0,
+  missingMedia: 0,
+  insecureMedia: 0,
+  webmVideos: 0,
+});
+
 /** The lines that close an import, the counts last. */
 export function describeImport({ counts, notes }, { kindName, table, dryRun }) {
   const { remarks, barcodeHeading, ignored } = table;
@@ -27,6 +39,8 @@ export function describeImport({ counts, notes }, { kindName, table, dryRun }) {
       `Tags left out, since the app does not know them: ${listNames([...notes.unknownTags.values()])}.`,
     notes.unverified > 0 &&
       `New ${kindName} that are not verified: ${notes.unverified}. ${UNVERIFIED_ADVICE[kindName]}`,
+    notes.newProducts > 0 &&
+      `New unverified products, for barcodes that were not listed: ${notes.newProducts}.`,
     notes.insecureMedia > 0 &&
       `Media addresses that start with http://: ${notes.insecureMedia}. Release builds of the app cannot load them. Give https:// addresses or files.`,
     notes.webmVideos > 0 && `WebM videos: ${notes.webmVideos}. iOS cannot play them. Give MP4.`,

@@ -3,6 +3,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { barcodeKeys, printedBarcode } from '../../domain/barcode.js';
+import { updateProduct } from '../../server/products/writer.js';
 import { runCli } from '../support/cli.js';
 import { createScratch } from '../support/scratch.js';
 import { testBarcode, testPhoto } from '../support/seed.js';
@@ -127,13 +128,100 @@ test('a code that is valid both ways takes both keys, and not back one that staf
 });
 
 test("a row takes neither another product's barcode nor its id", async (t) => {
-  const { load, seed } = await setUp(t);
+  const { load, scan, seed } = await setUp(t);
   const { id } = await seed.product({ barcode: A, name: 'First' });
   const { problems } = await load(
     'products',
     `id,barcode,name,otherBarcodes\n,${B},Second,${A}\n${id},${C},Third,`,
   );
-  assert.match(problems.join('\n'), /^2: .*belongs to "First".*\n3: id .* another barcode/);
+  assert.match(problems.join('\n'), /^2: .*belongs to "First".$/);
+  assert.deepEqual([(await scan(A)).id === id, (await scan(C)).id === id], [true, false]);
+});
+
+test("a shop's own ids cost no row", async (t) => {
+  const { load } = await setUp(t);
+  const file = `ID,Name,EAN\nAG 200.ML,Wash,${A}\n7,Mist,${B}\n7,Oil,${C}`;
+  assert.deepEqual((await load('products', file)).counts, { added: 3 });
+});
+
+test('eight digits never change a product that only their other reading finds', async (t) => {
+  const { load, scan } = await setUp(t);
+  await load('products', `barcode,name,brand\n${AS_UPC_E},Day Cream,Acme`);
+  const before = await scan(AS_UPC_E);
+  const unnamed = await load('products', `barcode,verified\n${BOTH_WAYS},yes`);
+  assert.match(unnamed.problems[0], /may mean 0000002345673 \(not listed\) or 0023456000073 \("Day Cream"\)/);
+
+  await load('products', `barcode,name,brand,verified\n${BOTH_WAYS},Lip Balm,Acme,yes`);
+  assert.deepEqual([await scan(AS_UPC_E), (await scan(AS_EAN8)).name], [before, 'Lip Balm']);
+  const third = await load('products', `barcode,name,brand\n${BOTH_WAYS},Soap,Acme`, { overwrite: true });
+  assert.deepEqual(third.counts, { bad: 1 });
+});
+
+test('nor does a full code change a product that holds it only as a possible reading', async (t) => {
+  const { load, scan, save } = await setUp(t);
+  await load('products', `barcode,name\n${BOTH_WAYS},Lip Balm`);
+  const { problems } = await load('products', `barcode,name,verified\n${AS_UPC_E},Day Cream,yes`);
+  assert.match(problems[0], /one reading of 02345673, which is listed as "Lip Balm"/);
+
+  await load('products', (await save('products')).replace('Lip Balm', 'Lip Butter'));
+  assert.equal((await scan(AS_UPC_E)).name, 'Lip Butter');
+});
+
+test("only --overwrite undoes staff's corrections to an unverified product", async (t) => {
+  const { load, scan, seed, context } = await setUp(t);
+  const file = `barcode,name,brand\n${A},Rose Oli,Petal\n${B},Oat Cream,Petal`;
+  await load('products', file);
+  const by = { moderatorId: (await seed.session({ isModerator: true })).user.id };
+  const correct = async (code, changes) => {
+    const { id } = await scan(code);
+    await context.transact((trx) => updateProduct(trx, { id, changes, by, now: context.now() }));
+  };
+  await correct(A, { name: 'Rose Oil' });
+  await correct(B, { barcodes: [C] });
+
+  const { counts, problems } = await load('products', file);
+  assert.deepEqual(counts, { skipped: 2 });
+  assert.match(problems.join('\n'), /whose name staff corrected.*\n.*staff took this barcode off/);
+  assert.deepEqual((await load('products', `barcode,brand\n${A},Moor`)).counts, { updated: 1 });
+
+  assert.deepEqual((await load('products', file, { overwrite: true })).counts, { added: 1, updated: 1 });
+  assert.deepEqual((await load('products', `barcode,name\n${A},Rose Elixir`)).counts, { updated: 1 });
+});
+
+test('other ingredients take the badge, unless the row verifies the product anew', async (t) => {
+  const { load, scan } = await setUp(t);
+  const CASES = [
+    ['"Aqua, Parfum",,', null],
+    ['"Aqua, Parfum",yes,2026-02-01T09:30:00.000Z', null],
+    ['"Aqua, Parfum",yes,2026-02-01', null],
+    ['"Aqua, Parfum",yes,2026-03-14', /^2026-03-14T00:00/],
+    ['"Aqua, Parfum",yes,', /^(?!2026-02)/],
+    ['" AQUA,glycerin",yes,2026-02-01', /^2026-02-01T09:30/],
+  ];
+  for (const [index, [cells, verifiedAt]] of CASES.entries()) {
+    const row = (rest) =>
+      `barcode,name,ingredients,verified,verifiedAt\n${testBarcode(index)},Lotion,${rest}`;
+    await load('products', row('"Aqua, Glycerin",yes,2026-02-01 09:30'));
+    assert.deepEqual((await load('products', row(cells))).counts, { skipped: 1 }, cells);
+    const { problems } = await load('products', row(cells), { overwrite: true });
+    assert.deepEqual(
+      (await load('products', row(cells), { overwrite: true })).counts,
+      { unchanged: 1 },
+      cells,
+    );
+
+    const product = await scan(testBarcode(index));
+    if (verifiedAt) assert.match(product.verifiedAt, verifiedAt);
+    else assert.deepEqual([product.verified, product.withdrawalReason], [false, 'formula_changed'], cells);
+    assert.equal(/is withdrawn: its ingredients changed/.test(problems), !verifiedAt, cells);
+  }
+});
+
+test('decoding the entities that an earlier import stored is no new formula', async (t) => {
+  const { load, scan, seed } = await setUp(t);
+  await seed.product({ barcode: A, ingredients: 'Parfum &lt;1%' });
+  await load('products', `barcode,ingredients\n${A},Parfum &lt;1%`, { overwrite: true });
+  assert.equal((await scan(A)).verified, true);
 });
 
 test('local pictures are stored once, and a file that is not a picture fails only its row', async (t) => {
@@ -158,14 +246,19 @@ test('local pictures are stored once, and a file that is not a picture fails onl
 test('an export imports back unchanged, and into an empty server as the same catalog', async (t) => {
   const [here, there] = [await setUp(t), await setUp(t)];
   await here.seed.product({
-    barcodes: [AS_UPC_E, A],
+    barcodes: [AS_UPC_E, A, ...Array.from({ length: 20 }, (_, n) => testBarcode(100 + n))],
+    badgeSource: 'staff',
+    checks: ['barcode', 'photos'],
     name: '=1+1  "Cre\u0300me"',
-    brand: "'@home",
+    brand: "'@home &amp; away",
     ingredients: '- Aqua;\r\n- Oil',
     tags: ['dry', 'acne'],
     imageUrls: ['https://example.com/a,b.jpg'],
   });
-  await here.seed.changeProduct((await here.seed.product({ barcode: B })).id, { verified: false });
+  await here.seed.changeProduct((await here.seed.product({ barcode: B })).id, {
+    verified: false,
+    withdrawalReason: 'counterfeit_reports',
+  });
   await here.seed.changeProduct((await here.seed.product({ barcode: C })).id, {
     hiddenAt: here.context.now(),
   });
@@ -178,6 +271,8 @@ test('an export imports back unchanged, and into an empty server as the same cat
   const tidied = exported.replace('  ', ' ').replace('\r', '').normalize();
   assert.equal(await there.save('products'), tidied);
   assert.equal((await there.scan(C)).withdrawn, true);
+  assert.deepEqual((await there.scan(A)).checks, ['barcode', 'photos']);
+  assert.equal((await there.scan(B)).withdrawalReason, 'counterfeit_reports');
 });
 
 test(

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '../../domain/limits.js';
 import { sweep } from '../../server/upkeep/index.js';
 import { refusalOf, requestDesk } from '../support/requests.js';
+import { testBarcode } from '../support/seed.js';
 import { transferFor } from '../support/transfer.js';
 
 async function setUp(t) {
@@ -24,7 +25,7 @@ async function setUp(t) {
     /** What each of `people` gets for an address once the sweep has had its turn. */
     async statusesOf(url, people) {
       desk.advanceClock(2 * DAY_MS);
-      await sweep(desk.context, { listsFiles: false });
+      await sweep(desk.context, { isDaily: false });
       return Promise.all(people.map(async (person) => (await person.get(url)).status));
     },
   };
@@ -73,4 +74,20 @@ test('a file that an import replaces is removed once no record shows it', async 
   assert.deepEqual(await statusesOf(coverUrl, [guest]), [200]);
   await load('articles', 'id,coverUrl\ntwo,https://example.com/b.jpg');
   assert.deepEqual(await statusesOf(coverUrl, [guest, staff]), [404, 404]);
+});
+
+test('an interrupted import leaves nothing public that it replaced', async (t) => {
+  const { context, guest, request, photo, seed, load, list, statusesOf } = await setUp(t);
+  await writeFile(path.join(context.settings.DATA_DIR, 'front.jpg'), await seed.photo());
+  await load('products', `barcode,name,imageUrls\n${testBarcode(900)},Oil,front.jpg`);
+  const { imageUrls: file } = (await list('products')).at(-1);
+
+  const rows = [request.barcode, testBarcode(900)].map((barcode) => `${barcode},https://example.com/a.jpg`);
+  const onProgress = () => assert.fail('interrupted');
+  await assert.rejects(
+    load('products', `barcode,imageUrls\n${rows.join('\n')}`, { overwrite: true, onProgress }),
+  );
+  assert.equal((await guest.get(photo)).status, 404);
+  await load('categories', 'name,kind');
+  assert.deepEqual(await statusesOf(file, [guest]), [404]);
 });

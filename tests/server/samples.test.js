@@ -50,7 +50,8 @@ test('samples load once when two servers start together, and go without a trace'
       const other = await standInFor(inner);
       for (const kind of Object.keys(KINDS)) {
         const exported = await save(kind);
-        assert.deepEqual(Object.keys((await load(kind, exported)).counts), ['unchanged'], kind);
+        const { unchanged = 0, ...others } = (await load(kind, exported)).counts;
+        assert.deepEqual([unchanged, others], [(await list(kind)).length, {}], kind);
         await transferFor(other).load(kind, exported);
         assert.equal(await transferFor(other).save(kind), exported, kind);
       }

@@ -1,35 +1,24 @@
-import { tagsOfMask } from '../../../domain/tags.js';
+import { barcodeKeys, keysToStore } from '../../../domain/barcode.js';
 import { listCategories } from '../../catalog/categories.js';
-import { findByBarcodes } from '../../products/store.js';
-import { RowProblem, shown } from '../problems.js';
-import { nameKey, valuesOf } from './shared.js';
+import { selectInBatches } from '../../db/batches.js';
+import { presentWholeProduct, selectProducts } from '../../products/store.js';
+import { looseName } from '../cells.js';
+import { RowProblem, RowSkipped, shown } from '../problems.js';
+import { settleBadge } from './productBadge.js';
+import { idClaimer, nameKey } from './shared.js';
+import { markCorrections, namesBehind } from './staffCorrections.js';
 
-/** Product rows, as `selectProducts` gives them, under the names of the file's columns. */
-export async function toRecords(db, rows) {
-  if (rows.length === 0) return [];
-  const further = await db
-    .selectFrom('productBarcodes')
-    .select(['productNumber', 'barcode'])
-    .where(
-      'productNumber',
-      'in',
-      rows.map((row) => row.number),
-    )
-    .orderBy('productNumber')
-    .orderBy('barcode')
-    .execute();
-  const barcodes = new Map(rows.map((row) => [row.number, []]));
-  for (const { productNumber, barcode } of further) barcodes.get(productNumber).push(barcode);
-
-  return rows.map((row) => ({
-    ...row,
-    otherBarcodes: barcodes.get(row.number).filter((barcode) => barcode !== row.barcode),
+/** A product `row`, as `selectProducts` gives it, under the names of the file's columns. */
+export function toRecord(row) {
+  const product = presentWholeProduct(row);
+  return Object.assign(product, {
+    row,
+    barcode: row.barcode,
+    otherBarcodes: product.barcodes.slice(1),
     category: row.categoryName,
-    imageUrls: JSON.parse(row.imageUrls),
-    tags: tagsOfMask(row.tagMask),
-    verified: Boolean(row.verified),
-    sampleContent: Boolean(row.isSample),
-  }));
+    hiddenAt: row.hiddenAt,
+    sampleContent: product.sample,
+  });
 }
 
 /** Finds a category by its name, or by its id. */
@@ -42,70 +31,106 @@ export async function categoryFinder(db) {
   return (name) => byKey.get(nameKey(name));
 }
 
-const isAlike = (product, values) =>
-  ['name', 'brand'].some((name) => values[name] && nameKey(values[name]) === nameKey(product[name]));
-
-// Eight digits that are valid both ways may find an unrelated product under their other reading.
-function findOwner(readings, values, owners) {
-  const holders = readings.map((key) => owners.get(key));
-  const alike = holders.find((holder) => holder && isAlike(holder, values));
-  return alike ?? (holders.every(Boolean) || !values.name ? holders.find(Boolean) : undefined);
+/** The products that hold these keys, as `owners` by key, and the `dropped` keys that a product once held. */
+export async function findOwners(db, keys) {
+  const pointers = await selectInBatches(keys, (some) =>
+    db.selectFrom('productBarcodes').select(['barcode', 'productNumber']).where('barcode', 'in', some),
+  );
+  const numbers = new Set(pointers.map(({ productNumber }) => productNumber).filter(Boolean));
+  const rows = await selectInBatches([...numbers], (some) => selectProducts(db).where('number', 'in', some));
+  const owners = new Map();
+  for (const record of rows.map(toRecord)) for (const key of record.barcodes) owners.set(key, record);
+  return {
+    owners,
+    dropped: pointers.filter(({ productNumber }) => !productNumber).map(({ barcode }) => barcode),
+  };
 }
 
-function addedBarcodes(codes, { held, owners }) {
-  return codes
-    .filter((readings) => !readings.some((key) => held.includes(key)))
-    .flatMap((readings) => {
-      const free = readings.filter((key) => !owners.has(key));
-      if (free.length > 0) return free;
+const isNamedAs = (product, { name, brand }) =>
+  name !== undefined &&
+  looseName(name) === looseName(product.name) &&
+  (!brand || !product.brand || looseName(brand) === looseName(product.brand));
+
+/**
+ * The product that a row's barcode `readings` mean, if any. Eight digits that are valid both as EAN-8 and as UPC-E
+ * may find an unrelated product under one reading, and then only the name tells.
+ */
+export function findOwner(readings, values, owners) {
+  const holders = readings.map((key) => owners.get(key));
+  if (holders.every((holder) => holder === holders[0])) return holders[0];
+  const named = holders.filter((holder) => holder && isNamedAs(holder, values));
+  if (named.length === 1) return named[0];
+  if (values.name && holders.includes(undefined)) return undefined;
+  const meanings = readings.map(
+    (key, index) => `${key} (${holders[index] ? shown(holders[index].name) : 'not listed'})`,
+  );
+  throw new RowProblem(`The barcode's eight digits may mean ${meanings.join(' or ')}. Give the right one.`);
+}
+
+// A product that was listed by such eight digits holds both readings, and one of them is not its own.
+function assertOwnKey(stored, values) {
+  if (values.barcode.length > 1 || stored.barcodes.length < 2) return;
+  const readings = stored.barcodes
+    .map((key) => barcodeKeys(key.slice(-8)))
+    .find(
+      (keys) =>
+        keys.length > 1 &&
+        keys.includes(values.barcode[0]) &&
+        keys.every((key) => stored.barcodes.includes(key)),
+    );
+  const isVouchedFor = values.id === stored.id || values.name === undefined || isNamedAs(stored, values);
+  if (!readings || isVouchedFor) return;
+  throw new RowProblem(
+    `The barcode is one reading of ${readings[0].slice(-8)}, which is listed as ${shown(stored.name)}. ` +
+      'Give those eight digits if this is that product. If not, have staff take this reading off it.',
+  );
+}
+
+function withOtherBarcodes(held, codes, owners) {
+  const barcodes = new Set(held);
+  for (const readings of codes) {
+    if (readings.some((key) => barcodes.has(key))) continue;
+    const free = keysToStore(readings, (key) => owners.has(key));
+    if (free.length === 0) {
       throw new RowProblem(
         `otherBarcodes holds ${readings[0]}, which belongs to ${shown(owners.get(readings[0]).name)}.`,
       );
-    });
+    }
+    for (const key of free) barcodes.add(key);
+  }
+  return [...barcodes];
 }
 
 /** A product is found by its barcodes alone, since the ids in two suppliers' files may well collide. */
-export async function productMatcher(db, rows) {
-  const keys = rows.flatMap(({ barcode = [], otherBarcodes = [] }) => [barcode, otherBarcodes].flat(2));
-  const found = await findByBarcodes(db, ['', ...keys]);
-  const owners = new Map((await toRecords(db, found)).map((record) => [record.matchedBarcode, record]));
+export async function productMatcher(db, rows, { overwrite }) {
+  const keys = rows.flatMap(({ barcode = [], otherBarcodes }) => barcode.concat(...(otherBarcodes ?? [])));
+  const { owners, dropped } = await findOwners(db, keys);
   const findCategory = await categoryFinder(db);
-  const holders = await db
-    .selectFrom('products')
-    .select('id')
-    .where('id', 'in', valuesOf(rows, 'id'))
-    .execute();
-  const takenIds = new Set(holders.map(({ id }) => id));
+  const claimId = await idClaimer(db, 'products', rows);
+  const formerNames = await namesBehind(db, overwrite ? [] : dropped);
+  if (!overwrite) await markCorrections(db, [...owners.values()]);
 
-  function claimId(id) {
-    if (takenIds.has(id))
-      throw new RowProblem(`id ${shown(id)} belongs to a product with another barcode. Empty the cell.`);
-    takenIds.add(id);
-  }
+  return (given, isRepeat) => {
+    if (!given.barcode) throw new RowProblem('barcode is empty.');
+    const stored = findOwner(given.barcode, given, owners);
+    if (stored) assertOwnKey(stored, given);
+    const held = stored?.barcodes ?? keysToStore(given.barcode, (key) => owners.has(key) || isRepeat(key));
+    if (held.length === 0) return { keys: given.barcode };
+    if (!stored && formerNames.get(held[0])?.includes(looseName(given.name ?? ''))) {
+      throw new RowSkipped('staff took this barcode off the product. Pass --overwrite to list it again.');
+    }
 
-  return (values, isRepeat) => {
-    if (!values.barcode) throw new RowProblem('barcode is empty.');
-    const readings = values.barcode.filter((key) => !isRepeat(key));
-    if (readings.length === 0) return { keys: values.barcode };
-
-    const stored = findOwner(readings, values, owners);
-    if (!stored && values.id) claimId(values.id);
-    const held = stored
-      ? [stored.barcode, ...stored.otherBarcodes]
-      : readings.filter((key) => !owners.has(key));
-    const barcodes = [...new Set([...held, ...addedBarcodes(values.otherBarcodes ?? [], { held, owners })])];
-    const category = values.category ?? values.mainCategoryEn;
-    return {
-      keys: barcodes,
-      stored,
-      values: {
-        ...values,
-        barcode: barcodes[0],
-        otherBarcodes: barcodes.slice(1),
-        category: category && (findCategory(category)?.name ?? category),
-        mainCategoryEn: undefined,
-        verifiedAt: (values.verified ?? stored?.verified) ? values.verifiedAt : undefined,
-      },
+    const barcodes = given.otherBarcodes ? withOtherBarcodes(held, given.otherBarcodes, owners) : held;
+    const category = given.category ?? given.mainCategoryEn;
+    const badge = stored && settleBadge(stored, given);
+    const values = {
+      ...given,
+      id: stored?.id ?? claimId(given.id),
+      barcode: barcodes[0],
+      otherBarcodes: barcodes.slice(1),
+      category: category && (findCategory(category)?.name ?? category),
+      mainCategoryEn: undefined,
     };
+    return { keys: barcodes, stored, values: Object.assign(values, badge?.values), remark: badge?.remark };
   };
 }

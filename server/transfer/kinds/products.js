@@ -1,18 +1,19 @@
-import { productFields } from '../../../domain/product.js';
+import { CHECKS, WITHDRAWAL_REASONS, productFields } from '../../../domain/product.js';
 import { selectProducts } from '../../products/store.js';
 import { insertProducts, updateProducts } from '../../products/writer.js';
-import { barcode } from '../barcodeCell.js';
-import { line, listOf, paragraphs, pastMoment, tags, yesOrNo } from '../cells.js';
+import { barcode, barcodeList } from '../barcodeCell.js';
+import { line, listOf, oneOf, paragraphs, pastMoment, tags, yesOrNo } from '../cells.js';
 import { pictures } from '../mediaCells.js';
 import { addCategories, categoryName } from './categories.js';
-import { categoryFinder, productMatcher, toRecords } from './productMatcher.js';
-import { ID_COLUMN, SAMPLE_COLUMN, countUnverified, nameKey } from './shared.js';
+import { categoryFinder, productMatcher, toRecord } from './productMatcher.js';
+import { ANY_ID_COLUMN, SAMPLE_COLUMN, countUnverified, nameKey } from './shared.js';
 
-// Open Beauty Facts lists categories from the broadest to the narrowest, some with a language in front.
+// Categories are listed from the broadest to the narrowest. Open Beauty Facts puts a language in front of some.
 const narrowestCategory = {
+  hasEntities: true,
   read(cell) {
     const name = cell
-      .split(',')
+      .split(/[,>]/)
       .at(-1)
       .trim()
       .replace(/^[a-z]{2}:/, '');
@@ -52,11 +53,11 @@ async function save(trx, { added, updated, now }) {
   }));
   await insertProducts(trx, additions, now);
 
-  const edits = updated.map(({ stored, changes }) => {
+  const edits = updated.map(({ stored, values, changes }) => {
     const derived = {
       barcodes: changes.otherBarcodes && [stored.barcode, ...changes.otherBarcodes],
       categoryId: categoryIdOf(changes),
-      verified: changes.verifiedAt ? true : changes.verified,
+      verified: changes.verifiedAt || values.isVerifiedAnew ? true : changes.verified,
       isSample: false,
     };
     return { id: stored.id, changes: { ...changes, ...derived } };
@@ -68,31 +69,19 @@ export const products = {
   singular: 'product',
   needs: ['barcode'],
   columns: [
-    ID_COLUMN,
-    {
-      name: 'barcode',
-      aliases: [
-        'ean',
-        'ean13',
-        'gtin',
-        'gtin13',
-        'gtin14',
-        'upc',
-        'upcA',
-        'eanUpc',
-        'eanCode',
-        'barcodeNumber',
-        'code',
-      ],
-      type: barcode,
-    },
+    ANY_ID_COLUMN,
+    { name: 'barcode', type: barcode },
     {
       name: 'name',
-      aliases: ['productName', 'productNameEn', 'product', 'title'],
+      aliases: ['productName', 'productNameEn', 'product', 'title', 'productTitle', 'itemName'],
       type: line(productFields.name),
       required: true,
     },
-    { name: 'brand', aliases: ['brands', 'brandName', 'manufacturer'], type: line(productFields.brand) },
+    {
+      name: 'brand',
+      aliases: ['brands', 'brandName', 'manufacturer', 'vendor'],
+      type: line(productFields.brand),
+    },
     { name: 'category', aliases: ['categoryName', 'categoryId'], type: categoryName },
     {
       name: 'mainCategoryEn',
@@ -110,18 +99,24 @@ export const products = {
     { name: 'verified', aliases: ['isVerified'], type: yesOrNo },
     { name: 'verifiedAt', aliases: ['verifiedOn'], type: pastMoment },
     { name: 'createdAt', type: pastMoment },
-    { name: 'otherBarcodes', type: listOf(barcode) },
+    { name: 'otherBarcodes', type: barcodeList },
     { name: 'badgeWithdrawnAt', type: pastMoment, onlyWhenNew: true },
+    { name: 'withdrawalReason', type: oneOf(WITHDRAWAL_REASONS), onlyWhenNew: true },
+    { name: 'badgeSource', type: oneOf(['staff', 'import']), onlyWhenNew: true },
+    { name: 'checks', type: listOf(oneOf(CHECKS)), onlyWhenNew: true },
     { name: 'hiddenAt', type: pastMoment, onlyWhenNew: true },
     SAMPLE_COLUMN,
   ],
   matcher: productMatcher,
+  followsRevision: true,
   save,
 
-  protection({ hiddenAt, verified, badgeWithdrawnAt }) {
+  protection({ hiddenAt, verified, badgeWithdrawnAt, corrected = [] }, changes) {
     if (hiddenAt) return 'a product that staff hid';
     if (verified) return 'a verified product';
-    return badgeWithdrawnAt && 'a product whose badge was withdrawn';
+    if (badgeWithdrawnAt) return 'a product whose badge was withdrawn';
+    const undone = corrected.find((name) => name in changes);
+    return undone && `a product whose ${undone} staff corrected`;
   },
 
   async takeNotes(db, { added, records, notes }) {
@@ -131,10 +126,10 @@ export const products = {
 
   async page(db, { after, limit }) {
     const rows = await selectProducts(db)
-      .where('number', '>', after?.number ?? 0)
+      .where('number', '>', after?.row.number ?? 0)
       .orderBy('number')
       .limit(limit)
       .execute();
-    return toRecords(db, rows);
+    return rows.map(toRecord);
   },
 };

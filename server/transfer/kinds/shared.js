@@ -1,7 +1,22 @@
+import { id } from '../../../domain/fields.js';
+import { selectInBatches } from '../../db/batches.js';
 import { recordId, yesOrNo } from '../cells.js';
 import { RowProblem, shown } from '../problems.js';
 
 export const ID_COLUMN = { name: 'id', type: recordId, onlyWhenNew: true };
+
+/** For records that a barcode identifies. Their file's ids may be a shop's or a regulator's own, and cost no row. */
+export const ANY_ID_COLUMN = { name: 'id', type: { read: String, write: String }, onlyWhenNew: true };
+
+/** A function that returns a row's id if a new record of `table` can have it, and then counts it as taken. */
+export async function idClaimer(db, table, rows) {
+  const usable = new Set(rows.map((row) => row.id).filter((given) => given && id.safeParse(given).success));
+  const taken = await selectInBatches([...usable], (ids) =>
+    db.selectFrom(table).select('id').where('id', 'in', ids),
+  );
+  for (const record of taken) usable.delete(record.id);
+  return (given) => (usable.delete(given) ? given : undefined);
+}
 
 /** Keeps samples removable on another server that their export is imported into. */
 export const SAMPLE_COLUMN = { name: 'sampleContent', type: yesOrNo, onlyWhenNew: true };
@@ -60,7 +75,7 @@ export function matchByIdOrLabel(records, { label, detail }) {
   return (values) => {
     const stored = find(values);
     const record = { ...stored, ...givenValues(values) };
-    const keys = [stored?.id ?? values.id].filter(Boolean).map((id) => `id ${id}`);
+    const keys = [stored?.id ?? values.id].filter(Boolean).map((given) => `id ${given}`);
     if (record[label] !== undefined)
       keys.push(`label ${nameKey(`${record[label]}\n${record[detail] ?? ''}`)}`);
     return { keys, stored };
