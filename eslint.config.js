@@ -21,6 +21,7 @@ const zones = [
   forbid('server', [...APP_ONLY, 'tests']),
   ...onServer('auth', 'config'),
   ...onServer('catalog', 'products'),
+  ...onServer('staffUsers', 'reports', 'reviews', 'reportCases'),
   ...onServer('warnings', 'products'),
 ];
 

@@ -1,12 +1,19 @@
 import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import CatalogCopyCard from '../components/catalogCopy/CatalogCopyCard';
 import ConfirmSheet from '../components/ConfirmSheet';
+import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
-import HistoryList from '../components/scanner/HistoryList';
+import HistoryRow from '../components/scanner/HistoryRow';
 import Screen from '../components/Screen';
+import SkeletonCards from '../components/SkeletonCards';
+import { useScreenPadding } from '../hooks/useLayout';
 import { t } from '../i18n';
 import { clearHistory } from '../services/scanner/history';
 import { useScanHistory } from '../stores/scan';
 import { showToast } from '../stores/toast';
+import { keyboardScrolling } from '../utils/focus';
+import { space } from '../utils/theme';
 
 export default function HistoryScreen() {
   const { entries, isLoaded } = useScanHistory();
@@ -30,3 +37,30 @@ export default function HistoryScreen() {
     </Screen>
   );
 }
+
+function HistoryList({ entries, isLoaded }) {
+  const padding = useScreenPadding();
+  const empty = (
+    <EmptyState
+      icon="barcode-outline"
+      title={t('scan.history.empty')}
+      message={t('scan.history.emptyHint')}
+      action={{ title: t('scan.history.emptyAction'), href: '/scan' }}
+    />
+  );
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={({ digits }) => digits}
+      renderItem={({ item }) => <HistoryRow entry={item} />}
+      ListHeaderComponent={<CatalogCopyCard />}
+      ListEmptyComponent={isLoaded ? empty : <SkeletonCards />}
+      {...keyboardScrolling(padding)}
+      contentContainerStyle={[styles.list, padding]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+});

@@ -12,7 +12,8 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 // A withdrawn badge has a letter for each reason. An app that does not know a letter reads it as unverified.
 const LETTERS = { verified: 'v', unverified: 'u', badgeWithdrawn: 'b', withdrawn: 'w', removed: 'r' };
 const REASON_LETTERS = { counterfeit_reports: 'c', formula_changed: 'f', listing_error: 'e', recall: 'x' };
-const VERDICTS = Object.fromEntries(Object.entries(LETTERS).map(([verdict, letter]) => [letter, verdict]));
+const invert = (table) => Object.fromEntries(Object.entries(table).map(([name, letter]) => [letter, name]));
+const [VERDICTS, REASONS] = [LETTERS, REASON_LETTERS].map(invert);
 
 export const copyPlanSchema = z.object({
   catalogId: z
@@ -64,16 +65,15 @@ export function packChanges(changes) {
 const oneField = (text) => text.replace(/[\t\n]/g, ' ');
 
 /** A page's changes as `{ key, line }`, where `line` is how the device stores the record, or null for a removal. */
-export function unpackChanges({ keySteps, verdicts, verifiedAt, names, brands }) {
+export function unpackChanges({ keySteps, verdicts, verifiedAt, names, brands, warnings }) {
   let number = 0;
   return keySteps.map((step, index) => {
     number += step;
     const key = String(number).padStart(13, '0');
     if (verdicts[index] === LETTERS.removed) return { key, line: null };
-    return {
-      key,
-      line: `${key}\t${verdicts[index]}\t${verifiedAt[index]}\t${oneField(names[index])}\t${oneField(brands[index])}`,
-    };
+    const fields = [key, verdicts[index], verifiedAt[index], oneField(names[index]), oneField(brands[index])];
+    if (warnings) fields.push(JSON.stringify(warnings[index]));
+    return { key, line: fields.join('\t') };
   });
 }
 
@@ -81,8 +81,15 @@ export const keyOfLine = (line) => line.slice(0, 13);
 
 /** The listing in a stored line. A verdict that this release does not know counts as unverified. */
 export function listingOfLine(line) {
-  const [barcode, letter, quarterHours, name, brand] = line.split('\t');
-  const verdict = VERDICTS[letter] ?? 'unverified';
-  const verifiedAt = verdict === 'verified' ? new Date(quarterHours * QUARTER_HOUR_MS).toISOString() : null;
-  return { barcode, verdict, verifiedAt, name, brand };
+  const [barcode, letter, quarterHours, name, brand, warnings] = line.split('\t');
+  const reason = REASONS[letter];
+  return {
+    barcode,
+    verdict: reason ? 'badgeWithdrawn' : (VERDICTS[letter] ?? 'unverified'),
+    decidedAt: quarterHours > 0 ? new Date(quarterHours * QUARTER_HOUR_MS).toISOString() : null,
+    reason,
+    name,
+    brand,
+    warnings: warnings && JSON.parse(warnings),
+  };
 }

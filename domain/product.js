@@ -74,6 +74,13 @@ export const productSchema = z.object({
   createdAt: timestamp,
 });
 
+/** The shapes of the replies that carry products, each with the way to its products. */
+export const PRODUCTS_IN = {
+  self: (product) => [product],
+  items: (page) => page.items,
+  rails: (rails) => [...rails.new, ...rails.popular],
+};
+
 const HIDDEN_DETAILS = {
   brand: '',
   categoryId: null,

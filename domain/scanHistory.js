@@ -1,32 +1,39 @@
 import { z } from 'zod';
 import { barcodeText, symbology } from './fields.js';
-import { OUTCOMES } from './scan.js';
+import { describeCode } from './scannedCode.js';
 
 export const HISTORY_LIMIT = 200;
 
+/** What was scanned, and when. An entry holds no verdict: its row asks for the present one. */
 export const scanHistorySchema = z.array(
   z.object({
     digits: barcodeText,
     symbology: symbology.optional(),
+    pack: z.object({ batch: z.string().optional(), expiresOn: z.string().optional() }).optional(),
     scannedAt: z.number(),
-    outcome: z.enum(OUTCOMES),
-    name: z.string().optional(),
-    productId: z.string().optional(),
-    imageUrl: z.string().optional(),
+    name: z.string().optional().describe('Stays when the product is no longer listed.'),
+    outcome: z.string().describe('What the shopper was last shown, so that a change can be marked as new.'),
     isWaiting: z.boolean().describe('The server has not answered, so the scan is checked again.'),
-    isUnseen: z.boolean().describe('A later check changed the outcome, and the shopper has not opened it.'),
   }),
 );
 
-/** The fields of a history entry that follow from a scan's result. */
-export function summarizeResult({ outcome, listings }) {
-  const { name, productId, imageUrl } = listings.length === 1 ? listings[0] : {};
-  return { outcome, name, productId, imageUrl };
+export const codeOfEntry = ({ digits, symbology: scannedAs, pack }) => ({
+  ...describeCode(digits, scannedAs),
+  pack,
+});
+
+/** Whether two entries are of one barcode, which a pack may carry in more than one form. */
+export const isSameCode = (one, other) => String(codeOfEntry(one).keys) === String(codeOfEntry(other).keys);
+
+/** Whether an entry's present `outcome` is one that the shopper has not seen. */
+export function isNewResult(entry, outcome) {
+  const asSeen = (name) => (name === 'unlisted' ? 'notFound' : name);
+  return !['unreachable', 'unknown'].includes(outcome) && asSeen(outcome) !== asSeen(entry.outcome);
 }
 
 /** The history with `entry` first and no earlier scan of its code. The limit never drops a waiting scan. */
 export function withEntry(entries, entry) {
-  return [entry, ...entries.filter(({ digits }) => digits !== entry.digits)].filter(
+  return [entry, ...entries.filter((other) => !isSameCode(other, entry))].filter(
     ({ isWaiting }, position) => isWaiting || position < HISTORY_LIMIT,
   );
 }

@@ -116,10 +116,8 @@ export function believe({ barcode, heard, copied, warned, latest }) {
   const newest = newestOf([heard, copied, warned?.name === undefined ? null : warned]);
   if (!newest) return { barcode, verdict: 'unknown', warnings: [], isBehind: false };
 
-  // The offline copy carries no warnings, and a source that has lost track of the barcode does not lift them.
-  const forWarnings = newestOf(
-    [heard, warned].filter((source) => source?.warnings || source?.verdict !== 'unknown'),
-  );
+  // Only the warned copy and the API's replies speak of warnings.
+  const forWarnings = newestOf([heard, warned].filter((source) => source?.warnings));
   const isBehind =
     Boolean(latest) && [newest, forWarnings].some((source) => source && isNewer(latest, source.stamp));
   return { ...withDetails(newest, heard), warnings: byGravity(forWarnings?.warnings ?? []), isBehind };

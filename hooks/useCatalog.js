@@ -14,6 +14,7 @@ export function useRails() {
     resource: 'products',
     path: '/rails',
     schema: railsSchema,
+    productsIn: 'rails',
     persist: true,
     refreshOnFocus: true,
   });
@@ -22,7 +23,14 @@ export function useRails() {
 /** A list of the catalog. What people search for is not kept on the device. */
 export function useCatalog({ q, categoryId, verified, sort }) {
   const query = { q, categoryId, verified, sort };
-  return useApiList({ resource: 'products', path: '/products', query, item: productSchema, persist: !q });
+  return useApiList({
+    resource: 'products',
+    path: '/products',
+    query,
+    item: productSchema,
+    productsIn: 'items',
+    persist: !q,
+  });
 }
 
 /** Verified products that match the user's skin profile. None until the profile has tags. */
@@ -33,6 +41,7 @@ export function useRecommendedProducts() {
     path: '/recommendations',
     query: { tags: tags.join(), limit: RAIL_LENGTH },
     schema: productPage,
+    productsIn: 'items',
     // The key holds skin data, so it has to be erased with the account's other reads.
     isPrivate: true,
     persist: true,

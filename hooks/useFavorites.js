@@ -1,15 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { savedIdsSchema } from '../domain/favorite';
 import { articleSummarySchema } from '../domain/learn';
 import { productSchema } from '../domain/product';
 import { needsUser } from '../services/outbox/entries';
-import { apiQueryOptions } from '../services/queries';
-import { useApiList } from './useApi';
+import { useApiList, useApiQuery } from './useApi';
 import { usePendingWrites } from './useOutbox';
 import { useSignInGate } from './useSignIn';
 
 const READ = { resource: 'favorites', isPrivate: true, persist: true };
-const ITEM_SCHEMAS = { product: productSchema, article: articleSummarySchema };
+const LISTS = {
+  product: { item: productSchema, productsIn: 'items' },
+  article: { item: articleSummarySchema },
+};
 
 // The latest queued change for each target, newest first.
 function usePendingChanges(targetType) {
@@ -21,11 +22,23 @@ function usePendingChanges(targetType) {
   };
 }
 
+const useSavedIds = () => useApiQuery({ ...READ, path: '/favorites', schema: savedIdsSchema });
+
+/** The barcodes of the products that the user has saved. */
+export function useSavedBarcodes() {
+  const { changes } = usePendingChanges('product');
+  const stored = useSavedIds().data?.barcodes ?? [];
+  const barcodesOf = (isSaved) =>
+    changes.filter((change) => change.isSaved === isSaved).map(({ target }) => target.barcode);
+  const removed = barcodesOf(false);
+  return [...barcodesOf(true), ...stored.filter((barcode) => !removed.includes(barcode))];
+}
+
 /** Whether the user has saved this product or article, and a function that flips it. A guest signs in first. */
 export function useFavorite(targetType, target) {
   const gate = useSignInGate();
   const { changes } = usePendingChanges(targetType);
-  const saved = useQuery(apiQueryOptions({ ...READ, path: '/favorites', schema: savedIdsSchema }));
+  const saved = useSavedIds();
   const isSaved =
     changes.find(({ targetId }) => targetId === target.id)?.isSaved ??
     saved.data?.[targetType].includes(target.id) ??
@@ -37,7 +50,7 @@ export function useFavorite(targetType, target) {
 
 /** The user's saved products or articles with queued changes applied, and the changes that could not be sent. */
 export function useFavoriteList(targetType) {
-  const query = useApiList({ ...READ, path: `/favorites/${targetType}`, item: ITEM_SCHEMAS[targetType] });
+  const query = useApiList({ ...READ, path: `/favorites/${targetType}`, ...LISTS[targetType] });
   const { changes, stuck } = usePendingChanges(targetType);
   const added = changes.filter(({ isSaved }) => isSaved).map(({ target }) => target);
   const unchanged = query.items.filter(({ id }) => !changes.some(({ targetId }) => targetId === id));

@@ -1,55 +1,75 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
-import { listingOf } from '../domain/scan';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { forShoppers } from '../domain/product';
+import { codeOfEntry, isNewResult } from '../domain/scanHistory';
 import { describeCode } from '../domain/scannedCode';
-import { noteProductSeen } from '../services/scanner/history';
-import { findCachedProduct, productSpec, refreshProduct } from '../services/scanner/products';
+import { reviseEntry } from '../services/scanner/history';
+import { findCachedProduct, productSpec } from '../services/scanner/products';
 import { useCurrentScan, useScanHistory } from '../stores/scan';
 import { useApiQuery } from './useApi';
-import { useCopiedListings } from './useVerdicts';
+import { useListing } from './useVerdicts';
 
-/** One product. Any cached copy, from a list too, shows at once and is refreshed behind. */
-export function useProduct(id) {
-  const cached = useMemo(() => findCachedProduct((product) => product.id === id), [id]);
+/**
+ * One product. Any cached copy, from a list too, shows at once, and it is read again whenever its screen comes into
+ * view. `hasJustArrived` spares the first of those reads.
+ */
+export function useProduct(id, { hasJustArrived = false } = {}) {
+  const cached = useMemo(() => findCachedProduct(id), [id]);
   const query = useApiQuery({
     ...productSpec(id),
     initialData: cached?.product,
     initialDataUpdatedAt: cached?.asOf,
   });
-  useFocusEffect(useCallback(() => refreshProduct(id), [id]));
+  const { refetch } = query;
+  const isSpared = useRef(hasJustArrived);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSpared.current) refetch({ cancelRefetch: false });
+      isSpared.current = false;
+    }, [refetch]),
+  );
   return query;
 }
 
-// A key alone cannot tell that a pack prints UPC-E, or which of a product's barcodes it carries.
-function useScannedCode(product) {
-  const scanned = useScanHistory(({ entries }) => entries.find(({ productId }) => productId === product?.id));
-  const current = useCurrentScan(({ scan }) =>
-    scan?.code.keys.includes(product?.barcode) ? scan.code : null,
-  );
-  if (!product) return null;
-  const { digits = product.barcode, symbology } = current ?? scanned ?? {};
-  return describeCode(digits, symbology);
+function freshnessOf(query, scan) {
+  if (query.isFetching) return 'checking';
+  if (query.isError) return 'saved';
+  return query.isFetchedAfterMount || scan?.isAnswered ? 'confirmed' : 'checking';
 }
 
 /**
- * What Product Detail shows of a `useProduct` query: `{ product, listing, code }`, or null without data.
- * Where the catalog copy is newer than the cached product and disagrees with it, the copy's verdict stands.
+ * What a product's page shows. Opened for a scanned `barcode`, it gives that barcode's verdict, and the `code` as the
+ * pack printed it. `freshness` is `confirmed` by the server on this visit, `checking`, or `saved` when that failed.
  */
-export function useProductVerdict({ data, dataUpdatedAt }) {
-  const code = useScannedCode(data);
-  const [copied] = useCopiedListings(data ? [data.barcode] : []).listings;
-  const isOverruled =
-    Boolean(data) && copied?.asOf > dataUpdatedAt && copied.verdict !== listingOf(data).verdict;
-  const { verdict, verifiedAt, asOf } = isOverruled ? copied : {};
+export function useProductPage(id, barcode) {
+  const scan = useCurrentScan((state) => (state.scan?.code.keys.includes(barcode) ? state.scan : null));
+  const entry = useScanHistory(
+    ({ entries }) => barcode && entries.find((one) => codeOfEntry(one).keys.includes(barcode)),
+  );
+  const query = useProduct(id, { hasJustArrived: scan?.isAnswered });
+  const freshness = freshnessOf(query, scan);
+  const believed = useListing(query.data, barcode);
 
-  const product = useMemo(() => {
-    if (!verdict) return data;
-    return { ...data, withdrawn: verdict === 'withdrawn', verified: verdict === 'verified', verifiedAt };
-  }, [data, verdict, verifiedAt]);
+  const { data } = query;
+  const hasLeft = freshness === 'confirmed' && Boolean(barcode) && data?.barcodes.includes(barcode) === false;
+  const isOfAnother = !data && believed?.productId !== id;
+  const listing = believed &&
+    !isOfAnother && {
+      ...believed,
+      ...(hasLeft && { verdict: 'unlisted', warnings: data.warnings }),
+      isBehind: believed.isBehind && freshness !== 'confirmed',
+    };
 
+  const verdict = listing?.verdict;
   useEffect(() => {
-    if (product) noteProductSeen(product);
-  }, [product]);
+    if (entry && verdict && isNewResult(entry, verdict)) reviseEntry(entry, { outcome: verdict });
+  }, [entry, verdict]);
 
-  return product ? { product, listing: { ...listingOf(product), asOf }, code } : null;
+  const product = useMemo(
+    () => data && forShoppers({ ...data, withdrawn: verdict === 'withdrawn' || data.withdrawn }),
+    [data, verdict],
+  );
+  const scanned = scan?.code ?? (entry && codeOfEntry(entry));
+  const code = scanned || (listing && describeCode(listing.barcode));
+  return { query, product, listing, code, freshness, isFromScanner: Boolean(scan) };
 }

@@ -1,34 +1,55 @@
-import { router, useFocusEffect, usePathname } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams, usePathname } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react';
+import { hasExpired } from '../domain/gs1';
+import { resultOfScan } from '../domain/scan';
+import { describeCode } from '../domain/scannedCode';
+import { headlineOf } from '../domain/verdict';
 import { t } from '../i18n';
-import { claimScans, endScan, endScanOf } from '../services/scanner/currentScan';
+import { claimScans, endScan, endScanOf, startScan } from '../services/scanner/currentScan';
 import { recordScan } from '../services/scanner/history';
-import { productHref } from '../services/scanner/links';
 import { useCurrentScan } from '../stores/scan';
+import { today } from '../utils/dates';
 import { haptics } from '../utils/haptics';
+import { listingHref } from '../utils/navigation';
 import { useAnnouncement } from './useScreen';
 import { useHasLasted } from './useTimers';
-import { useScanResult } from './useVerdicts';
+import { useListings } from './useVerdicts';
 
 // An answer this quick opens its screen directly. A card that came and went before it would only flicker.
 const INSTANT_MS = 100;
 
-/** Records, buzzes and speaks a scan's result. The server's answer after a saved one is not buzzed again. */
-function useFeedback(scan, result) {
-  const outcome = result?.outcome === 'loading' ? undefined : result?.outcome;
-  const name = result?.listings.length === 1 && result.listings[0].name;
-  useAnnouncement(outcome && [t(`scan.outcomes.${outcome}`), name].filter(Boolean).join(': '));
+// What to say of a result, and how it should feel in the hand.
+function feedbackOf({ code }, { outcome, listings }) {
+  const [listing] = listings.length === 1 ? listings : [];
+  const headline = listing ? headlineOf(listing) : outcome;
+  const isExpired = Boolean(code.pack) && hasExpired(code.pack, today());
+  const sentences = [
+    [t(`verdict.titles.${headline}`), listing?.name].filter(Boolean).join(': '),
+    listing?.warnings[0]?.text,
+    isExpired && t('verdict.pack.expired'),
+  ];
+  const isWarned = listings.some(({ warnings }) => warnings.length > 0);
+  const calmHaptic = headline === 'verified' && !isExpired ? 'success' : 'warning';
+  return { speech: sentences.filter(Boolean).join('. '), haptic: isWarned ? 'alarm' : calmHaptic };
+}
 
-  const buzzedCode = useRef(null);
+/** Records, buzzes and speaks a scan's result. The server's answer after a saved one buzzes again only if it is worse. */
+function useFeedback(scan, result) {
+  const { speech, haptic } = result && result.outcome !== 'loading' ? feedbackOf(scan, result) : {};
+  useAnnouncement(speech);
+
+  const buzzed = useRef({});
   const report = useEffectEvent(() => {
     recordScan(scan, result);
-    if (buzzedCode.current === scan.code) return;
-    buzzedCode.current = scan.code;
-    haptics[outcome === 'verified' ? 'success' : 'warning']();
+    const { scannedAt, haptic: before } = buzzed.current;
+    if (scannedAt === scan.scannedAt && (haptic === before || haptic === 'success' || before === 'alarm'))
+      return;
+    buzzed.current = { scannedAt: scan.scannedAt, haptic };
+    haptics[haptic]();
   });
   useEffect(() => {
-    if (outcome) report();
-  }, [scan, outcome]);
+    if (speech) report();
+  }, [scan, speech]);
 }
 
 /**
@@ -38,12 +59,13 @@ function useFeedback(scan, result) {
 export function useScanFlow() {
   const scannerId = useId();
   const scan = useCurrentScan((state) => (state.scannerId === scannerId ? state.scan : null));
-  const result = useScanResult(scan);
+  const believed = useListings(scan?.code.keys ?? []);
+  const result = scan && (believed ? resultOfScan(scan, believed) : { outcome: 'loading', listings: [] });
   const pathname = usePathname();
   useFeedback(scan, result);
 
-  const productId = result?.listings.length === 1 ? result.listings[0].productId : undefined;
-  const href = productId && productHref(productId);
+  const [listing] = result?.listings.length === 1 ? result.listings : [];
+  const href = listing?.productId && listingHref(listing);
   const needsSheet = Boolean(scan) && !href && !scan.isChecking && result.outcome !== 'loading';
 
   // Once open, the sheet stays through retries and corrections, and must have left before a screen opens.
@@ -71,7 +93,7 @@ export function useScanFlow() {
     if (href === openedHref.current) return;
     if (!openedHref.current) {
       if (href) router.push(href);
-    } else if (pathname !== openedHref.current) return;
+    } else if (pathname !== openedHref.current.split('?')[0]) return;
     else if (href) router.replace(href);
     else router.back();
     openedHref.current = href ?? null;
@@ -92,6 +114,17 @@ export function useScanFlow() {
     }, [scannerId]),
   );
   useEffect(() => () => endScanOf(scannerId), [scannerId]);
+
+  // The history links here to check a code again. The link is used up, so that it works a second time.
+  const { revisit, symbology } = useLocalSearchParams();
+  useFocusEffect(
+    useCallback(() => {
+      const code = revisit && describeCode(String(revisit), symbology);
+      if (!code) return;
+      router.setParams({ revisit: undefined, symbology: undefined });
+      startScan(code, { isRevisit: true });
+    }, [revisit, symbology]),
+  );
 
   return {
     scan,

@@ -33,7 +33,7 @@ export function useSeller(id) {
 
 export function useOfferedProducts(sellerId) {
   const path = `/sellers/${encodeURIComponent(sellerId)}/products`;
-  return useApiList({ resource, path, item: offeredProductSchema, persist: true });
+  return useApiList({ resource, path, item: offeredProductSchema, productsIn: 'items', persist: true });
 }
 
 export function useOfferingSellers(productId) {

@@ -20,6 +20,7 @@ import sellers from './messages/sellers.json';
 import skin from './messages/skin.json';
 import staff from './messages/staff.json';
 import tickets from './messages/tickets.json';
+import verdict from './messages/verdict.json';
 
 export const english = {
   ads,
@@ -44,4 +45,5 @@ export const english = {
   skin,
   staff,
   tickets,
+  verdict,
 };

@@ -1,13 +1,13 @@
-import { QueryClient, onlineManager } from '@tanstack/react-query';
+import { QueryClient, hashKey, onlineManager } from '@tanstack/react-query';
 import { isTransient } from '../domain/errors';
 import { pageOf } from '../domain/fields';
+import { PRODUCTS_IN } from '../domain/product';
 import { useSessionStore } from '../stores/session';
 import { ApiError, callApi } from './api';
+import { verdicts } from './verdicts';
 
 const FRESH_MS = 30_000;
-
-/** Query options that put a read on the allow-list of the saved cache. */
-export const KEPT_ON_DEVICE = { gcTime: Infinity, meta: { persist: true } };
+const RETRY_MS = 1000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -17,6 +17,7 @@ export const queryClient = new QueryClient({
       refetchOnReconnect: true,
       staleTime: FRESH_MS,
       retry: (failures, error) => failures < 1 && isTransient(error) && onlineManager.isOnline(),
+      retryDelay: (failures, error) => error.retryAfterMs ?? RETRY_MS,
     },
   },
 });
@@ -29,32 +30,68 @@ function tokenOf(ownerId) {
   return token;
 }
 
+/** The hashes of the reads that came from the device's storage, until a screen has asked for them. */
+export const uncheckedReads = new Set();
+
+// Another release may have saved it, so it goes through its schema like any reply. One that does not fit is dropped.
+function checkSavedRead(queryKey, schema) {
+  if (uncheckedReads.size === 0 || !uncheckedReads.delete(hashKey(queryKey))) return;
+  const query = queryClient.getQueryCache().get(hashKey(queryKey));
+  const saved = query?.state.data;
+  if (!saved) return;
+  try {
+    const data = saved.pageParams
+      ? { ...saved, pages: saved.pages.map((page) => schema.parse(page)) }
+      : schema.parse(saved);
+    query.setState({ data });
+  } catch {
+    queryClient.getQueryCache().remove(query);
+  }
+}
+
+/** The products in a query's data, every page's for a list. They may not have been through their schema. */
+export function productsOfQuery({ meta, state: { data } }) {
+  if (!meta?.productsIn || !data) return [];
+  return (data.pages ?? [data]).flatMap(PRODUCTS_IN[meta.productsIn]);
+}
+
 /**
  * React-query options for a read, under the key `[resource, path, query, owner]`. A private read is keyed
- * by its owner and is off for guests. `persist` keeps the answer on the device.
+ * by its owner and is off for guests. `persist` keeps the answer on the device. A read whose reply holds products
+ * says where with `productsIn`, a key of `PRODUCTS_IN`, and the keeper of verdicts then hears of them.
  */
 export function apiQueryOptions({
   resource,
   path,
   query = {},
   schema,
+  productsIn,
+  about,
   isPrivate,
   persist,
   timeoutMs,
   ...options
 }) {
   const ownerId = isPrivate ? (useSessionStore.getState().user?.id ?? 'guest') : null;
+  const queryKey = [resource, path, query, ownerId];
+  checkSavedRead(queryKey, schema);
+
+  function queryFn({ signal, pageParam: cursor }) {
+    const call = {
+      query: { ...query, cursor },
+      schema,
+      signal,
+      timeoutMs,
+      token: ownerId && tokenOf(ownerId),
+    };
+    return productsIn ? verdicts.read(path, call, { productsIn, ...about }) : callApi(path, call);
+  }
+
   return {
-    queryKey: [resource, path, query, ownerId],
-    queryFn: ({ signal, pageParam: cursor }) =>
-      callApi(path, {
-        query: { ...query, cursor },
-        schema,
-        signal,
-        timeoutMs,
-        token: ownerId && tokenOf(ownerId),
-      }),
-    ...(persist && KEPT_ON_DEVICE),
+    queryKey,
+    queryFn,
+    meta: { persist, productsIn },
+    ...(persist && { gcTime: Infinity }),
     ...options,
     ...(ownerId === 'guest' && { enabled: false, placeholderData: undefined }),
   };

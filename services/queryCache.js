@@ -1,9 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
+import { dehydrate, focusManager, hydrate } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createLogger } from '../utils/logger';
 import { readText, writeFile } from './files';
-import { KEPT_ON_DEVICE, ownerOfQuery, queryClient } from './queries';
+import { ownerOfQuery, queryClient, uncheckedReads } from './queries';
 import { unwrapStored, wrapStored } from './storedFormat';
+
+// React Query's own persister saves after a change to any query, the first time at once. That would put the writing of
+// this whole file between a scan and its verdict, so only its `dehydrate` and `hydrate` are used.
 
 const FILE = 'queries.json';
 const SAVE_DELAY_MS = 250;
@@ -11,37 +14,46 @@ const KEPT_QUERIES = 400;
 const KEPT_PAGES = 3;
 
 const log = createLogger('queryCache');
-const cacheSchema = z.array(
-  z.object({ queryKey: z.array(z.unknown()), data: z.unknown(), updatedAt: z.number() }),
-);
+const savedSchema = z.object({
+  queries: z.array(
+    z.looseObject({ queryKey: z.array(z.unknown()), queryHash: z.string(), state: z.looseObject({}) }),
+  ),
+});
 
-// Whatever has data is kept, even when its last refetch failed: that is when the copy matters most.
-const isKept = ({ meta, state }) => meta?.persist && state.data !== undefined;
+const firstPages = (data) =>
+  data?.pageParams
+    ? { pages: data.pages.slice(0, KEPT_PAGES), pageParams: data.pageParams.slice(0, KEPT_PAGES) }
+    : data;
 
-function toRecord({ queryKey, state: { data, dataUpdatedAt } }) {
-  const firstPages = data?.pageParams && {
-    pages: data.pages.slice(0, KEPT_PAGES),
-    pageParams: data.pageParams.slice(0, KEPT_PAGES),
-  };
-  return { queryKey, data: firstPages || data, updatedAt: dataUpdatedAt };
-}
+// Each comes back stale, so that it is shown at once and refreshed behind.
+const asRestored = (state) => ({
+  ...state,
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+});
 
 function saveQueries() {
-  const records = queryClient.getQueryCache().getAll().filter(isKept).map(toRecord);
-  const newest = records.sort((a, b) => b.updatedAt - a.updatedAt).slice(0, KEPT_QUERIES);
-  return writeFile(FILE, wrapStored(newest)).catch((error) =>
+  const queries = dehydrate(queryClient, {
+    // Whatever has data is kept, even when its last refetch failed: that is when it matters most.
+    shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+    serializeData: firstPages,
+  })
+    .queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, KEPT_QUERIES);
+  return writeFile(FILE, wrapStored({ queries })).catch((error) =>
     log.error('The cache could not be saved', error),
   );
 }
 
-/** Puts the kept reads back, marked stale so that each is shown at once and refreshed behind. */
+/** Puts the kept reads back. */
 export async function loadQueries() {
-  const records = unwrapStored(await readText(FILE).catch(() => null), cacheSchema) ?? [];
-  for (const { queryKey, data, updatedAt } of records) {
-    const query = queryClient.getQueryCache().build(queryClient, { queryKey, ...KEPT_ON_DEVICE });
-    query.setData(data, { updatedAt, manual: true });
-    query.invalidate();
-  }
+  const saved = unwrapStored(await readText(FILE).catch(() => null), savedSchema)?.queries ?? [];
+  const queries = saved.map((query) => ({ ...query, state: asRestored(query.state) }));
+  hydrate(queryClient, { queries }, { defaultOptions: { queries: { gcTime: Infinity } } });
+  for (const { queryHash } of queries) uncheckedReads.add(queryHash);
 }
 
 /** Saves kept reads soon after they change, and at once when the app leaves the front. Returns a function that stops. */
@@ -68,7 +80,10 @@ export function keepQueriesSaved() {
   };
 }
 
-export function forgetQueriesOf(ownerId) {
-  queryClient.removeQueries({ predicate: (query) => ownerOfQuery(query) === ownerId });
+/** Removes the reads that pass `isUnwanted`, from the device too. */
+export function forgetQueries(isUnwanted) {
+  queryClient.removeQueries({ predicate: isUnwanted });
   return saveQueries();
 }
+
+export const forgetQueriesOf = (ownerId) => forgetQueries((query) => ownerOfQuery(query) === ownerId);

@@ -1,6 +1,6 @@
 import { createLogger } from '../utils/logger';
 import { watchDeletion } from './account';
-import { startCatalogCopy } from './catalogCopy/start';
+import { startCatalogCopy } from './catalogCopy/updates';
 import { watchConnection } from './connection';
 import { eraseCameraPictures } from './face/cameraPictures';
 import { getOutbox, startOutbox } from './outbox';
@@ -10,6 +10,8 @@ import { queryClient } from './queries';
 import { keepQueriesSaved, loadQueries } from './queryCache';
 import { startScanner } from './scanner/start';
 import { loadSession } from './session';
+import { upgradeStorage } from './upgrades';
+import { loadVerdicts } from './verdicts';
 
 const log = createLogger('start');
 
@@ -17,7 +19,8 @@ const stopAll = (stops) => () => stops.forEach((stop) => stop());
 
 /** Loads what the first screen needs from the device. Resolves to a function that stops it all. */
 export async function startServices() {
-  await Promise.all([loadPreferences().then(loadSession), loadQueries()]);
+  await upgradeStorage().catch((error) => log.error('Saved verdicts could not be upgraded', error));
+  await Promise.all([loadPreferences().then(loadSession), loadQueries(), loadVerdicts()]);
   const stop = stopAll([watchConnection(), startOutbox(), keepQueriesSaved(), () => queryClient.clear()]);
   await getOutbox().loaded;
   return stop;

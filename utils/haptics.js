@@ -18,4 +18,5 @@ export const haptics = {
   tick: feedback(() => Haptics.selectionAsync()),
   success: feedback(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
   warning: feedback(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
+  alarm: feedback(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
 };

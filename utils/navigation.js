@@ -5,3 +5,12 @@ export function goBack(fallback = '/') {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** The page of a listing's product, as the result for that barcode. */
+export const listingHref = ({ productId, barcode }) => `/product/${productId}?barcode=${barcode}`;
+
+/** Where a scanned code leads: its product, or else the Scanner, which checks the code again. */
+export function resultHref({ digits, symbology = '' }, { listings }) {
+  const hasPage = listings.length === 1 && listings[0].productId;
+  return hasPage ? listingHref(listings[0]) : `/scan?revisit=${digits}&symbology=${symbology}`;
+}

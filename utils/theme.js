@@ -34,6 +34,7 @@ export const tones = {
   progress: { text: '#2a5da8', wash: '#e7e9ee', edge: '#c4cfe1' },
   done: { text: '#256a42', wash: '#e8ece6', edge: '#c5d7ca' },
   failed: { text: colors.danger, wash: '#f6eae8', edge: '#e0bdb7' },
+  alarm: { text: colors.onDark, wash: colors.danger, edge: colors.danger },
   ink: { text: colors.onDark, wash: colors.ink, edge: colors.ink },
 };
 

@@ -1,20 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isNewProduct } from '../../domain/product';
+import { headlineOf } from '../../domain/verdict';
+import { useListing } from '../../hooks/useVerdicts';
 import { t } from '../../i18n';
 import { colors, space } from '../../utils/theme';
 import Card from '../Card';
 import FavoriteButton from '../favorites/FavoriteButton';
 import Picture from '../Picture';
+import VerdictBadge, { titleOf } from '../product/VerdictBadge';
 import RatingLine from '../reviews/RatingLine';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
-import VerdictLine, { verdictText } from './VerdictLine';
 
 /** A product in a grid or rail. `note` is one more line, such as a seller's price. */
 export default function ProductCard({ product, note, style }) {
   const [isNew] = useState(() => isNewProduct(product, Date.now()));
-  const label = [product.name, product.brand, verdictText(product), note].filter(Boolean).join(', ');
+  const listing = useListing(product);
+  const headline = listing && headlineOf(listing);
+  const label = [product.name, product.brand, headline && titleOf(headline), note].filter(Boolean).join(', ');
 
   return (
     <View style={style ?? styles.fill}>
@@ -39,7 +43,7 @@ export default function ProductCard({ product, note, style }) {
             </Text>
           )}
           <View style={styles.facts}>
-            <VerdictLine product={product} />
+            <VerdictBadge plain headline={headline} />
             {product.ratingCount > 0 && <RatingLine product={product} compact />}
           </View>
         </View>

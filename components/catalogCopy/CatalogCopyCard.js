@@ -1,8 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { useCatalogCopy } from '../../hooks/useCatalogCopy';
 import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
+import { colors, radii, tones } from '../../utils/theme';
 import Notice from '../Notice';
-import ProgressBar from './ProgressBar';
 
 const LOOKS = {
   none: { tone: 'neutral', icon: 'cloud-download-outline' },
@@ -29,13 +30,14 @@ function actionsFor(state, copy) {
 /** The state of the offline copy. With `promptOnly` it shows only for a download that is too large to start unasked. */
 export default function CatalogCopyCard({ promptOnly = false }) {
   const copy = useCatalogCopy();
-  const state = copy.status === 'idle' && copy.asOf === null ? 'none' : copy.status;
+  const state = copy.status;
+  const percent = Math.floor(copy.share * 100);
   if (promptOnly && (!copy.isLarge || (state === 'awaitingApproval' && copy.isPostponed))) return null;
 
   const message = t(`catalogCopy.messages.${state}`, {
     age: copy.asOf && formatAge(copy.asOf),
     size: Math.max(0.1, copy.bytes / 1e6).toFixed(1),
-    percent: Math.floor(copy.share * 100),
+    percent,
   });
   return (
     <Notice
@@ -44,7 +46,24 @@ export default function CatalogCopyCard({ promptOnly = false }) {
       message={message}
       actions={actionsFor(state, copy)}
     >
-      {state === 'downloading' && <ProgressBar label={t('catalogCopy.progress')} share={copy.share} />}
+      {state === 'downloading' && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('catalogCopy.progress')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View style={[styles.fill, { width: `${percent}%` }]} />
+        </View>
+      )}
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { height: 6, overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.card },
+  fill: { height: '100%', backgroundColor: tones.progress.text },
+});

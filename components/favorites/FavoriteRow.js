@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { headlineOf } from '../../domain/verdict';
+import { useListing } from '../../hooks/useVerdicts';
 import { t } from '../../i18n';
 import { radii, sizes, space } from '../../utils/theme';
 import Card from '../Card';
-import VerdictLine from '../catalog/VerdictLine';
 import ItemLine from '../ItemLine';
 import Picture from '../Picture';
+import VerdictBadge, { titleOf } from '../product/VerdictBadge';
 import Text from '../Text';
 import FavoriteButton from './FavoriteButton';
 
@@ -19,9 +21,12 @@ const SUMMARIES = {
 
 export default function FavoriteRow({ targetType, target }) {
   const { title, detail, url } = SUMMARIES[targetType](target);
+  const listing = useListing(targetType === 'product' ? target : undefined);
+  const headline = listing && headlineOf(listing);
+  const label = [title, detail, headline && titleOf(headline)].filter(Boolean).join(', ');
   return (
     <View style={styles.frame}>
-      <Card href={`/${targetType}/${target.id}`} label={`${title}, ${detail}`} style={styles.card}>
+      <Card href={`/${targetType}/${target.id}`} label={label} style={styles.card}>
         <ItemLine
           leading={<Picture url={url} thumbnail size={72} radius={radii.md} />}
           title={title}
@@ -30,7 +35,7 @@ export default function FavoriteRow({ targetType, target }) {
           <Text variant="caption" numberOfLines={1}>
             {detail}
           </Text>
-          {targetType === 'product' && <VerdictLine product={target} />}
+          {targetType === 'product' && <VerdictBadge plain headline={headline} />}
         </ItemLine>
       </Card>
       <FavoriteButton targetType={targetType} target={target} style={styles.heart} />

@@ -85,9 +85,3 @@ export async function migrate({ db, engine }, target = MIGRATION_NAMES.at(-1)) {
 export async function repeatMigrations(trx, engine, names) {
   for (const name of names) await MIGRATIONS[name].up(trx, engine.types);
 }
-
-/** When this database was first migrated. */
-export async function databaseCreatedAt(db) {
-  const first = db.selectFrom('kysely_migration').select('timestamp').where('name', '=', MIGRATION_NAMES[0]);
-  return (await first.executeTakeFirstOrThrow()).timestamp;
-}

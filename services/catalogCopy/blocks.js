@@ -3,8 +3,6 @@ import { keyOfLine, listingOfLine } from '../../domain/catalogCopy.js';
 // The copy is lines sorted by key, in files of at most this many. A look-up reads one, whatever the catalog's size.
 const BLOCK_LINES = 1000;
 
-export const BLOCK_PREFIX = 'catalog-';
-
 export class MissingBlockError extends Error {}
 
 // `blocks` are `{ firstKey, file }` in key order. The first one also takes any key below its own.
@@ -24,19 +22,26 @@ async function readBlock(files, { file }) {
   return text;
 }
 
-/** The listing under a key, or null. */
-export async function findListing(files, blocks, key) {
-  if (blocks.length === 0) return null;
-  const text = await readBlock(files, blocks[indexOfBlock(blocks, key)]);
-  const start = text.indexOf(`\n${key}\t`) + 1;
-  return start === 0 ? null : listingOfLine(text.slice(start, text.indexOf('\n', start)));
+/** A Map from those `keys` that the blocks hold to their listings. A key whose block has gone maps to null. */
+export async function findListings(files, blocks, keys) {
+  const found = new Map();
+  const texts = new Map();
+  for (const key of blocks.length > 0 ? keys : []) {
+    const block = blocks[indexOfBlock(blocks, key)];
+    if (!texts.has(block)) texts.set(block, await readBlock(files, block).catch(() => null));
+    const text = texts.get(block);
+    const start = text?.indexOf(`\n${key}\t`) + 1;
+    if (text === null) found.set(key, null);
+    else if (start > 0) found.set(key, listingOfLine(text.slice(start, text.indexOf('\n', start))));
+  }
+  return found;
 }
 
-async function writeBlocks(files, lines, newId) {
+async function writeBlocks(files, lines, newName) {
   const size = Math.ceil(lines.length / Math.ceil(lines.length / BLOCK_LINES));
   const blocks = [];
   for (let start = 0; start < lines.length; start += size) {
-    const file = `${BLOCK_PREFIX}${newId()}.txt`;
+    const file = newName();
     await files.writeFile(file, `\n${lines.slice(start, start + size).join('\n')}\n`);
     blocks.push({ firstKey: keyOfLine(lines[start]), file });
   }
@@ -47,7 +52,7 @@ async function writeBlocks(files, lines, newId) {
  * Applies changes `{ key, line }` and returns the new list of blocks. Changed blocks are written as new files, so
  * the old list stays whole. Lines with keys in `cleared` ({ after, through }) go unless a change brings them back.
  */
-export async function applyChanges({ files, blocks, changes, cleared, newId }) {
+export async function applyChanges({ files, blocks, changes, cleared, newName }) {
   const edits = new Map();
   const editsOf = (index) => edits.get(index) ?? edits.set(index, []).get(index);
   for (const change of changes) editsOf(indexOfBlock(blocks, change.key)).push(change);
@@ -64,7 +69,7 @@ export async function applyChanges({ files, blocks, changes, cleared, newId }) {
     const oldLines = blocks[index] ? (await readBlock(files, blocks[index])).slice(1, -1).split('\n') : [];
     const newLines = blockChanges.map(({ line }) => line).filter(Boolean);
     const lines = [...oldLines.filter((line) => isKept(keyOfLine(line))), ...newLines].sort();
-    result[index] = await writeBlocks(files, lines, newId);
+    result[index] = await writeBlocks(files, lines, newName);
   }
   return result.flat();
 }

@@ -1,52 +1,49 @@
-import { listingOf } from '../../domain/scan';
 import { useCurrentScan } from '../../stores/scan';
-import { cancelLookup, findCachedProduct, keepProduct, lastAnsweredAt, lookUp } from './products';
+import { lookUp } from './products';
+
+let lookingUp = null;
 
 export const currentScan = () => useCurrentScan.getState().scan;
 
-function cachedListings({ keys }, answeredAt) {
-  return keys.flatMap((key) => {
-    const found = findCachedProduct(({ barcode }) => barcode === key);
-    if (!found || found.asOf < answeredAt) return [];
-    // A product with several barcodes may have been read since under another.
-    const latest = findCachedProduct(({ id }) => id === found.product.id);
-    keepProduct(latest);
-    return { ...listingOf(latest.product), barcode: key, asOf: latest.asOf };
-  });
-}
+const revise = (fields) => useCurrentScan.setState({ scan: { ...currentScan(), ...fields } });
 
-async function check(scan) {
-  const checking = { ...scan, isChecking: true };
-  useCurrentScan.setState({ scan: checking });
-  const ending = await lookUp(scan.code).then(
-    (products) => ({ products }),
+async function check() {
+  lookingUp = new AbortController();
+  const { signal } = lookingUp;
+  const asking = lookUp(currentScan().code, signal);
+  revise({ isChecking: true });
+  const ending = await asking.then(
+    () => ({ isAnswered: true }),
     () => ({ hasFailed: true }),
   );
-  if (currentScan() === checking)
-    useCurrentScan.setState({ scan: { ...scan, ...ending, isChecking: false } });
+  if (!signal.aborted) revise({ ...ending, isChecking: false });
 }
 
 /**
- * Looks a code up, in place of any scan before it. The scan holds what the cache knew, and later the server's
- * `products` or `hasFailed`. The request leaves before anything is drawn.
+ * Looks a code up, in place of any scan before it. The request leaves before anything is drawn. The scan says only how
+ * the look-up stands: `isChecking`, `isAnswered` or `hasFailed`. `isRevisit` marks one that the history opened.
  */
-export function startScan(code) {
+export function startScan(code, { isRevisit = false } = {}) {
   endScan();
-  const answeredAt = lastAnsweredAt(code);
-  check({ code, scannedAt: Date.now(), cached: cachedListings(code, answeredAt), answeredAt });
+  useCurrentScan.setState({ scan: { code, scannedAt: Date.now(), isRevisit } });
+  check();
+}
+
+/** Gives the scan under way its batch and expiry date: a phone can report the 2D code a frame after the bars. */
+export function addPackToScan(pack) {
+  const scan = currentScan();
+  if (scan) revise({ code: { ...scan.code, pack } });
 }
 
 /** Asks again about the scan on screen, if the server has not answered it. */
 export function retryScan() {
   const scan = currentScan();
-  if (scan && !scan.isChecking && !scan.products) check(scan);
+  if (scan && !scan.isChecking && !scan.isAnswered) check();
 }
 
 export function endScan() {
-  const scan = currentScan();
-  if (!scan) return;
-  useCurrentScan.setState({ scan: null });
-  if (scan.isChecking) cancelLookup(scan.code);
+  lookingUp?.abort();
+  if (currentScan()) useCurrentScan.setState({ scan: null });
 }
 
 /** A link can put a second Scanner on the stack. Scans belong to the one that was last in front. */

@@ -1,65 +1,58 @@
-import { listingOf } from '../../domain/scan';
-import { scanHistorySchema, summarizeResult, withEntry } from '../../domain/scanHistory';
+import { z } from 'zod';
+import { isSameCode, scanHistorySchema, withEntry } from '../../domain/scanHistory';
 import { useScanHistory } from '../../stores/scan';
 import { createLogger } from '../../utils/logger';
-import { readStored, writeStored } from '../storage';
-import { forgetLookups } from './products';
+import { exclusively } from '../exclusively';
+import { changeStored, readStored, removeStored } from '../storage';
+import { verdicts } from '../verdicts';
+import { forgetProductPages } from './products';
 
-const STORAGE_KEY = 'scanHistory';
+const HISTORY_KEY = 'scanHistory';
+const DISMISSED_KEY = 'dismissedWarnings';
+const dismissedSchema = z.array(z.string());
 const log = createLogger('scan history');
 
-// Changes queue behind the first read, so that a scan made while the app starts overwrites nothing.
-let queue = null;
-
+/** Reads the history. Doing so again takes in another tab's scans. */
 export function loadHistory() {
-  queue = (queue ?? Promise.resolve())
-    .then(() => readStored(STORAGE_KEY, scanHistorySchema))
-    .catch(log.error)
-    .then((entries) => useScanHistory.setState({ entries: entries ?? [], isLoaded: true }));
-  return queue;
+  return exclusively(HISTORY_KEY, async () => {
+    const entries = await readStored(HISTORY_KEY, scanHistorySchema).catch(log.error);
+    const dismissed = await readStored(DISMISSED_KEY, dismissedSchema).catch(log.error);
+    useScanHistory.setState({ entries: entries ?? [], dismissed: dismissed ?? [], isLoaded: true });
+  });
 }
 
-function change(revise) {
-  const saved = (queue ?? loadHistory()).then(() => {
-    const before = useScanHistory.getState().entries;
-    const entries = revise(before);
-    if (JSON.stringify(entries) === JSON.stringify(before)) return undefined;
-    useScanHistory.setState({ entries });
-    return writeStored(STORAGE_KEY, entries);
-  });
-  queue = saved.catch(log.error);
-  return saved;
+async function change(revise) {
+  const entries = await changeStored(HISTORY_KEY, scanHistorySchema, (stored) => revise(stored ?? []));
+  useScanHistory.setState({ entries });
 }
 
 // History is a convenience: a full disk must not get between the shopper and a verdict.
-function changeQuietly(revise) {
-  change(revise);
-  return queue;
+const changeQuietly = (revise) => change(revise).catch(log.error);
+
+/** Changes some fields of the entry for a code, if there is one. */
+export const reviseEntry = (code, fields) =>
+  changeQuietly((entries) =>
+    entries.map((entry) => (isSameCode(entry, code) ? { ...entry, ...fields } : entry)),
+  );
+
+/** Puts a scan first. One that was opened from the history keeps its place and its time. */
+export function recordScan({ code, scannedAt, isAnswered, isRevisit }, { outcome, listings }) {
+  const seen = { outcome, ...(listings.length === 1 && { name: listings[0].name }) };
+  if (isRevisit) return reviseEntry(code, { ...seen, ...(isAnswered && { isWaiting: false }) });
+  const { digits, symbology, pack } = code;
+  const entry = { digits, symbology, pack, scannedAt, isWaiting: !isAnswered, ...seen };
+  return changeQuietly((entries) => withEntry(entries, entry));
 }
 
-const reviseWhere = (isWanted, fields) =>
-  changeQuietly((entries) => entries.map((entry) => (isWanted(entry) ? { ...entry, ...fields } : entry)));
-
-export function recordScan({ code: { digits, symbology }, scannedAt, products }, result) {
-  const entry = { digits, symbology, scannedAt, isWaiting: !products, isUnseen: false };
-  return changeQuietly((entries) => withEntry(entries, { ...entry, ...summarizeResult(result) }));
+/** Takes warnings off Home, by the names that `useWarningNews` gives them. */
+export async function dismissWarnings(names) {
+  const add = (stored) => [...(stored ?? []), ...names];
+  useScanHistory.setState({ dismissed: await changeStored(DISMISSED_KEY, dismissedSchema, add) });
 }
 
-/** Gives a waiting scan the server's result. */
-export function settleScan(digits, { result, isUnseen }) {
-  const fields = { ...summarizeResult(result), isWaiting: false, isUnseen };
-  return reviseWhere((entry) => entry.digits === digits && entry.isWaiting, fields);
-}
-
-/** Brings a product's scans up to date with what Product Detail shows. */
-export function noteProductSeen(product) {
-  const listing = listingOf(product);
-  const fields = { ...summarizeResult({ outcome: listing.verdict, listings: [listing] }), isUnseen: false };
-  return reviseWhere(({ productId }) => productId === product.id, fields);
-}
-
-/** Rejects when the device could not erase it. */
-export function clearHistory() {
-  forgetLookups();
-  return change(() => []);
+/** Erases the history and all else on the device that tells what was scanned. Rejects when the device could not. */
+export async function clearHistory() {
+  useScanHistory.setState({ dismissed: [] });
+  await Promise.all([change(() => []), removeStored(DISMISSED_KEY), verdicts.forgetReplies()]);
+  await forgetProductPages();
 }

@@ -1,85 +1,65 @@
 import { pageOf } from '../../domain/fields';
 import { productSchema } from '../../domain/product';
-import { apiQueryOptions, queryClient } from '../queries';
+import { apiQueryOptions, productsOfQuery, queryClient } from '../queries';
+import { forgetQueries } from '../queryCache';
+import { verdicts } from '../verdicts';
 
-const RESOURCE = 'products';
 const answerSchema = pageOf(productSchema);
 
 // Someone in a shop is better served by "Couldn't check" and a retry than by a long wait.
-const IMPATIENT = { resource: RESOURCE, persist: true, timeoutMs: 5000, retry: false };
+const PATIENCE_MS = 5000;
 
-/** Long enough that opening a scan's product does not fetch it a second time. */
-const JUST_FETCHED_MS = 2000;
-
+/** The read of one product. It is repeated on events, never by age, so a wrong clock cannot make it seem fresh. */
 export const productSpec = (id) => ({
-  ...IMPATIENT,
+  resource: 'products',
   path: `/products/${encodeURIComponent(id)}`,
   schema: productSchema,
-  staleTime: JUST_FETCHED_MS,
+  productsIn: 'self',
+  about: { productId: id },
+  persist: true,
+  timeoutMs: PATIENCE_MS,
+  retry: false,
+  staleTime: Infinity,
   refetchOnReconnect: 'always',
+  refetchOnWindowFocus: 'always',
 });
 
-// Asking by key gives every form of a code one cached answer.
-const lookupOptions = ({ keys, digits }) =>
-  apiQueryOptions({
-    ...IMPATIENT,
-    path: '/products',
-    query: { barcode: keys.length === 1 ? keys[0] : digits },
-    schema: answerSchema,
-    staleTime: 0,
-  });
-
-const productKey = (id) => apiQueryOptions(productSpec(id)).queryKey;
-
-/** Reads a product that is on screen again, unless it has only just arrived. */
-export function refreshProduct(id) {
-  queryClient.refetchQueries({ queryKey: productKey(id), stale: true }, { cancelRefetch: false });
+/** Hands a product that has just arrived to its page, which then opens without a request. */
+export function keepProduct(product) {
+  const options = queryClient.defaultQueryOptions(apiQueryOptions(productSpec(product.id)));
+  queryClient.getQueryCache().build(queryClient, options).setData(product, { manual: true });
 }
 
-/** Hands a product to Product Detail, which then opens without a request. */
-export function keepProduct({ product, asOf }) {
-  queryClient.setQueryData(productKey(product.id), product, { updatedAt: asOf });
+/** Asks the server about a code, which the keeper of verdicts then knows. Rejects when it gives no answer. */
+export async function lookUp({ keys, digits }, signal) {
+  const query = { barcode: keys.length === 1 ? keys[0] : digits };
+  const call = { query, schema: answerSchema, signal, timeoutMs: PATIENCE_MS };
+  const { items } = await verdicts.read('/products', call, { productsIn: 'items', keys });
+  items.forEach(keepProduct);
 }
 
-/** Asks the server which products carry a code. Rejects when it gives no answer. */
-export async function lookUp(code) {
-  const { items } = await queryClient.fetchQuery(lookupOptions(code));
-  items.forEach((product) => keepProduct({ product, asOf: Date.now() }));
-  return items;
+/** The latest `{ product, asOf }` with this id in any list, rail or page that the device holds. */
+export function findCachedProduct(id) {
+  const copies = queryClient
+    .getQueryCache()
+    .getAll()
+    .flatMap((query) =>
+      productsOfQuery(query)
+        .filter((product) => product?.id === id)
+        .map((product) => ({
+          product: productSchema.safeParse(product).data,
+          asOf: query.state.dataUpdatedAt,
+        })),
+    )
+    .filter(({ product }) => product);
+  return copies.sort((a, b) => b.product.revision - a.product.revision || b.asOf - a.asOf)[0];
 }
 
-export function cancelLookup(code) {
-  queryClient.cancelQueries({ queryKey: lookupOptions(code).queryKey });
-}
-
-/** When the server last answered for this code, or 0. */
-export function lastAnsweredAt(code) {
-  return queryClient.getQueryState(lookupOptions(code).queryKey)?.dataUpdatedAt ?? 0;
-}
-
-/** The cached answers say what was scanned, so they go with the history. */
-export function forgetLookups() {
-  queryClient.removeQueries({
-    queryKey: [RESOURCE, '/products'],
-    predicate: ({ queryKey: [, , query] }) => Boolean(query?.barcode),
-  });
-}
-
-const HOLDS_PRODUCTS = [RESOURCE, 'favorites', 'sellers'];
-
-// Pages, rails, favorites and offers each wrap their products differently.
-function productsIn(data) {
-  if (typeof data !== 'object' || data === null) return [];
-  return 'ratingHistogram' in data && 'barcode' in data ? [data] : Object.values(data).flatMap(productsIn);
-}
-
-/** The newest cached `{ product, asOf }` that passes `isWanted`, from any scan, list, rail or Product Detail. */
-export function findCachedProduct(isWanted) {
-  let newest;
-  for (const { queryKey, state } of queryClient.getQueryCache().getAll()) {
-    if (!HOLDS_PRODUCTS.includes(queryKey[0]) || state.dataUpdatedAt <= newest?.asOf) continue;
-    const product = productsIn(state.data).find(isWanted);
-    if (product) newest = { product, asOf: state.dataUpdatedAt };
-  }
-  return newest;
+/** Removes the saved product pages, with their reviews and sellers, since they tell what was scanned. */
+export async function forgetProductPages() {
+  await forgetQueries(
+    ({ queryKey: [, path, query] }) => String(path).startsWith('/products/') || Boolean(query?.barcode),
+  );
+  // The lists on screen have just lost their verdicts with the rest.
+  queryClient.invalidateQueries({ predicate: ({ meta }) => Boolean(meta?.productsIn) });
 }

@@ -1,15 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { resultOfAnswer } from '../../domain/scan';
-import { describeCode } from '../../domain/scannedCode';
-import { summarizeResult } from '../../domain/scanHistory';
+import pLimit from 'p-limit';
+import { resultOfScan } from '../../domain/scan';
+import { codeOfEntry, isNewResult } from '../../domain/scanHistory';
+import { headlineOf } from '../../domain/verdict';
 import { t } from '../../i18n';
 import { useScanHistory } from '../../stores/scan';
 import { showToast } from '../../stores/toast';
+import { resultHref } from '../../utils/navigation';
 import { onWake } from '../connection';
+import { verdicts } from '../verdicts';
 import { currentScan, retryScan } from './currentScan';
-import { loadHistory, settleScan } from './history';
-import { entryHref } from './links';
+import { loadHistory, reviseEntry } from './history';
 import { lookUp } from './products';
 
 // A failing server or a captive portal recovers without any network event, so waiting scans are also polled.
@@ -19,13 +21,14 @@ const LONGEST_DELAY_MS = 5 * 60_000;
 const waitingEntries = () => useScanHistory.getState().entries.filter(({ isWaiting }) => isWaiting);
 
 function tellShopper(changed) {
-  const [entry] = changed;
+  const [{ entry, result }] = changed;
+  const [listing] = result.listings.length === 1 ? result.listings : [];
   const message = t('scan.rechecked', {
     count: changed.length,
-    subject: entry.name ?? entry.digits,
-    outcome: t(`scan.outcomes.${entry.outcome}`),
+    subject: listing?.name ?? entry.digits,
+    outcome: t(`verdict.titles.${listing ? headlineOf(listing) : result.outcome}`),
   });
-  const href = changed.length === 1 ? entryHref(entry) : '/history';
+  const href = changed.length === 1 ? resultHref(entry, result) : '/history';
   showToast(message, { action: { label: t('scan.view'), onPress: () => router.navigate(href) } });
 }
 
@@ -34,21 +37,24 @@ async function checkWaitingScans() {
   const changed = [];
   for (const entry of waitingEntries()) {
     if (entry.digits === currentScan()?.code.digits) continue;
-    const products = await lookUp(describeCode(entry.digits, entry.symbology)).catch(() => null);
-    if (!products) break;
-    const result = resultOfAnswer(products);
-    const isUnseen = result.outcome !== entry.outcome;
-    await settleScan(entry.digits, { result, isUnseen });
-    if (isUnseen) changed.push({ ...entry, ...summarizeResult(result) });
+    const code = codeOfEntry(entry);
+    const isAnswered = await lookUp(code).then(
+      () => true,
+      () => false,
+    );
+    if (!isAnswered) break;
+    const result = resultOfScan({ isAnswered }, await verdicts.find(code.keys));
+    await reviseEntry(code, { isWaiting: false, name: result.listings[0]?.name ?? entry.name });
+    if (isNewResult(entry, result.outcome)) changed.push({ entry, result });
   }
   if (changed.length > 0) tellShopper(changed);
 }
 
-/** Checks the scans that the server has not answered, whenever it may be back. Answers a function that stops. */
+/** Checks the scans that the server has not answered, whenever it may be back. Returns a function that stops. */
 export function startRechecking() {
   let delayMs = FIRST_DELAY_MS;
   let timer = null;
-  let running = loadHistory();
+  const inTurn = pLimit(1);
   let isStopped = false;
 
   function checkSoon() {
@@ -61,7 +67,8 @@ export function startRechecking() {
     clearTimeout(timer);
     timer = null;
     delayMs = nextDelayMs;
-    running = running.then(async () => {
+    inTurn(async () => {
+      await loadHistory();
       if (isStopped || !onlineManager.isOnline()) return;
       await checkWaitingScans();
       checkSoon();

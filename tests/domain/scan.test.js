@@ -3,9 +3,10 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { SYMBOLOGIES } from '../../domain/barcode.js';
 import { ABSENCE_MS, AGREEMENT_MS, createReadGate } from '../../domain/readGate.js';
-import { resultOfAnswer, resultOfSaved } from '../../domain/scan.js';
+import { resultOfEntry, resultOfScan } from '../../domain/scan.js';
 import { describeCode, narrowCode } from '../../domain/scannedCode.js';
 import { HISTORY_LIMIT, withEntry } from '../../domain/scanHistory.js';
+import { testBarcode } from '../support/seed.js';
 
 describe('a code', () => {
   test('has one description in every form that a platform reports', () => {
@@ -96,80 +97,61 @@ describe('the read gate', () => {
 });
 
 describe('a result', () => {
-  const product = (fields) => ({ id: 'a', verified: false, withdrawn: false, imageUrls: [], ...fields });
-  const copy = (verdict, asOf, fields) => ({ barcode: 'k', name: 'Serum', verdict, asOf, ...fields });
-  const cache = (verdict, asOf) => copy(verdict, asOf, { productId: 'a' });
+  const listed = (verdict, name = 'Serum') => ({ verdict, name, brand: '' });
+  const [ANSWERED, CHECKING, FAILED] = [{ isAnswered: true }, { isChecking: true }, { hasFailed: true }];
+  const BOTH = [listed('verified'), listed('unverified', 'Gel')];
 
-  test("follows the server's answer", () => {
-    const answers = [
-      [],
-      [product({ verified: true })],
-      [product()],
-      [product({ withdrawn: true })],
-      [product(), product()],
-    ];
-    assert.deepEqual(
-      answers.map((products) => resultOfAnswer(products).outcome),
-      ['notFound', 'verified', 'unverified', 'withdrawn', 'ambiguous'],
-    );
-  });
-
-  const BOTH = {
-    keys: ['k', 'l'],
-    copied: [copy('verified', 1), copy('verified', 1, { barcode: 'l', name: 'Gel' })],
-  };
-  const SAVED = [
-    ['waits while nothing is known', {}, 'loading'],
-    ['is never "not found" without the server', { hasFailed: true }, 'unreachable'],
-    ['comes from the cache at once', { cached: [cache('verified', 1)] }, 'verified', 'a'],
-    ['comes from the catalog copy at once', { copied: [copy('unverified', 1)] }, 'unverified'],
+  for (const [name, scan, believed, outcome] of [
+    ['is the verdict of the one product', ANSWERED, [listed('badgeWithdrawn')], 'badgeWithdrawn'],
+    ['is "not found" when the server says so', ANSWERED, [{ verdict: 'notFound' }], 'notFound'],
+    ['is never "not found" without the server', FAILED, [{ verdict: 'unlisted' }], 'unreachable'],
+    ['does not repeat an earlier "not found"', FAILED, [{ verdict: 'notFound' }], 'unreachable'],
     [
-      'prefers a newer copy',
-      { cached: [cache('verified', 1)], copied: [copy('withdrawn', 2)] },
-      'withdrawn',
-      'a',
+      'says that a product which the copy has dropped is no longer listed',
+      FAILED,
+      [listed('unlisted')],
+      'unlisted',
     ],
+    ['waits while nothing is known', CHECKING, [{ verdict: 'unknown' }], 'loading'],
+    ['comes from the device at once', CHECKING, [listed('verified')], 'verified'],
+    ['waits for the server when a code has two readings', CHECKING, BOTH, 'loading'],
+    ['offers both saved readings when the server fails', FAILED, BOTH, 'ambiguous'],
     [
-      'prefers a newer cache',
-      { cached: [cache('unverified', 3)], copied: [copy('verified', 2)] },
-      'unverified',
-      'a',
-    ],
-    [
-      'does not open a cached product whose barcode has gone to another',
-      { cached: [cache('verified', 1)], copied: [copy('unverified', 2, { name: 'Gel' })] },
-      'unverified',
-    ],
-    [
-      'ignores what the server has since denied',
-      { cached: [cache('verified', 1)], copied: [copy('verified', 2)], answeredAt: 3, hasFailed: true },
-      'unreachable',
-    ],
-    ['waits for the server when a code has two readings', BOTH, 'loading'],
-    ['offers both saved readings when the server fails', { ...BOTH, hasFailed: true }, 'ambiguous'],
-    [
-      'counts a product saved under both readings once',
-      { ...BOTH, copied: [copy('verified', 1), copy('verified', 1, { barcode: 'l' })], hasFailed: true },
+      'counts a product under both readings once',
+      FAILED,
+      [listed('verified'), listed('verified')],
       'verified',
     ],
-  ];
-  for (const [name, known, outcome, productId] of SAVED) {
-    test(name, () => {
-      const result = resultOfSaved({ keys: ['k'], ...known });
-      assert.deepEqual([result.outcome, result.listings[0]?.productId], [outcome, productId]);
-    });
+  ]) {
+    test(name, () => assert.equal(resultOfScan(scan, believed).outcome, outcome));
   }
+
+  test('in the history follows what is believed now, not what was shown then', () => {
+    const outcomeOf = (entry, verdict) =>
+      resultOfEntry({ outcome: 'verified', ...entry }, [{ verdict }]).outcome;
+    assert.deepEqual(
+      [
+        outcomeOf({}, 'withdrawn'),
+        outcomeOf({ name: 'Serum' }, 'unlisted'),
+        outcomeOf({}, 'unlisted'),
+        outcomeOf({ isWaiting: true }, 'unlisted'),
+        outcomeOf({ name: 'Serum' }, 'unknown'),
+      ],
+      ['withdrawn', 'unlisted', 'notFound', 'unreachable', 'unknown'],
+    );
+  });
 });
 
-test('history keeps one entry a code, newest first, and never drops a waiting scan', () => {
-  let entries = [{ digits: 'waiting', isWaiting: true }];
+test('history keeps one entry a barcode, newest first, and never drops a waiting scan', () => {
+  let entries = [{ digits: '04252614', symbology: 'upc_e', isWaiting: true }];
   for (let count = 0; count < HISTORY_LIMIT + 5; count += 1)
-    entries = withEntry(entries, { digits: `${count}` });
-  entries = withEntry(entries, { digits: '100' });
+    entries = withEntry(entries, { digits: testBarcode(count) });
+  entries = withEntry(entries, { digits: testBarcode(100) });
   assert.equal(entries.length, HISTORY_LIMIT + 1);
   assert.equal(
-    entries.findLastIndex(({ digits }) => digits === '100'),
+    entries.findLastIndex(({ digits }) => digits === testBarcode(100)),
     0,
   );
-  assert.equal(entries.at(-1).digits, 'waiting');
+  assert.equal(entries.at(-1).digits, '04252614');
+  assert.ok(withEntry(entries, { digits: '042100005264' }).every(({ isWaiting }) => !isWaiting));
 });

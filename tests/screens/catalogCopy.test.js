@@ -1,12 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { useCatalogCopyStore } from '../../stores/catalogCopy';
 import { openApp, restartApp, setOnline } from '../support/app';
 import { camera } from '../support/device/camera';
-
-const copySaved = () =>
-  waitFor(() =>
-    expect(useCatalogCopyStore.getState()).toMatchObject({ status: 'idle', asOf: expect.any(Number) }),
-  );
+import { copyCaughtUp } from '../support/verdicts';
 
 async function scanOffline(barcode) {
   await setOnline(false);
@@ -20,7 +15,7 @@ test('offline after one update, a product never opened scans to its verdict', as
   // Unverified, so that no list on Home can have cached it.
   const { barcode } = await standIn.seed.product({ name: 'Never Opened Balm', verified: false });
   await openApp('/history');
-  await copySaved();
+  await copyCaughtUp();
   await scanOffline(barcode);
 
   expect(await screen.findByText('Never Opened Balm')).toBeOnTheScreen();
@@ -31,7 +26,7 @@ test('offline after one update, a product never opened scans to its verdict', as
 test("a code that the copy lacks couldn't be checked, and is never called not found", async () => {
   await standIn.seed.product();
   await openApp('/history');
-  await copySaved();
+  await copyCaughtUp();
   await scanOffline('9529999999993');
 
   expect((await screen.findAllByText("Couldn't check")).length).toBeGreaterThan(0);
@@ -48,5 +43,5 @@ test('a download above 5 MB asks first and names its size', async () => {
   standIn.faults.add({ kind: 'slow', delayMs: 500, path: '/catalog-copy/changes' });
   fireEvent.press(screen.getByRole('button', { name: 'Download' }));
   expect(await screen.findByRole('progressbar', { name: 'Catalog download' })).toBeOnTheScreen();
-  await copySaved();
+  await copyCaughtUp();
 });

@@ -1,12 +1,14 @@
 import Constants from 'expo-constants';
 import { TurboModuleRegistry } from 'react-native';
 import { apiOrigin } from '../../config/api';
-import { catalogCopy, updateCatalogCopy } from '../../services/catalogCopy/start';
+import { updateCatalogCopy } from '../../services/catalogCopy/updates';
+import { loadDrafts } from '../../services/drafts';
 import { fileNames, writeFile } from '../../services/files';
 import { getOutbox, startOutbox } from '../../services/outbox';
 import { removeStrayPhotos } from '../../services/photos/kept';
 import { saveSession } from '../../services/session';
 import { ownerKey, writeStored } from '../../services/storage';
+import { loadVerdicts, verdicts } from '../../services/verdicts';
 import { network } from '../support/device/network';
 
 test('a development build finds the API on the computer that served its bundle', () => {
@@ -20,10 +22,11 @@ test('a development build finds the API on the computer that served its bundle',
 
 test('a return to the app and a reconnect at one moment make one update of the catalog copy', async () => {
   const { barcode } = await standIn.seed.product();
+  await loadVerdicts();
   await Promise.all([updateCatalogCopy(), updateCatalogCopy()]);
 
   expect(standIn.calls.filter(({ url }) => url.includes('/changes'))).toHaveLength(1);
-  expect((await catalogCopy.find([barcode])).matches).toHaveLength(1);
+  expect(await verdicts.find([barcode])).toMatchObject([{ verdict: 'verified' }]);
 });
 
 test('a photo stays on the device only while a write or a draft that can be opened names it', async () => {
@@ -38,6 +41,7 @@ test('a photo stays on the device only while a write or a draft that can be open
   const { entry } = await getOutbox().enqueue('request.create', { ...submission, photos: [queued] });
   await writeStored(ownerKey(user.id, 'draft/request/new'), { photos: [drafted] });
   await writeStored(ownerKey(user.id, `draft/request/unsent/${entry.id}`), { photos: [queued, edited] });
+  await loadDrafts();
 
   await removeStrayPhotos();
   const whileQueued = await fileNames();

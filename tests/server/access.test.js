@@ -23,7 +23,9 @@ const SIGNED_IN = list(`
   GET /favorites, GET /favorites/product, GET /favorites/article,
   PUT /favorites/:targetType/:targetId, DELETE /favorites/:targetType/:targetId,
   GET /products/:id/review, PUT /products/:id/review, DELETE /products/:id/review, POST /reports,
-  GET /requests, POST /requests, GET /requests/unread, GET /tickets, POST /tickets, GET /tickets/unread-count`);
+  GET /requests, POST /requests, GET /requests/unread, GET /tickets, POST /tickets, GET /tickets/unread-count,
+  GET /me/standing, PUT /reviews/:id/helpful, DELETE /reviews/:id/helpful, GET /products/:id/helpful-marks,
+  POST /products/:id/pack-reports, GET /me/pack-reports`);
 
 // Each with a valid body, so that only ownership can be the reason for a refusal.
 const OWNER_ONLY = {
@@ -43,7 +45,10 @@ const STAFF_ONLY = list(`
   POST /staff/products/:id/warnings, PUT /staff/warnings/:id, DELETE /staff/warnings/:id,
   GET /staff/reports, GET /staff/reports/count, POST /staff/reports/:id/hide, POST /staff/reports/:id/dismiss,
   POST /staff/reports/:id/restore, GET /staff/tickets, GET /staff/tickets/count, GET /staff/tickets/:id,
-  POST /staff/tickets/:id/reply, POST /staff/tickets/:id/close`);
+  POST /staff/tickets/:id/reply, POST /staff/tickets/:id/close, POST /staff/products,
+  POST /staff/reports/:id/undo, POST /staff/reviews/:id/hide, GET /staff/sellers/:id, GET /staff/pack-reports,
+  GET /staff/products/:id/pack-reports, POST /staff/products/:id/pack-reports/decide, GET /staff/users/:id,
+  GET /staff/users/:id/reviews, PUT /staff/users/:id/suspension, DELETE /staff/users/:id/suspension`);
 
 async function ownersRecords({ signIn, seed }) {
   const owner = await signIn({ email: 'private@example.com' });

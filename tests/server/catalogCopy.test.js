@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import { renewCatalogId } from '../../server/catalogCopy/feed.js';
 import { deleteProduct, insertProducts } from '../../server/products/writer.js';
 import { seedBulkyCatalog } from '../support/content.js';
-import { createCopyDevice } from '../support/copyDevice.js';
 import { testBarcode } from '../support/seed.js';
 import { standInFor } from '../support/standIn.js';
+import { createVerdictDevice } from '../support/verdictDevice.js';
 
 const PRODUCTS = 4500;
 
@@ -21,14 +21,15 @@ function fill({ transact, now }, count = PRODUCTS) {
   return transact((trx) => insertProducts(trx, Array.from({ length: count }, product), now()));
 }
 
-const verdictAt = async (copy, barcode) => (await copy.find([barcode])).matches[0]?.verdict;
+const openCopy = async (device) => (await device.open()).catalog;
+const verdictAt = async (copy, barcode) => (await copy.find([barcode]))[0].verdict;
 
 /** Every line of the device's copy, and of a copy made from nothing just now. */
 async function assertUpToDate(device, origin) {
-  const fresh = createCopyDevice(origin);
-  await fresh.open().update();
+  const fresh = createVerdictDevice(origin);
+  await (await openCopy(fresh)).update();
   const lines = ({ manifest, disk }) =>
-    manifest.blocks.flatMap(({ file }) => disk.get(file).trim().split('\n'));
+    manifest().blocks.flatMap(({ file }) => disk.get(file).trim().split('\n'));
   assert.deepEqual(lines(device), lines(fresh));
 }
 
@@ -40,23 +41,19 @@ test('the copy answers for every product from one file, and follows each kind of
     name: 'Crème\tdouce\n🌸',
     verifiedAt: '2026-03-01T18:40:12.000Z',
   });
-  const device = createCopyDevice(origin);
-  const copy = device.open();
+  const device = createVerdictDevice(origin);
+  const copy = await openCopy(device);
   await copy.update();
 
   device.filesRead = 0;
-  assert.deepEqual((await copy.find([odd.barcode])).matches, [
-    {
-      barcode: odd.barcode,
-      verdict: 'verified',
-      verifiedAt: '2026-03-01T18:30:00.000Z',
-      name: 'Crème douce 🌸',
-      brand: 'Testbrand',
-    },
-  ]);
+  const [{ verdict, decidedAt, name, brand }] = await copy.find([odd.barcode]);
+  assert.deepEqual(
+    [verdict, decidedAt, name, brand],
+    ['verified', '2026-03-01T18:30:00.000Z', 'Crème douce 🌸', 'Testbrand'],
+  );
   assert.equal(device.filesRead, 1);
   for (let n = 0; n < PRODUCTS * 2; n += 7)
-    assert.equal(await verdictAt(copy, testBarcode(n)), n % 2 ? undefined : 'verified');
+    assert.equal(await verdictAt(copy, testBarcode(n)), n % 2 ? 'unlisted' : 'verified');
 
   await seed.changeProduct('p1', { verified: false });
   await seed.changeProduct('p2000', { hiddenAt: context.now() });
@@ -66,43 +63,43 @@ test('the copy answers for every product from one file, and follows each kind of
   await copy.update();
 
   const verdicts = await Promise.all([2, 4000, 6000, 6001, 8000].map((n) => verdictAt(copy, testBarcode(n))));
-  assert.deepEqual(verdicts, ['badgeWithdrawn', 'withdrawn', undefined, 'verified', undefined]);
+  assert.deepEqual(verdicts, ['badgeWithdrawn', 'withdrawn', 'unlisted', 'verified', 'unlisted']);
   assert.equal(device.calls.length, 2);
-  assert.equal(device.disk.size, device.manifest.blocks.length);
+  assert.equal(device.disk.size, device.manifest().blocks.length);
 });
 
 test('an update cut off at any step leaves a whole copy, and resumes where it stopped', async (t) => {
   const { origin, context, seed } = await standInFor(t);
   await fill(context);
-  const device = createCopyDevice(origin);
+  const device = createVerdictDevice(origin);
   const probes = [0, 1500, 3000, 4499].map((n) => testBarcode(n * 2));
   const cutAfter = (steps) => () => assert.ok((steps -= 1) >= 0, 'cut off');
 
   device.beforeStep = cutAfter(8);
-  await assert.rejects(device.open().update(), /cut off/);
+  await assert.rejects((await openCopy(device)).update(), /cut off/);
   Object.assign(device, { beforeStep() {}, calls: [] });
-  await device.open().update();
+  await (await openCopy(device)).update();
   assert.ok(device.calls.find(({ path }) => path.endsWith('changes')).cursor);
 
   for (let steps = 0; steps < 12; steps += 1) {
     for (const id of ['p0', 'p3000']) await seed.changeProduct(id, { verified: steps % 2 === 1 });
     device.beforeStep = cutAfter(steps);
-    await device
-      .open()
-      .update()
-      .catch((error) => assert.match(error.message, /cut off/));
-    assert.equal((await device.open().find(probes)).matches.length, probes.length);
+    await (await openCopy(device)).update().catch((error) => assert.match(error.message, /cut off/));
+    assert.equal(
+      (await (await openCopy(device)).find(probes)).filter(({ name }) => name).length,
+      probes.length,
+    );
   }
   device.beforeStep = () => {};
-  await device.open().update();
+  await (await openCopy(device)).update();
   await assertUpToDate(device, origin);
 });
 
 test('the feed misses nothing while several writers work during updates', async (t) => {
   const { origin, context, seed } = await standInFor(t);
   await fill(context);
-  const device = createCopyDevice(origin);
-  const copy = device.open();
+  const device = createVerdictDevice(origin);
+  const copy = await openCopy(device);
   const change = fc.record({
     n: fc.nat(PRODUCTS - 1),
     verified: fc.boolean(),
@@ -127,8 +124,8 @@ test('the feed misses nothing while several writers work during updates', async 
 test('a restored catalog, or a file that the device lost, makes the copy start over', async (t) => {
   const { origin, context, seed } = await standInFor(t);
   await fill(context, 20);
-  const device = createCopyDevice(origin);
-  const copy = device.open();
+  const device = createVerdictDevice(origin);
+  const copy = await openCopy(device);
   await copy.update();
 
   await context.db.deleteFrom('productBarcodes').where('barcode', '=', testBarcode(38)).execute();
@@ -136,7 +133,7 @@ test('a restored catalog, or a file that the device lost, makes the copy start o
   await copy.update();
   assert.deepEqual(
     [await verdictAt(copy, testBarcode(38)), await verdictAt(copy, testBarcode(36))],
-    [undefined, 'verified'],
+    ['unlisted', 'verified'],
   );
 
   device.disk.clear();
@@ -150,8 +147,8 @@ test('a restored catalog, or a file that the device lost, makes the copy start o
 test('a download above 5 MB waits for approval', async (t) => {
   const { origin, context } = await standInFor(t);
   await seedBulkyCatalog(context);
-  const device = createCopyDevice(origin);
-  const copy = device.open();
+  const device = createVerdictDevice(origin);
+  const copy = await openCopy(device);
 
   const { awaitingApproval } = await copy.update();
   assert.ok(awaitingApproval.estimatedBytes > 5e6 && awaitingApproval.estimatedBytes < 6e6);

@@ -1,21 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
 import EmptyState from '../../../components/EmptyState';
 import FavoriteButton from '../../../components/favorites/FavoriteButton';
+import PhotoViewer from '../../../components/PhotoViewer';
 import ProductDetail from '../../../components/product/ProductDetail';
-import ProductSkeleton from '../../../components/product/ProductSkeleton';
+import Result from '../../../components/product/Result';
 import QueryView from '../../../components/QueryView';
 import WriteReviewButton from '../../../components/reviews/WriteReviewButton';
 import Screen from '../../../components/Screen';
-import { useProduct, useProductVerdict } from '../../../hooks/useProduct';
+import Skeleton from '../../../components/Skeleton';
+import { useProductPage } from '../../../hooks/useProduct';
 import { t } from '../../../i18n';
+import { goBack } from '../../../utils/navigation';
+import { radii } from '../../../utils/theme';
 
 export default function ProductScreen() {
-  const { id } = useLocalSearchParams();
-  const query = useProduct(id);
-  const shown = useProductVerdict(query);
-  const product = shown?.product;
-  const isListed = product && !product.withdrawn && query.error?.status !== 404;
+  const { id, barcode } = useLocalSearchParams();
+  const { query, product, listing, code, freshness, isFromScanner } = useProductPage(id, barcode);
+  const [photoIndex, setPhotoIndex] = useState(null);
+  const isGone = query.error?.status === 404;
+  const isListed = Boolean(product) && !product.withdrawn && !isGone;
 
+  const skeleton = <Skeleton height={listing ? 120 : 280} radius={radii.card} />;
   const notFound = (
     <EmptyState
       icon="search"
@@ -24,18 +32,49 @@ export default function ProductScreen() {
       action={{ title: t('product.gone.action'), href: '/catalog' }}
     />
   );
+  const footer = isFromScanner ? (
+    <ButtonRow>
+      {isListed && <WriteReviewButton product={product} variant="quiet" icon={null} grow={false} compact />}
+      <Button grow icon="barcode-outline" title={t('scan.another')} onPress={() => goBack('/scan')} />
+    </ButtonRow>
+  ) : (
+    isListed && <WriteReviewButton product={product} />
+  );
 
   return (
     <Screen
       title={t('product.title')}
       documentTitle={product?.name}
       actions={isListed && <FavoriteButton targetType="product" target={product} />}
-      footer={isListed && <WriteReviewButton product={product} />}
+      footer={footer}
       onRefresh={query.refetch}
     >
-      <QueryView query={query} skeleton={<ProductSkeleton />} notFound={notFound}>
-        {() => <ProductDetail {...shown} />}
+      {listing && !isGone && (
+        <Result
+          listing={listing}
+          product={product}
+          pack={code.pack}
+          freshness={freshness}
+          onOpenPicture={product && (() => setPhotoIndex(0))}
+        />
+      )}
+      <QueryView query={query} skeleton={skeleton} notFound={notFound} compact={Boolean(listing)} showStale>
+        {() =>
+          listing ? (
+            <ProductDetail
+              product={product}
+              verdict={listing.verdict}
+              code={code}
+              onOpenPhoto={setPhotoIndex}
+            />
+          ) : (
+            skeleton
+          )
+        }
       </QueryView>
+      {product && (
+        <PhotoViewer urls={product.imageUrls} index={photoIndex} onClose={() => setPhotoIndex(null)} />
+      )}
     </Screen>
   );
 }
