@@ -2,25 +2,13 @@ import { createRequire } from 'node:module';
 import { MINUTE_MS } from '../../domain/limits.js';
 import { CODE_LIFETIME_MS } from '../../domain/signIn.js';
 import { printsCodes } from '../config/signInMethods.js';
-import { OUTSIDE_TIMEOUT_MS, callOutside } from './outsideCalls.js';
+import { sendBySmtp } from '../mail/smtp.js';
+import { callOutside } from './outsideCalls.js';
 
 const MESSAGES = createRequire(import.meta.url)('../../i18n/messages/auth.json').delivery;
 
 const compose = (name, code) =>
   MESSAGES[name].replace('{code}', code).replace('{minutes}', CODE_LIFETIME_MS / MINUTE_MS);
-
-async function sendEmail({ SMTP_URL, MAIL_FROM }, { to, code }) {
-  const { createTransport } = await import('nodemailer');
-  const transport = createTransport({
-    url: SMTP_URL,
-    connectionTimeout: OUTSIDE_TIMEOUT_MS,
-    greetingTimeout: OUTSIDE_TIMEOUT_MS,
-    socketTimeout: OUTSIDE_TIMEOUT_MS,
-  });
-  await transport
-    .sendMail({ from: MAIL_FROM, to, subject: compose('subject', code), text: compose('email', code) })
-    .finally(() => transport.close());
-}
 
 // An address with {to} and {text} in it suits gateways such as Kannel. Any other is posted JSON.
 async function sendText({ SMS_URL, SMS_TOKEN }, { to, code }) {
@@ -42,7 +30,8 @@ export function createCodeDelivery(settings) {
   return async function deliverCode({ channel, to, code }) {
     if (channel === 'phone') await sendText(settings, { to, code });
     else if (printsCodes(settings)) console.log(`Sign-in code for ${to}: ${code}`);
-    else if (settings.SMTP_URL) await sendEmail(settings, { to, code });
+    else if (settings.SMTP_URL)
+      await sendBySmtp(settings, { to, subject: compose('subject', code), text: compose('email', code) });
     else throw new Error('Set SMTP_URL to send sign-in codes.');
   };
 }
