@@ -3,18 +3,19 @@ import { idParams, pageOf } from '../../domain/fields.js';
 import { HOUR_MS } from '../../domain/limits.js';
 import {
   TICKET_STATUSES,
+  answerSchema,
   newMessageSchema,
   newTicketSchema,
   seenVersionSchema,
   staffThreadSchema,
-  staffTicketSchema,
   threadSchema,
   ticketCountSchema,
+  ticketQueueSchema,
   ticketSchema,
 } from '../../domain/ticket.js';
 import { pageFields, pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
-import { closeTicket, markRead, openTicket, replyAsOwner, replyAsStaff } from './service.js';
+import { closeTicket, markRead, openTicket, readForStaff, replyAsOwner, replyAsStaff } from './service.js';
 import {
   countOpenTickets,
   countUnreadTickets,
@@ -24,13 +25,9 @@ import {
 } from './store.js';
 
 const NEW_TICKETS_PER_HOUR = 60;
-const CREATED = { status: 201 };
+// A ticket is how a suspended person appeals.
+const OWNER_WRITE = { status: 201, whileSuspended: true };
 
-const replySchema = {
-  params: idParams,
-  body: newMessageSchema,
-  response: { 201: z.object({ id: z.string() }) },
-};
 const queueQuery = z.strictObject({ ...pageFields, status: z.enum(TICKET_STATUSES).default('open') });
 
 function shopperRoutes(app, context) {
@@ -77,25 +74,38 @@ function shopperRoutes(app, context) {
       config: { rateLimit: { max: NEW_TICKETS_PER_HOUR, timeWindow: HOUR_MS } },
       schema: { summary: 'Open a ticket', body: newTicketSchema, response: { 201: threadSchema } },
     },
-    write(context, ({ trx, user, body, now }) => openTicket(trx, { userId: user.id, ...body, now }), CREATED),
+    write(
+      context,
+      ({ trx, user, body, now }) => openTicket(trx, { userId: user.id, ...body, now }),
+      OWNER_WRITE,
+    ),
   );
 
   app.post(
     '/tickets/:id/messages',
-    { schema: { summary: 'Reply to your ticket, which reopens it', ...replySchema } },
+    {
+      schema: {
+        summary: 'Reply to your ticket, which reopens it',
+        params: idParams,
+        body: newMessageSchema,
+        response: { 201: z.object({ id: z.string() }) },
+      },
+    },
     write(
       context,
       ({ trx, user, params, body, now }) =>
         replyAsOwner(trx, { id: params.id, userId: user.id, ...body, now }),
-      CREATED,
+      OWNER_WRITE,
     ),
   );
 
   app.put(
     '/tickets/:id/read',
     { schema: { summary: 'Mark your ticket as read', params: idParams, body: seenVersionSchema } },
-    write(context, ({ trx, user, params, body }) =>
-      markRead(trx, { id: params.id, userId: user.id, ...body }),
+    write(
+      context,
+      ({ trx, user, params, body }) => markRead(trx, { id: params.id, userId: user.id, ...body }),
+      { whileSuspended: true },
     ),
   );
 }
@@ -109,10 +119,10 @@ function staffRoutes(app, context) {
       schema: {
         summary: 'The tickets of one status',
         querystring: queueQuery,
-        response: { 200: pageOf(staffTicketSchema) },
+        response: { 200: ticketQueueSchema },
       },
     },
-    ({ query }) => listTicketQueue(db, query),
+    async ({ query }) => ({ ...(await listTicketQueue(db, query)), openCount: await countOpenTickets(db) }),
   );
 
   app.get(
@@ -130,17 +140,24 @@ function staffRoutes(app, context) {
         response: { 200: staffThreadSchema },
       },
     },
-    ({ params }) => readThread(db, { id: params.id }),
+    ({ user, params }) => readForStaff(db, { id: params.id, moderatorId: user.id }),
   );
 
   app.post(
     '/staff/tickets/:id/reply',
-    { schema: { summary: 'Answer a ticket', ...replySchema } },
+    {
+      schema: {
+        summary: 'Answer a ticket',
+        params: idParams,
+        body: answerSchema,
+        response: { 201: z.object({ id: z.string(), status: z.string() }) },
+      },
+    },
     write(
       context,
       ({ trx, user, params, body, now }) =>
         replyAsStaff(trx, { id: params.id, moderatorId: user.id, ...body, now }),
-      CREATED,
+      { status: 201 },
     ),
   );
 

@@ -3,6 +3,7 @@ import { found } from '../errors.js';
 import { paginate } from '../http/paging.js';
 
 const BY_LAST_CHANGE = { 'tickets.updatedAt': 'text', 'tickets.id': 'text' };
+const LONGEST_WAIT_FIRST = { by: { 'tickets.waitingSince': 'text', 'tickets.id': 'text' }, direction: 'asc' };
 
 const presentTicket = (row) => ({ ...row, isUnread: Boolean(row.isUnread) });
 
@@ -37,8 +38,8 @@ export function listOwnTickets(db, { userId, cursor, limit }) {
 /** Open tickets come longest wait first; the others, latest change first. */
 export function listTicketQueue(db, { status, cursor, limit }) {
   const query = selectTickets(db).where('tickets.status', '=', status);
-  const direction = status === 'open' ? 'asc' : 'desc';
-  return paginate(query, { by: BY_LAST_CHANGE, direction, cursor, limit }, presentTicket);
+  const order = status === 'open' ? LONGEST_WAIT_FIRST : { by: BY_LAST_CHANGE };
+  return paginate(query, { ...order, cursor, limit }, presentTicket);
 }
 
 /** A ticket with its messages, oldest first. Another owner's ticket is not found. */
@@ -56,6 +57,25 @@ export async function readThread(db, { id, ownerId }) {
     ...presentTicket(ticket),
     messages: messages.map((message) => ({ ...message, isFromStaff: Boolean(message.isFromStaff) })),
   };
+}
+
+/** The review that a ticket is about, or null when it is about none or the review has been deleted. */
+export async function findReviewOf(db, { userId, reviewOf }) {
+  if (!reviewOf) return null;
+  const review = await db
+    .selectFrom('reviews')
+    .innerJoin('products', 'products.id', 'reviews.productId')
+    .select(['products.name as productName', 'stars', 'text', 'status'])
+    .where('productId', '=', reviewOf)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return review ?? null;
+}
+
+/** Whether the ticket's owner has written since `version`. */
+export async function hasFollowUp(db, { id, version }) {
+  const fromOwner = db.selectFrom('ticketMessages').where('ticketId', '=', id).where('isFromStaff', '=', 0);
+  return (await countRows(db, fromOwner.where('ticketVersion', '>', version))) > 0;
 }
 
 /** Holds a ticket's row until the transaction ends. Another owner's ticket is not found. */

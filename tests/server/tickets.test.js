@@ -176,3 +176,48 @@ test("erasure keeps a moderator's replies, unnamed, and removes a shopper's tick
   for (const table of ['tickets', 'ticketMessages'])
     assert.deepEqual(await db.selectFrom(table).selectAll().execute(), []);
 });
+
+test('a reply over a follow-up that staff have not seen is kept, and the ticket stays open', async (t) => {
+  const { moderator, id, thread, reply } = await start(t);
+  const answerAt = async (version) =>
+    (await moderator.post(`/staff/tickets/${id}/reply`, { body: 'Fixed.', version })).body.status;
+  await reply('Also, the name is wrong');
+  assert.equal(await answerAt(1), 'open');
+  const ticket = await thread();
+  assert.deepEqual([ticket.status, ticket.isUnread, ticket.messages.length], ['open', true, 3]);
+  assert.deepEqual([await answerAt(3), await answerAt(3)], ['answered', 'answered']);
+});
+
+test('asking for news keeps a ticket first in the queue, and reopening joins its end', async (t) => {
+  const { standIn, shopper, moderator, id, reply, answer } = await start(t);
+  const queue = async () => (await moderator.get('/staff/tickets')).body;
+  const later = (await shopper.post('/tickets', FORM)).body.id;
+  standIn.advanceClock(1000);
+  await reply('Any news?');
+  assert.deepEqual(
+    [(await queue()).items.map((item) => item.id), (await queue()).openCount],
+    [[id, later], 2],
+  );
+
+  await answer('Fixed.');
+  await reply('Not quite');
+  assert.deepEqual(
+    (await queue()).items.map((item) => item.id),
+    [later, id],
+  );
+});
+
+test('closing without a reply leaves an unread mark', async (t) => {
+  const { unread, close } = await start(t);
+  await close(1);
+  assert.equal(await unread(), 1);
+});
+
+test('a moderator leaves their own ticket to a colleague', async (t) => {
+  const { standIn, moderator } = await start(t);
+  const colleague = await standIn.signIn({ isModerator: true });
+  const path = `/staff/tickets/${(await moderator.post('/tickets', FORM)).body.id}`;
+  assert.deepEqual(refusal(await moderator.post(`${path}/reply`, { body: 'Granted' })), [403, 'own_case']);
+  assert.deepEqual(refusal(await moderator.post(`${path}/close`, { version: 1 })), [403, 'own_case']);
+  assert.equal((await colleague.post(`${path}/close`, { version: 1 })).status, 204);
+});

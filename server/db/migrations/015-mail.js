@@ -24,7 +24,7 @@ export const up = (db, { key }) =>
     create index mail_queue_by_due_time on mail_queue (due_at, id);
     create index mail_queue_by_user on mail_queue (user_id);
 
-    alter table tickets add column about_path text;
+    alter table tickets add column review_of text;
     alter table tickets add column waiting_since ${key} not null default '';
     update tickets set waiting_since = coalesce(
       (
