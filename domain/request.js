@@ -14,7 +14,7 @@ const WAIT_SAMPLE_MINIMUM = 5;
 export const OPEN_STATUSES = ['pending', 'needs_info'];
 
 const TRANSITIONS = {
-  pending: { approve: 'approved', reject: 'rejected', ask: 'needs_info' },
+  pending: { approve: 'approved', reject: 'rejected', ask: 'needs_info', edit: 'pending' },
   needs_info: { edit: 'pending' },
 };
 
@@ -61,6 +61,15 @@ export const submissionFields = {
 };
 
 export const submissionSchema = z.strictObject({ ...submissionFields, photoUrls: photoList(uploadUrl) });
+export const newRequestSchema = submissionSchema.extend({
+  id: z
+    .string()
+    .regex(/^[\da-f-]{32,36}$/)
+    .optional()
+    .describe(
+      'A random UUID that becomes its id. Sending it again corrects that request while it is pending.',
+    ),
+});
 export const requestEditSchema = submissionSchema
   .partial()
   .extend({ version: version.optional(), reply: optionalNote });
@@ -88,7 +97,9 @@ export const changeSchema = z.object({ field: z.string(), from: z.unknown(), to:
 
 export const eventSchema = z.object({
   position: z.number(),
-  type: z.string().describe('submitted, needs_info, edited, product_listed, approved or rejected.'),
+  type: z
+    .string()
+    .describe('submitted, corrected, needs_info, edited, product_listed, finished, approved or rejected.'),
   status: z.string().describe('The status after the event.'),
   note: z.string().nullable(),
   changes: z.array(changeSchema),

@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import { idParams, pageOf } from '../../domain/fields.js';
 import {
+  newRequestSchema,
   requestDetailSchema,
   requestEditSchema,
   requestSchema,
-  submissionSchema,
   unreadRequestsSchema,
 } from '../../domain/request.js';
 import { found } from '../errors.js';
 import { pageFields } from '../http/paging.js';
 import { write } from '../http/write.js';
+import { removeOwnFiles } from '../media/ownership.js';
+import { finishRequest } from './decisions.js';
+import { cancelRequest } from './erasure.js';
 import { lockQueue } from './groups.js';
 import { detailForOwner } from './queue.js';
 import { reasonRoutes } from './reasonRoutes.js';
@@ -26,7 +29,7 @@ export function requestRoutes(app, context) {
       schema: {
         summary: 'Send a product in for verification',
         description: '409 duplicate_open_request carries `request`, and already_verified carries `product`.',
-        body: submissionSchema,
+        body: newRequestSchema,
         response: { 201: requestDetailSchema },
       },
     },
@@ -68,13 +71,47 @@ export function requestRoutes(app, context) {
     '/requests/:id',
     {
       schema: {
-        summary: 'Edit or reply to a request that needs more information, which makes it pending again',
+        summary:
+          'Correct a pending request, or answer one that needs information, which makes it pending again',
         params: idParams,
         body: requestEditSchema,
         response: { 200: requestDetailSchema },
       },
     },
     write(context, editRequest, { lockFirst: lockQueue }),
+  );
+
+  app.post(
+    '/requests/:id/finish',
+    {
+      schema: {
+        summary: 'Finish a request that needs information, once its product is verified',
+        params: idParams,
+        response: { 200: requestDetailSchema },
+      },
+    },
+    write(context, finishRequest, { lockFirst: lockQueue }),
+  );
+
+  app.delete(
+    '/requests/:id',
+    {
+      schema: {
+        summary: 'Cancel an open request, which removes it and its private photos',
+        params: idParams,
+      },
+    },
+    async (request, reply) => {
+      let mediaNames = [];
+      async function cancel(call) {
+        mediaNames = await cancelRequest(call);
+      }
+      await write(context, cancel, { lockFirst: lockQueue, whileSuspended: true })(request, reply);
+      await removeOwnFiles(context, mediaNames).catch((error) =>
+        context.log.error({ err: error }, "a cancelled request's files are left for the sweep"),
+      );
+      return reply;
+    },
   );
 
   app.put(
@@ -86,10 +123,14 @@ export function requestRoutes(app, context) {
         body: z.strictObject({ position: z.int32().min(1) }),
       },
     },
-    write(context, async ({ trx, user, params, body }) => {
-      const { id } = found(await findOwnRequest(trx, { id: params.id, userId: user.id }));
-      await markSeen(trx, { id, position: body.position });
-    }),
+    write(
+      context,
+      async ({ trx, user, params, body }) => {
+        const { id } = found(await findOwnRequest(trx, { id: params.id, userId: user.id }));
+        await markSeen(trx, { id, position: body.position });
+      },
+      { whileSuspended: true },
+    ),
   );
 
   staffRequestRoutes(app, context);

@@ -1,4 +1,5 @@
 import { isOpen, keysOfRequest } from '../../domain/request.js';
+import { accountsOf } from '../accounts/people.js';
 import { countRows } from '../db/count.js';
 import { newId } from '../db/ids.js';
 import { paginate } from '../http/paging.js';
@@ -35,8 +36,22 @@ export async function findOpenRequests(db, { keys, userId }) {
   return rows.map(presentRequest);
 }
 
-export function countOpenRequests(db, userId) {
-  return countRows(db, db.selectFrom('requests').where('userId', '=', userId).where('isOpen', '=', 1));
+/** How many open requests a person has, over all of their accounts. */
+export function countOpenRequests(db, personId) {
+  const open = db.selectFrom('requests').where('isOpen', '=', 1);
+  return countRows(db, open.where('userId', 'in', accountsOf(db, personId)));
+}
+
+/** Those of `urls` that any of a user's requests shows. */
+export async function findShownPhotos(db, { userId, urls }) {
+  const rows = await db
+    .selectFrom('requests')
+    .select('photoUrls')
+    .where('userId', '=', userId)
+    .where((where) => where.or(urls.map((url) => where('photoUrls', 'like', `%${url}%`))))
+    .execute();
+  const shown = rows.flatMap((row) => JSON.parse(row.photoUrls));
+  return urls.filter((url) => shown.includes(url));
 }
 
 export function listOwnRequests(db, { userId, state, cursor, limit }) {
@@ -109,7 +124,7 @@ export async function insertRequest(trx, { fields, now }) {
     .insertInto('requests')
     .values({
       ...fields,
-      id: newId(),
+      id: fields.id ?? newId(),
       photoUrls: JSON.stringify(fields.photoUrls),
       status: 'pending',
       isOpen: 1,

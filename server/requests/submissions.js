@@ -11,6 +11,8 @@ import {
   countOpenRequests,
   findOpenRequests,
   findOwnRequest,
+  findRequest,
+  findShownPhotos,
   insertRequest,
 } from './store.js';
 import { checkTransition } from './transition.js';
@@ -22,13 +24,15 @@ function codeFields(body) {
   return { barcode, otherBarcode, symbology: body.symbology ?? null };
 }
 
+async function refusalWith(trx, code, request) {
+  const details = { request: requestDetailSchema.parse(await detailForOwner(trx, request)) };
+  return new Refusal(code, { details });
+}
+
 async function assertMayAsk(trx, { keys, userId }) {
   if (keys.length === 0) return;
   const [existing] = await findOpenRequests(trx, { keys, userId });
-  if (existing) {
-    const request = requestDetailSchema.parse(await detailForOwner(trx, existing));
-    throw new Refusal('duplicate_open_request', { details: { request } });
-  }
+  if (existing) throw await refusalWith(trx, 'duplicate_open_request', existing);
 
   const products = (await findByBarcodes(trx, keys)).map(presentProduct);
   const product = products.find(({ verified }) => verified);
@@ -38,45 +42,73 @@ async function assertMayAsk(trx, { keys, userId }) {
   }
 }
 
-/** Opens a pending request, unless the user has one for this barcode or there is nothing left to verify. */
-export async function submitRequest({ trx, user, body, now }) {
-  const { name, brand, categoryId, photoUrls } = body;
-  const fields = { ...codeFields(body), userId: user.id, name, brand, categoryId, photoUrls };
+// A photo that an earlier request of the sender's shows is kept already, and staff may have published it since.
+async function attachPhotos(trx, { urls, userId }) {
+  const shown = await findShownPhotos(trx, { userId, urls });
+  await attachUploads(trx, { urls: urls.filter((url) => !shown.includes(url)), ownerId: userId });
+}
 
+function readEdit(request, body) {
+  const { name, brand, categoryId, photoUrls } = body;
+  const fields = { ...(body.barcode && codeFields(body)), name, brand, categoryId, photoUrls };
+  return { fields, changes: listChanges(request, fields, TRACKED_FIELDS), note: body.reply };
+}
+
+// The queue is ordered by when a request was first sent, so an edit keeps its place.
+async function applyEdit(trx, request, { fields, changes, note, now }) {
+  const { userId } = request;
+  const newKeys = keysOfRequest(fields).filter((key) => !keysOfRequest(request).includes(key));
+  await assertMayAsk(trx, { keys: newKeys, userId });
+  if (fields.categoryId) await chooseCategory(trx, fields.categoryId);
+  await attachPhotos(trx, { urls: fields.photoUrls ?? [], userId });
+
+  const edited = await changeRequest(trx, {
+    request,
+    // A product listed for the old barcode is not the product of a corrected one.
+    fields: { ...fields, status: 'pending', ...(newKeys.length > 0 && { productId: null }) },
+    event: { type: request.status === 'pending' ? 'corrected' : 'edited', note, changes },
+    now,
+  });
+  await regroup(trx, [request.barcode, edited.barcode]);
+  return detailForOwner(trx, edited);
+}
+
+// A phone that never got its reply cannot know that the request exists, so it sends its correction under the same id.
+async function resubmit({ trx, user, body, now }, request) {
+  if (request.userId !== user.id) throw new Refusal('idempotency_key_reused');
+  const edit = readEdit(request, body);
+  if (edit.changes.length === 0) return detailForOwner(trx, request);
+  if (request.status !== 'pending') throw await refusalWith(trx, 'invalid_transition', request);
+  return applyEdit(trx, request, { ...edit, now });
+}
+
+/** Opens a pending request, unless the user has one for this barcode or there is nothing left to verify. */
+export async function submitRequest(call) {
+  const { trx, user, person, body, now } = call;
+  const earlier = body.id && (await findRequest(trx, body.id));
+  if (earlier) return resubmit(call, earlier);
+
+  const { id, name, brand, categoryId, photoUrls } = body;
+  const fields = { ...codeFields(body), id, userId: user.id, name, brand, categoryId, photoUrls };
   await assertMayAsk(trx, { keys: keysOfRequest(fields), userId: user.id });
-  if ((await countOpenRequests(trx, user.id)) >= OPEN_REQUEST_LIMIT) {
+  if ((await countOpenRequests(trx, person.id)) >= OPEN_REQUEST_LIMIT) {
     throw new Refusal('too_many_open_requests');
   }
   await chooseCategory(trx, categoryId);
-  await attachUploads(trx, { urls: photoUrls, ownerId: user.id });
+  await attachPhotos(trx, { urls: photoUrls, userId: user.id });
 
   const request = await insertRequest(trx, { fields, now });
   await regroup(trx, [request.barcode]);
   return detailForOwner(trx, request);
 }
 
-/** Answers a moderator's question with corrections, a reply or both. The request regains its old place. */
+/** Corrects a pending request, or answers a moderator's question with corrections, a reply or both. */
 export async function editRequest({ trx, user, params, body, now }) {
   const request = found(await findOwnRequest(trx, { id: params.id, userId: user.id }));
-  const status = checkTransition(request, { action: 'edit', version: body.version });
-
-  const { name, brand, categoryId, photoUrls } = body;
-  const fields = { ...(body.barcode && codeFields(body)), name, brand, categoryId, photoUrls, status };
-  const changes = listChanges(request, fields, TRACKED_FIELDS);
-  if (changes.length === 0 && !body.reply) {
+  checkTransition(request, { action: 'edit', version: body.version });
+  const edit = readEdit(request, body);
+  if (edit.changes.length === 0 && !edit.note) {
     throw new Refusal('invalid_input', { message: 'Change something or write a reply.' });
   }
-
-  const newKeys = keysOfRequest(fields).filter((key) => !keysOfRequest(request).includes(key));
-  await assertMayAsk(trx, { keys: newKeys, userId: user.id });
-  if (categoryId) await chooseCategory(trx, categoryId);
-  const newUrls = (photoUrls ?? []).filter((url) => !request.photoUrls.includes(url));
-  await attachUploads(trx, { urls: newUrls, ownerId: user.id });
-
-  // A product listed for the old barcode is not the product of a corrected one.
-  if (newKeys.length > 0) fields.productId = null;
-  const event = { type: 'edited', note: body.reply, changes };
-  const edited = await changeRequest(trx, { request, fields, event, now });
-  await regroup(trx, [request.barcode, edited.barcode]);
-  return detailForOwner(trx, edited);
+  return applyEdit(trx, request, { ...edit, now });
 }

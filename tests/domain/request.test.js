@@ -13,6 +13,7 @@ test("a request moves only along the specification's transitions", () => {
     'pending -> approved',
     'pending -> rejected',
     'pending -> needs_info',
+    'pending -> pending',
     'needs_info -> pending',
   ]);
 });
