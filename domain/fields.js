@@ -3,6 +3,7 @@ import { SYMBOLOGIES, barcodeKeys } from './barcode.js';
 
 // PostgreSQL cannot store NUL, and half a surrogate pair cannot be encoded as UTF-8.
 const UNSTORABLE = /[\0\p{Cs}]/u;
+const SURROGATE_PAIRS = /[\ud800-\udbff][\udc00-\udfff]/g;
 // Anything that leaves a mark. The last two exceptions are the blank braille cell and the null notehead.
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\u{1d159}]/u;
 
@@ -14,7 +15,8 @@ export const failsAs = (code) => ({ params: { code } });
 
 /** Length as people count it: code points, without the surrounding white space. Invisible text has none. */
 export function countCharacters(value) {
-  return [...trimmed(value)].length;
+  const shown = trimmed(value);
+  return shown.length - (shown.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
 /** Text that a person types: trimmed, and limited by `countCharacters`. */
