@@ -6,7 +6,9 @@ const KEY = 'intent';
 const intentSchema = z.object({
   from: z.string(),
   href: z.union([z.string(), z.looseObject({ pathname: z.string() })]).optional(),
-  report: z.object({ targetType: z.string(), targetId: z.string() }).optional(),
+  report: z
+    .object({ targetType: z.string(), targetId: z.string(), seenUpdatedAt: z.string().optional() })
+    .optional(),
   write: z.object({ command: z.string(), payload: z.unknown() }).optional(),
   expiresAt: z.number().default(Infinity),
 });
