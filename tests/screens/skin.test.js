@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { currentPath, openApp, press, restartApp, setOnline } from '../support/app';
@@ -43,6 +43,23 @@ describe('skin profile', () => {
     await waitFor(async () => expect((await profileOf(shopper)).completedAt).not.toBeNull());
     await screen.findByText('Oily skin');
     expect(screen.queryByText(/points/)).toBeNull();
+  });
+
+  test('a double tap does not answer the next question, and ticks survive a restart', async () => {
+    const shopper = await signIn();
+    await shopper.patch('/me/skin-profile', { skinType: 'oily' });
+    await openApp('/skin', { as: shopper });
+    await screen.findByText('1 of 5 questions answered');
+    // With nothing awaited between the two taps, no timer can run out on a slow machine.
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    fireEvent.press(screen.getByRole('button', { name: 'None of these' }));
+    await press('Acne', 'checkbox');
+    await press('Redness', 'checkbox');
+
+    await restartApp('/skin/questions');
+    await screen.findByRole('checkbox', { name: 'Acne', checked: true });
+    await press('Next');
+    await waitFor(async () => expect((await profileOf(shopper)).concerns).toEqual(['acne', 'redness']));
   });
 
   test('answers given offline survive a restart, resume, and earn 10 points when sent', async () => {
