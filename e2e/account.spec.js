@@ -80,7 +80,7 @@ test('a shopper edits their profile, reads their points and deletes the account'
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose photo').click();
   await (await choosing).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await api.seed.photo() });
-  await expect.poll(async () => (await shopper.get('/me')).body.avatarUrl).toMatch(/\.jpg$/);
+  await expect(button(page, 'Remove photo')).toBeVisible();
   await page.getByRole('textbox', { name: 'Display name' }).fill('Wilhelmina Quist');
   await review(page, 'profile-edit');
   await button(page, 'Save').click();
@@ -92,7 +92,11 @@ test('a shopper edits their profile, reads their points and deletes the account'
   await page.getByRole('radio', { name: 'United Kingdom' }).click();
   await expect
     .poll(async () => (await shopper.get('/me')).body)
-    .toMatchObject({ displayName: 'Wilhelmina Quist', region: 'GB' });
+    .toMatchObject({
+      displayName: 'Wilhelmina Quist',
+      region: 'GB',
+      avatarUrl: expect.stringMatching(/\.jpg$/),
+    });
 
   await page.getByRole('button', { name: /^5 points/ }).click();
   await expect(page.getByText('Review written')).toBeVisible();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useApi';
-import { chooseAvatar, removeAvatar } from '../../hooks/useProfile';
+import { pickAvatar } from '../../hooks/useProfile';
 import { describeError, t } from '../../i18n';
 import Avatar from '../Avatar';
 import Button from '../Button';
@@ -9,14 +9,18 @@ import CameraOffNotice from '../CameraOffNotice';
 import Card from '../Card';
 import Notice from '../Notice';
 
-/** The picture and the ways to change it. A change is saved as soon as it is made. */
-export default function AvatarEditor({ avatar }) {
-  const changing = useAction((way) => (way === 'remove' ? removeAvatar() : chooseAvatar(way)));
-  const buttonFor = (way) => ({
-    title: t(`profile.edit.${way}`),
+/** The picture and the ways to change it. `onChange` gets a kept photo's name, or null to remove the picture. */
+export default function AvatarEditor({ avatar, onChange }) {
+  const changing = useAction(async (source) => {
+    const { status, photo } = await pickAvatar(source);
+    if (photo) onChange(photo);
+    return status;
+  });
+  const buttonFor = (source) => ({
+    title: t(`profile.edit.${source}`),
     compact: true,
-    busy: changing.isPending && changing.variables === way,
-    onPress: () => changing.mutate(way),
+    busy: changing.isPending && changing.variables === source,
+    onPress: () => changing.mutate(source),
   });
 
   return (
@@ -28,7 +32,9 @@ export default function AvatarEditor({ avatar }) {
         <Button grow variant="secondary" icon="images-outline" {...buttonFor('library')} />
         <Button grow variant="secondary" icon="camera-outline" {...buttonFor('camera')} />
       </ButtonRow>
-      {Boolean(avatar.url || avatar.source) && <Button variant="quiet" {...buttonFor('remove')} />}
+      {Boolean(avatar.url || avatar.source) && (
+        <Button compact variant="quiet" title={t('profile.edit.remove')} onPress={() => onChange(null)} />
+      )}
       {changing.error && <Notice tone="failed" message={describeError(changing.error)} />}
       {changing.data === 'denied' && <CameraOffNotice hasLibrary />}
     </Card>

@@ -7,9 +7,9 @@ import { space } from '../../utils/theme';
 import Avatar from '../Avatar';
 import Card from '../Card';
 import IconButton from '../IconButton';
+import PendingWrite from '../PendingWrite';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
-import UnsentChanges from './UnsentChanges';
 
 const LONG_NAME = 16;
 
@@ -42,13 +42,21 @@ export default function IdentityCard({ user }) {
           style={isCramped && styles.corner}
         />
       </Card>
-      <UnsentChanges entries={changes} />
+      {changes
+        .filter(({ state }) => state !== 'sent')
+        .map((entry) => (
+          <View key={entry.id} style={styles.change}>
+            <Text variant="labelSmall">{t(`profile.changes.${entry.command.split('.')[1]}`)}</Text>
+            <PendingWrite entry={entry} />
+          </View>
+        ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   words: { gap: space.xxs },
+  change: { gap: space.xs },
   fill: { flex: 1 },
   corner: { position: 'absolute', top: space.lg, right: space.lg },
 });

@@ -1,45 +1,47 @@
-import { useEffect } from 'react';
-import { z } from 'zod';
-import { DISPLAY_NAME_LIMIT, displayName as nameField } from '../../domain/profile';
-import { useSchemaForm } from '../../hooks/useForms';
-import { saveName, useShownProfile } from '../../hooks/useProfile';
+import { DISPLAY_NAME_LIMIT } from '../../domain/profile';
+import { useProfileForm } from '../../hooks/useProfile';
 import { describeError, t } from '../../i18n';
 import { goBack } from '../../utils/navigation';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import DraftNotice from '../DraftNotice';
 import FormField from '../FormField';
+import Notice from '../Notice';
 import Screen from '../Screen';
-import UnsavedGuard from '../UnsavedGuard';
 import AvatarEditor from './AvatarEditor';
-import UnsentChanges from './UnsentChanges';
 
-const formSchema = z.object({ displayName: nameField });
+const leave = () => goBack('/profile');
 
 export default function ProfileForm({ user }) {
-  const { displayName, avatar, changes } = useShownProfile(user);
-  const { control, handleSubmit, setError, formState } = useSchemaForm(formSchema, {
-    defaultValues: { displayName },
-  });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-
-  const submit = handleSubmit(async (values) => {
-    if (values.displayName === displayName) return;
-    await saveName(values).catch((error) => setError('displayName', { message: describeError(error) }));
-  });
-  useEffect(() => {
-    if (isSubmitSuccessful) goBack('/profile');
-  }, [isSubmitSuccessful]);
+  const { nameForm, photoForm, nameRefusal, avatar, hasUnsaved, saving, discard } = useProfileForm(user);
+  const save = nameForm.handleSubmit((name) =>
+    saving.mutate(name, { onSuccess: (isSaved) => isSaved && leave() }),
+  );
 
   return (
     <Screen
       title={t('profile.edit.title')}
       backTo="/profile"
-      footer={<Button title={t('common.save')} busy={isSubmitting} onPress={submit} />}
+      footer={
+        <ButtonRow>
+          {hasUnsaved && (
+            <Button
+              grow
+              variant="secondary"
+              title={t('common.discard')}
+              onPress={() => discard().then(leave)}
+            />
+          )}
+          <Button grow title={t('common.save')} busy={saving.isPending || saving.data} onPress={save} />
+        </ButtonRow>
+      }
     >
-      <AvatarEditor avatar={avatar} />
+      <DraftNotice form={nameForm.draft.isRestored ? nameForm : photoForm} onDiscard={discard} />
+      <AvatarEditor avatar={avatar} onChange={(photo) => photoForm.setValue('photo', photo)} />
       <Card>
         <FormField
-          control={control}
+          control={nameForm.control}
           name="displayName"
           label={t('profile.edit.name')}
           hint={t('profile.edit.nameHint')}
@@ -48,11 +50,11 @@ export default function ProfileForm({ user }) {
           autoComplete="nickname"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={submit}
+          onSubmitEditing={save}
+          {...(nameRefusal && { error: describeError(nameRefusal) })}
         />
       </Card>
-      <UnsentChanges entries={changes} />
-      <UnsavedGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      {saving.error && <Notice tone="failed" message={describeError(saving.error)} />}
     </Screen>
   );
 }

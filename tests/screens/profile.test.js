@@ -47,7 +47,31 @@ test('a name and photo changed offline show at once, survive a restart and then 
 
   await press('Edit profile');
   await press('Remove photo');
+  await press('Save');
   await onServer(shopper, { avatarUrl: null });
+});
+
+test('a refused name is explained at its field, a restart keeps the edits, and Discard sends nothing', async () => {
+  const shopper = await standIn.signIn({ displayName: 'Ada' });
+  await openApp('/profile/edit', { as: shopper });
+  picker.assets = [await standIn.seed.photo()];
+  await press('Choose photo');
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await rename('Former user');
+  await screen.findByText(/can't be mistaken for our staff/);
+
+  await restartApp('/profile');
+  await screen.findByText('Ada');
+  await press('Edit profile');
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Former user');
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+  await press('Discard');
+  await waitFor(() => expect(currentPath()).toBe('/profile'));
+
+  await press('Edit profile');
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Ada');
+  expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
+  expect(standIn.calls.filter(({ url }) => url.includes('/media'))).toEqual([]);
 });
 
 test("a guest's region is kept, and becomes the account's on sign-in", async () => {
