@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { HOUR_MS } from '../../domain/limits.js';
 import { countRows } from '../db/count.js';
 import { createGate } from '../db/gate.js';
@@ -38,6 +39,15 @@ export function createPages(db) {
     sizeCalculation: ({ body }) => body.length + ENTRY_BYTES,
     ttl: HOUR_MS,
   });
+
+  // Callers share a read that has not begun yet, so none gets a revision from before it asked.
+  const oneAtATime = pLimit(1);
+  let nextRead;
+  const readLive = () =>
+    (nextRead ??= oneAtATime(() => {
+      nextRead = undefined;
+      return readStamp(db);
+    }));
 
   // Most changes touch one page of the whole catalog. The others only need the new revision written on them.
   async function renew(earlier, { live, place }) {
@@ -88,7 +98,7 @@ export function createPages(db) {
   return {
     /** What a device's update would fetch. The revision is always the live one. */
     async plan({ only, ...device }) {
-      const live = await readStamp(db);
+      const live = await readLive();
       const since =
         device.catalogId === live.catalogId && device.revision <= live.revision ? device.revision : 0;
       const size =
@@ -105,7 +115,7 @@ export function createPages(db) {
      * is what the device records. For a device that names no plan of this catalog, it is the live page.
      */
     async page({ catalogId, revision, ...place }) {
-      const live = await readStamp(db);
+      const live = await readLive();
       const suitsPlan = catalogId === live.catalogId && revision <= live.revision;
       const { body, etag } = await pageAt(place, { live, oldestRevision: suitsPlan ? revision : undefined });
       return { body, etag, suitsPlan };

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { changePageSchema, copyPlanSchema } from '../../domain/catalogCopy.js';
 import { id } from '../../domain/fields.js';
@@ -16,6 +18,9 @@ const only = z
 
 export function catalogCopyRoutes(app, { db }) {
   const pages = createPages(db);
+  // Node accepts one connection in each turn of its event loop. Sending one page a turn keeps the turns short,
+  // however many phones are downloading, so a scan on a new connection is never far from the front.
+  const inTurn = pLimit(1);
 
   app.get(
     '/catalog-copy',
@@ -53,6 +58,7 @@ export function catalogCopyRoutes(app, { db }) {
     },
     async ({ query, headers }, reply) => {
       const { body, etag, suitsPlan } = await pages.page(query);
+      await inTurn(nextTurn);
       reply.headers({
         etag,
         vary: 'accept-encoding',

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { PHOTO_LIMIT_BYTES } from '../../domain/limits.js';
@@ -25,7 +26,11 @@ export async function acceptUploads(app, { UPLOAD_STALL_SECONDS }) {
 
 // A file that lost its room is still read to its end, so that the sender gets the reply.
 async function collect(file, upload) {
-  for await (const chunk of file) upload.append(chunk);
+  for await (const chunk of file) {
+    upload.append(chunk);
+    // Node would otherwise read megabytes from a fast sender before it turns to anyone else.
+    await nextTurn();
+  }
   if (file.truncated) throw new Refusal('photo_too_large');
   const bytes = upload.finish();
   if (!bytes) throw new Refusal('busy');

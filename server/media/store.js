@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MEDIA_PREFIX, mediaName } from '../../domain/media.js';
 import { Refusal } from '../errors.js';
-import { fileNamesOf, thumbnailName } from './fileNames.js';
+import { thumbnailName } from './fileNames.js';
 import { decodePhoto } from './images.js';
 import { claimOrShare } from './ownership.js';
 
@@ -75,9 +75,4 @@ export async function releaseMedia(trx, urls) {
     .set({ isPublic: 0, isAttached: 0 })
     .where('name', 'in', namesOf(urls))
     .execute();
-}
-
-/** Removes the files of media records whose deletion has been committed. */
-export async function removeFiles(files, names) {
-  for (const name of names) await Promise.all(fileNamesOf(name).map((file) => files.remove(file)));
 }

@@ -1,6 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '../../domain/limits.js';
 import { sweepSignIns } from '../auth/sweep.js';
+import { sweepReplaced } from '../media/takeDown.js';
 import { sweepReceipts, sweepSessions } from './expiredRows.js';
 import { sweepStrayFiles, sweepUploads } from './unusedMedia.js';
 
@@ -10,6 +11,7 @@ const CHORES = {
   signIns: sweepSignIns,
   sessions: sweepSessions,
   receipts: sweepReceipts,
+  replacedMedia: sweepReplaced,
   uploads: sweepUploads,
   erasedPages: ({ engine }) => engine.forgetErased(),
 };
