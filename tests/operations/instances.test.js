@@ -169,7 +169,7 @@ for (const engine of ['sqlite', 'postgres']) {
   test(`processes that start together on an empty database all migrate safely on ${engine}`, async (t) => {
     const { environment } = await installationFor(t, { engine });
     const results = await Promise.all(
-      Array.from({ length: 6 }, () => runCli(['config', 'get'], environment)),
+      Array.from({ length: 6 }, () => runCli(['config', 'set', 'pointsActive', 'true'], environment)),
     );
     for (const { status, stderr } of results) assert.deepEqual([status, stderr], [0, '']);
   });

@@ -28,6 +28,13 @@ const KNOWN_VALUES = {
   productId: null,
   verified: true,
   withdrawn: false,
+  seenUpdatedAt: undefined,
+  productVersion: undefined,
+  newImageUrls: [],
+  replaces: ['none'],
+  saveId: 'first',
+  sourceUrl: 'https://example.com/notice',
+  batches: ['A1'],
 };
 const QUERIES = {
   '/products': { q: 'serum' },
@@ -41,6 +48,7 @@ function exampleOf(schema, name, values) {
   if (rest.enum) return rest.enum[0];
   if (type === 'array') return [exampleOf(items, '', values)];
   if (type === 'string') return TEXT.slice(0, maxLength);
+  if (type === 'boolean') return true;
   if (type !== 'object') return minimum;
   return Object.fromEntries(
     Object.entries(properties).map(([key, inner]) => [key, exampleOf(inner, key, values)]),
@@ -90,11 +98,27 @@ export async function prepareValidInput(context, origin) {
     const read = () =>
       context.db.selectFrom('reportCases').selectAll().where('productId', '=', productId).executeTakeFirst();
     const { id, version } = await read();
-    if (path.endsWith('/restore')) await succeeding(other.post(`/staff/reports/${id}/hide`, { version }));
+    if (/\/(restore|undo)$/.test(path))
+      await succeeding(other.post(`/staff/reports/${id}/hide`, { version }));
     return read();
   }
 
+  async function openPackReport(productId) {
+    const sender = await newPerson();
+    const fields = { boughtAt: 'A market stall', photoUrls: [await upload(sender)] };
+    return (await succeeding(sender.post(`/products/${productId}/pack-reports`, fields))).id;
+  }
+
   const targets = {
+    reviews: async () =>
+      succeeding(
+        (await newPerson()).put(`/products/${(await newProduct()).id}/review`, { stars: 3, text: TEXT }),
+      ),
+    users: async () => (await seed.session({ email: `fuzz${(count += 1)}@example.com` })).user,
+    warnings: async (person) =>
+      succeeding(
+        person.post(`/staff/products/${(await newProduct()).id}/warnings`, { kind: 'recall', text: TEXT }),
+      ),
     requests: openRequest,
     reports: openCase,
     products: newProduct,
@@ -123,6 +147,7 @@ export async function prepareValidInput(context, origin) {
       barcodes: [newBarcode()],
       photoUrls: [photoUrl],
       avatarUrl: photoUrl,
+      reportIds: wants('reportIds') && [await openPackReport(target.id)],
       targetType: 'product',
       targetId: wants('targetId') && (await newProduct()).id,
       ...(path.includes('{name}') && { name: photoUrl.split('/').at(-1) }),
