@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../hooks/useApi';
 import { useScreenPadding } from '../hooks/useLayout';
@@ -8,6 +8,9 @@ import { colors, space } from '../utils/theme';
 import LoadError from './LoadError';
 import QueryView from './QueryView';
 import StaleNotice from './StaleNotice';
+
+// Longer than the gap between the taps of a double tap, and shorter than it takes to read a row and aim at it.
+const SETTLING_MS = 600;
 
 /**
  * A virtualised list over an infinite query whose pages are `{ items, nextCursor }`, for a Screen with
@@ -45,7 +48,11 @@ export default function PagedList({
       numColumns={columns}
       columnWrapperStyle={columns > 1 ? styles.columns : undefined}
       keyExtractor={(item) => String(keyOf(item))}
-      renderItem={({ item, index }) => <View style={cell}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <Cell index={index} style={cell}>
+          {renderItem(item, index)}
+        </Cell>
+      )}
       ListHeaderComponent={
         <View style={[styles.stack, header && styles.cell]}>
           {header}
@@ -71,6 +78,25 @@ export default function PagedList({
       contentContainerStyle={padding}
       {...list}
     />
+  );
+}
+
+// A row that has just taken another's place is covered for a moment, so that a tap meant for that one does nothing.
+function Cell({ index, style, children }) {
+  const [settledIndex, setSettledIndex] = useState(index);
+  useEffect(() => {
+    if (index === settledIndex) return undefined;
+    const timer = setTimeout(() => setSettledIndex(index), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [index, settledIndex]);
+
+  return (
+    <View style={style}>
+      {children}
+      {index !== settledIndex && (
+        <View testID="settling-row" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
   );
 }
 

@@ -18,6 +18,12 @@ export const REPORT_DECISIONS = {
   restore: { from: 'actioned', to: 'dismissed' },
 };
 
+/** The reason to give for a hide unless the moderator chooses another, from a case's `reasons` and its review. */
+export function likelyReason({ reasons, heldFor, hideReason }) {
+  const heldAs = heldFor && (heldFor === 'slur' ? 'offensive' : 'spam');
+  return reasons[0]?.reason ?? heldAs ?? hideReason ?? 'other';
+}
+
 const reason = z.enum(REPORT_REASONS);
 const note = text({ min: 0, max: REPORT_NOTE_LIMIT }).nullish();
 const seenUpdatedAt = z.iso.datetime().describe('The updatedAt of the review as the caller saw it.');

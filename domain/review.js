@@ -140,10 +140,48 @@ export function formatAverage(average) {
   return (Math.round(average * 10) / 10).toFixed(1);
 }
 
-/**
- * The `writtenAt` of a save made at `now`. It is never before the version that the author was looking at, so a
- * device whose clock runs behind can still edit.
- */
-export function writingTime(now, seenReview) {
-  return seenReview && seenReview.updatedAt > now ? seenReview.updatedAt : now;
+/** Whether a review is among those that a list's filter keeps. */
+export function matchesFilter(review, { stars, skinType, isSensitive }) {
+  return (
+    (!stars || review.stars === stars) &&
+    (!skinType || review.skinType === skinType) &&
+    (!isSensitive || Boolean(review.isSensitive))
+  );
+}
+
+const RANKS = {
+  newest: () => 0,
+  highest: ({ stars }) => -stars,
+  lowest: ({ stars }) => stars,
+  helpful: ({ helpfulCount = 0 }) => -helpfulCount,
+};
+
+/** What the server would list, worked out from all of a product's reviews. Equals stay newest first. */
+export function arrangeReviews(newestFirst, { sort = 'newest', ...filter }) {
+  return newestFirst
+    .map((review, position) => ({ review, position, rank: RANKS[sort](review) }))
+    .filter(({ review }) => matchesFilter(review, filter))
+    .sort((one, other) => one.rank - other.rank || one.position - other.position)
+    .map(({ review }) => review);
+}
+
+const FOLD = { lines: 6, characters: 320 };
+const MOST_LINES = 30;
+
+/** A review's text for a card: `whole`, without runs of empty lines, and its `opening` when that is much shorter. */
+export function foldReview(written) {
+  const lines = written
+    .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
+    .map((line) => (countCharacters(line) === 0 ? '' : line))
+    .filter((line, index, all) => line || all[index - 1]);
+  const whole = [lines.slice(0, MOST_LINES).join('\n'), ...lines.slice(MOST_LINES).filter(Boolean)].join(' ');
+  if (lines.length <= FOLD.lines && countCharacters(whole) <= 1.25 * FOLD.characters)
+    return { whole, opening: null };
+
+  const first = [...lines.slice(0, FOLD.lines).join('\n')];
+  const cut = first.slice(0, FOLD.characters).join('');
+  return {
+    whole,
+    opening: (first.length > FOLD.characters ? cut.replace(/\s\S{0,20}$/, '') : cut).trimEnd(),
+  };
 }

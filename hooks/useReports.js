@@ -1,6 +1,6 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { reportCaseSchema, reportCountSchema } from '../domain/report';
+import { reportCaseSchema, reportCountSchema, staffSellerSchema } from '../domain/report';
 import { useWantedReport } from '../stores/report';
 import { useApiList, useApiQuery } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
@@ -8,14 +8,12 @@ import { useSelection } from './useScreen';
 import { useSession } from './useSession';
 import { useSignInGate } from './useSignIn';
 
-export const sendReport = (report) => queueWrite('report.create', report);
-
 /** The user's report on a target, until the server has it. */
 export function usePendingReport(targetId) {
   return usePendingWrites('report.create').findLast((entry) => entry.payload.targetId === targetId);
 }
 
-/** The staff queue: `open` cases, or `actioned` ones. Nothing of it is kept on the device. */
+/** The staff queue: `open`, `actioned` or `dismissed` cases. Nothing of it is kept on the device. */
 export function useReportCases(status) {
   return useApiList({
     resource: 'reports',
@@ -28,8 +26,28 @@ export function useReportCases(status) {
 }
 
 /** Queues a moderator's `decision` on a case as they saw it. */
-export function decideCase({ reportCase: { id, version }, decision, reason }) {
-  return queueWrite('report.decide', { caseId: id, version, decision, reason });
+export function decideCase({ reportCase: { id, version, current }, decision, reason }) {
+  return queueWrite('report.decide', { caseId: id, version, decision, reason, isDeleted: !current });
+}
+
+/** Undoes the decision that a write with this payload made, which raised its case's version by one. */
+export function undoDecision({ caseId, version }) {
+  return queueWrite('report.decide', { caseId, version: version + 1, decision: 'undo' });
+}
+
+/** Queues a moderator's hide of a review as they saw it, reported or not. */
+export function hideReview({ id, updatedAt }, reason) {
+  return queueWrite('report.hideReview', { reviewId: id, seenUpdatedAt: updatedAt, reason });
+}
+
+/** For staff: a seller, even one that is hidden. */
+export function useStaffSeller(id) {
+  return useApiQuery({
+    resource: 'reports',
+    path: `/staff/sellers/${id}`,
+    schema: staffSellerSchema,
+    isPrivate: true,
+  });
 }
 
 export function usePendingDecision(caseId) {
@@ -45,7 +63,7 @@ export function useReportSheet(targetType) {
   const isWantedHere = useIsFocused() && wanted?.targetType === targetType && wanted.from === pathname;
 
   const openWanted = useEffectEvent(() => {
-    open(wanted.targetId);
+    open({ targetId: wanted.targetId, seenUpdatedAt: wanted.seenUpdatedAt });
     useWantedReport.setState({ wanted: null });
   });
   useEffect(() => {
@@ -53,15 +71,15 @@ export function useReportSheet(targetType) {
   }, [isWantedHere]);
 
   return {
-    targetId: selected,
+    target: selected && { targetType, ...selected },
     isOpen,
     close,
-    open: (targetId) => gate({ report: { targetType, targetId } }),
+    open: (targetId, seenUpdatedAt) => gate({ report: { targetType, targetId, seenUpdatedAt } }),
   };
 }
 
-/** How many reported things await a moderator. 0 for everybody else. */
-export function useReportQueueCount() {
+/** How many reported things (`count`) and products with pack reports (`packCount`) await a moderator. */
+export function useReportCounts() {
   const { user } = useSession();
   const { data } = useApiQuery({
     resource: 'reports',
@@ -71,5 +89,10 @@ export function useReportQueueCount() {
     enabled: Boolean(user?.isModerator),
     refreshOnFocus: true,
   });
-  return data?.count ?? 0;
+  return data ?? { count: 0, packCount: 0 };
+}
+
+export function useReportQueueCount() {
+  const { count, packCount } = useReportCounts();
+  return count + packCount;
 }

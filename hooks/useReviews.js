@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 import { PAGE_LIMIT } from '../domain/limits';
 import {
+  arrangeReviews,
+  helpfulMarksSchema,
   hiddenReviewerSchema,
-  myReviewSchema,
-  ownReviewStateSchema,
-  reviewSchema,
-  skinRatingSchema,
-  writingTime,
+  matchesFilter,
+  reviewPageSchema,
 } from '../domain/review';
 import { refreshResources } from '../services/queries';
 import { useApiList, useApiQuery } from './useApi';
-import { queueWrite, usePendingWrites } from './useOutbox';
+import { usePendingWrites } from './useOutbox';
+import { useOwnReview } from './useOwnReviews';
 import { useSession } from './useSession';
 import { useSignInGate } from './useSignIn';
 
@@ -18,82 +18,27 @@ const READ = { resource: 'reviews', refreshOnFocus: true };
 
 export const refreshReviews = () => refreshResources(['reviews', 'products']);
 
-/** A product's visible reviews. The unfiltered list is kept for reading offline. */
-export function useProductReviews(productId, { sort = 'newest', stars, skinType }) {
-  return useApiList({
-    ...READ,
-    path: `/products/${productId}/reviews`,
-    query: { sort, stars, skinType },
-    item: reviewSchema,
-    persist: sort === 'newest' && !stars && !skinType,
+/**
+ * A product's visible reviews in one sort and filter, with the `ratings` from the same reply. The plain list is kept
+ * on the device, and when it is whole it stands in for any other that is older or cannot be read.
+ */
+function useProductReviews(productId, { sort = 'newest', stars, skinType, isSensitive }) {
+  const list = { ...READ, path: `/products/${productId}/reviews`, schema: reviewPageSchema };
+  const view = { sort, stars, skinType, isSensitive };
+  const isPlain = sort === 'newest' && !stars && !skinType && !isSensitive;
+  const plain = useApiList({ ...list, query: { sort: 'newest' }, persist: true });
+  const arranged = useApiList({
+    ...list,
+    query: { ...view, sort: isPlain ? undefined : sort },
+    enabled: !isPlain,
+    staleTime: 0,
   });
+
+  const standsIn = !plain.hasNextPage && plain.dataUpdatedAt > arranged.dataUpdatedAt;
+  const query = isPlain || standsIn ? plain : arranged;
+  const items = query === plain ? arrangeReviews(plain.items, view) : arranged.items;
+  return { query, items, ratings: (query.data ?? plain.data)?.pages[0].ratings };
 }
-
-/** A product's rating for each skin type that has one, or undefined until known. */
-export function useSkinRatings(productId) {
-  const path = `/products/${productId}/skin-ratings`;
-  const { data, items } = useApiList({ ...READ, path, item: skinRatingSchema, persist: true });
-  return data && items;
-}
-
-// A review as its author last left it: the server's, under their latest write that it does not show yet.
-function layer(stored, pending, author) {
-  if (!pending) return stored;
-  const isSent = pending.state === 'sent';
-  if (pending.command === 'review.delete') return isSent ? null : stored;
-  if (isSent && pending.reply) return pending.reply;
-  const { productId, review } = pending.payload;
-  const { displayName, avatarUrl } = author;
-  return { productId, displayName, avatarUrl, createdAt: pending.createdAt, ...stored, ...review };
-}
-
-/** The user's review of a product (null when there is none) and the `pending` write behind it. */
-export function useOwnReview(productId) {
-  const { user } = useSession();
-  const query = useApiQuery({
-    ...READ,
-    path: `/products/${productId}/review`,
-    schema: ownReviewStateSchema,
-    isPrivate: true,
-    persist: true,
-  });
-  const pending = usePendingWrites('review.').findLast((entry) => entry.payload.productId === productId);
-  return { query, pending, review: layer(query.data?.review ?? null, pending, user) };
-}
-
-/** The user's reviews as `rows` of `{ product, review, pending }`, those that the server lacks first. */
-export function useMyReviews() {
-  const { user } = useSession();
-  const query = useApiList({
-    ...READ,
-    path: '/me/reviews',
-    item: myReviewSchema,
-    isPrivate: true,
-    persist: true,
-  });
-  const writes = new Map(usePendingWrites('review.').map((entry) => [entry.payload.productId, entry]));
-  const unsent = [...writes.values()]
-    .filter(({ payload }) => !query.items.some((review) => review.productId === payload.productId))
-    .map(({ payload }) => ({ product: { id: payload.productId, name: payload.productName }, stored: null }));
-
-  const rows = [...unsent, ...query.items.map((stored) => ({ product: stored.product, stored }))]
-    .map(({ product, stored }) => {
-      const pending = writes.get(product.id);
-      return { product, pending, review: layer(stored, pending, user) };
-    })
-    .filter(({ review }) => review);
-  return { query, rows };
-}
-
-const about = (product) => ({ productId: product.id, productName: product.name });
-
-/** Queues the user's review. `seen` is the server's version that they were editing, if any. */
-export function saveReview({ product, values, seen }) {
-  const writtenAt = writingTime(new Date().toISOString(), seen);
-  return queueWrite('review.save', { ...about(product), review: { ...values, writtenAt } });
-}
-
-export const deleteReview = (product) => queueWrite('review.delete', about(product));
 
 /** Everybody whose reviews the user has hidden, with changes that are not yet sent already applied. */
 export function useHiddenReviewers() {
@@ -126,28 +71,63 @@ export function useSetReviewerHidden() {
     gate({ write: { command: 'reviewer.setHidden', payload: { reviewer, isHidden } } });
 }
 
-const passes = (review, { stars, skinType }) =>
-  (!stars || review.stars === stars) && (!skinType || review.skinType === skinType);
+/** `(review) => review` with `isMarked`, and a `helpfulCount` that follows the user's marks before they are sent. */
+function useHelpfulMarks(productId) {
+  const { data } = useApiQuery({
+    ...READ,
+    path: `/products/${productId}/helpful-marks`,
+    schema: helpfulMarksSchema,
+    isPrivate: true,
+    persist: true,
+  });
+  const writes = new Map(usePendingWrites('helpful.').map(({ payload }) => [payload.reviewId, payload]));
+  return (review) => {
+    const write = writes.get(review.id);
+    if (write) return { ...review, isMarked: write.isMarked, helpfulCount: write.shownCount };
+    return { ...review, isMarked: Boolean(data?.reviewIds.includes(review.id)) };
+  };
+}
+
+/** `(review)`: gives a review of `useReviewFeed` the user's mark or takes it back, after sign-in for a guest. */
+export function useToggleHelpful() {
+  const gate = useSignInGate();
+  return ({ id: reviewId, isMarked, helpfulCount = 0 }) => {
+    const shownCount = Math.max(0, helpfulCount + (isMarked ? -1 : 1));
+    return gate({
+      write: { command: 'helpful.set', payload: { reviewId, isMarked: !isMarked, shownCount } },
+    });
+  };
+}
 
 /**
- * A product's reviews as this reader sees them: their `own` `{ review, pending }` to pin first, and the `others`
- * without people whom they have hidden.
+ * A product's reviews as this reader sees them: the `ratings` by group, their `own` `{ review, pending }` to pin
+ * first, and the `others`, without the `hiddenCount` by people whom they have hidden.
  */
-export function useReviewFeed(productId, filter) {
+export function useReviewFeed(product, view) {
   const { user } = useSession();
-  const query = useProductReviews(productId, filter);
-  const { query: ownQuery, review, pending } = useOwnReview(productId);
+  const { query, items, ratings = { all: product } } = useProductReviews(product.id, view);
+  const { query: ownQuery, review, pending } = useOwnReview(product.id);
+  const withMark = useHelpfulMarks(product.id);
   const hiddenIds = new Set(useHiddenReviewers().reviewers.map((reviewer) => reviewer.id));
 
+  // The product's own figures show elsewhere on the screen, and have to catch up.
+  const { ratingAvg, ratingCount } = ratings.all;
+  const isProductBehind = ratingAvg !== product.ratingAvg || ratingCount !== product.ratingCount;
+  useEffect(() => {
+    if (isProductBehind) refreshResources(['products']);
+  }, [isProductBehind, ratingAvg, ratingCount]);
+
   const isOwn = (listed) => Boolean(user) && listed.userId === user.id;
-  const ownReview = ownQuery.data || pending ? review : query.items.find(isOwn);
-  const notOwn = query.items.filter((listed) => !isOwn(listed));
-  const others = notOwn.filter((listed) => !hiddenIds.has(listed.userId));
+  const listedOwn = !pending && query.dataUpdatedAt > ownQuery.dataUpdatedAt && items.find(isOwn);
+  const ownReview = listedOwn || review;
+  const notOwn = items.filter((listed) => !isOwn(listed));
+  const others = notOwn.filter((listed) => !hiddenIds.has(listed.userId)).map(withMark);
 
   return {
     query,
-    own: ownReview && passes(ownReview, filter) ? { review: ownReview, pending } : null,
+    ratings,
+    own: ownReview && matchesFilter(ownReview, view) ? { review: ownReview, pending } : null,
     others,
-    hasHiddenPeople: others.length < notOwn.length,
+    hiddenCount: notOwn.length - others.length,
   };
 }

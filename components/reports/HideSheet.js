@@ -3,9 +3,9 @@ import { t } from '../../i18n';
 import ConfirmSheet from '../ConfirmSheet';
 import ReasonChoice from './ReasonChoice';
 
-/** Confirms a hide. For a review it also asks which reason its author is given. */
-export default function HideSheet({ reportCase: { targetType, reasons }, visible, onHide, onClose }) {
-  const [reason, setReason] = useState(reasons[0]?.reason);
+/** Confirms a hide and asks for its reason, which a review's author is told. */
+export default function HideSheet({ targetType, likelyReason = 'spam', visible, onHide, onClose }) {
+  const [reason, setReason] = useState(likelyReason);
   return (
     <ConfirmSheet
       destructive
@@ -16,7 +16,7 @@ export default function HideSheet({ reportCase: { targetType, reasons }, visible
       onConfirm={() => onHide(reason)}
       onClose={onClose}
     >
-      {targetType === 'review' && <ReasonChoice value={reason} onChange={setReason} />}
+      <ReasonChoice value={reason} onChange={setReason} />
     </ConfirmSheet>
   );
 }

@@ -20,7 +20,7 @@ export default function ReportButton({ targetType, targetId }) {
         label={t(`reports.title.${targetType}`)}
         onPress={() => sheet.open(targetId)}
       />
-      <ReportSheet targetType={targetType} targetId={targetId} sheet={sheet} />
+      <ReportSheet sheet={sheet} />
     </View>
   );
 }

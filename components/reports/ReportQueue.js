@@ -1,47 +1,71 @@
 import { useState } from 'react';
+import { likelyReason } from '../../domain/report';
 import { useWriteDone } from '../../hooks/useOutbox';
-import { decideCase, useReportCases } from '../../hooks/useReports';
+import { usePackGroups } from '../../hooks/usePackReports';
+import { decideCase, undoDecision, useReportCases, useReportCounts } from '../../hooks/useReports';
 import { useSelection } from '../../hooks/useScreen';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
+import { formatAge } from '../../utils/dates';
+import Card from '../Card';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
 import PillBar from '../PillBar';
+import ProductHeading from '../reviews/ProductHeading';
+import Text from '../Text';
 import HideSheet from './HideSheet';
 import ReportCaseCard from './ReportCaseCard';
 
-const STATUSES = ['open', 'actioned'];
+const VIEWS = ['open', 'packs', 'actioned', 'dismissed'];
 
-const decide = (choice) => decideCase(choice).catch((error) => showToast(describeError(error)));
+const showError = (error) => showToast(describeError(error));
+const decide = (choice) => decideCase(choice).catch(showError);
 
-/** The Staff tab's Reports list: what awaits a decision, and what has been hidden. */
+function announce({ entry: { command, payload }, error }) {
+  if (command !== 'report.decide') return;
+  if (error) return showError(error);
+  const { decision, isDeleted } = payload;
+  const undo = { label: t('reports.queue.undo'), onPress: () => undoDecision(payload).catch(showError) };
+  const done = decision === 'restore' && isDeleted ? 'restoreDeleted' : decision;
+  showToast(t(`reports.queue.done.${done}`), { action: decision === 'undo' ? undefined : undo });
+}
+
+/** The Staff tab's Reports: cases to decide, packs that look different, and what has been decided. */
 export default function ReportQueue({ header }) {
-  const [status, setStatus] = useState('open');
+  const [view, setView] = useState('open');
+  const { packCount } = useReportCounts();
+  const views = VIEWS.map((value) => ({
+    value,
+    label: t(`reports.queue.${value}`),
+    count: value === 'packs' ? packCount : 0,
+  }));
+  useWriteDone(announce);
+
+  const list = {
+    header: (
+      <>
+        {header}
+        <PillBar wrap label={t('reports.queue.views')} options={views} value={view} onChange={setView} />
+      </>
+    ),
+    empty: (
+      <EmptyState
+        icon="flag-outline"
+        title={t(`reports.queue.none.${view}`)}
+        message={t(`reports.queue.noneHint.${view}`)}
+      />
+    ),
+  };
+  return view === 'packs' ? <PackGroups {...list} /> : <Cases status={view} {...list} />;
+}
+
+function Cases({ status, ...list }) {
   const cases = useReportCases(status);
   const hiding = useSelection();
-  const views = STATUSES.map((value) => ({ value, label: t(`reports.queue.${value}`) }));
-
-  useWriteDone(({ entry, error }) => {
-    if (entry.command !== 'report.decide') return;
-    showToast(error ? describeError(error) : t(`reports.queue.done.${entry.payload.decision}`));
-  });
-
   return (
     <>
       <PagedList
         query={cases}
-        header={
-          <>
-            {header}
-            <PillBar
-              wrap
-              label={t('reports.queue.views')}
-              options={views}
-              value={status}
-              onChange={setStatus}
-            />
-          </>
-        }
         renderItem={(reportCase) => (
           <ReportCaseCard
             reportCase={reportCase}
@@ -50,18 +74,13 @@ export default function ReportQueue({ header }) {
             }
           />
         )}
-        empty={
-          <EmptyState
-            icon="flag-outline"
-            title={t(`reports.queue.none.${status}`)}
-            message={t(`reports.queue.noneHint.${status}`)}
-          />
-        }
+        {...list}
       />
       {hiding.selected && (
         <HideSheet
           key={hiding.selected.id}
-          reportCase={hiding.selected}
+          targetType={hiding.selected.targetType}
+          likelyReason={likelyReason(hiding.selected)}
           visible={hiding.isOpen}
           onHide={(reason) => decide({ reportCase: hiding.selected, decision: 'hide', reason })}
           onClose={hiding.close}
@@ -69,4 +88,21 @@ export default function ReportQueue({ header }) {
       )}
     </>
   );
+}
+
+function PackGroups(list) {
+  function renderGroup({ reportCount, peopleCount, since, ...product }) {
+    const reports = t('reports.pack.staff.count', { count: reportCount });
+    const summary = t('reports.pack.staff.people', { reports, count: peopleCount, age: formatAge(since) });
+    return (
+      <Card label={`${product.name}, ${summary}`} href={`/staff/packs/${product.id}`}>
+        <ProductHeading opens product={product}>
+          <Text variant="caption" color="accent">
+            {summary}
+          </Text>
+        </ProductHeading>
+      </Card>
+    );
+  }
+  return <PagedList query={usePackGroups()} renderItem={renderGroup} {...list} />;
 }

@@ -3,8 +3,7 @@ import { useRef, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { REPORT_NOTE_LIMIT, reportFields } from '../../domain/report';
-import { useSchemaForm } from '../../hooks/useForms';
-import { sendReport } from '../../hooks/useReports';
+import { useDraftForm } from '../../hooks/useForms';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import Button from '../Button';
@@ -24,8 +23,17 @@ function confirmation({ status, error }) {
 }
 
 /** The Report form, opened by `sheet` from `useReportSheet`. What was entered is kept until it is sent. */
-export default function ReportSheet({ targetType, targetId, sheet }) {
-  const form = useSchemaForm(formSchema, { defaultValues: { reason: null, note: '' } });
+export default function ReportSheet({ sheet }) {
+  return sheet.target && <ReportForm key={sheet.target.targetId} sheet={sheet} />;
+}
+
+function ReportForm({ sheet }) {
+  const { targetType, targetId } = sheet.target;
+  const form = useDraftForm(formSchema, {
+    name: `report/${targetType}/${targetId}`,
+    start: { reason: null, note: '' },
+    emptiesOnQueue: true,
+  });
   const [error, setError] = useState(null);
   const afterClosing = useRef(null);
 
@@ -41,9 +49,8 @@ export default function ReportSheet({ targetType, targetId, sheet }) {
 
   async function send(values) {
     try {
-      const { outcome } = await sendReport({ targetType, targetId, ...values });
+      const { outcome } = await form.queue('report.create', { ...sheet.target, ...values });
       closeThen(async () => {
-        form.reset();
         setError(null);
         showToast(confirmation(await outcome));
       });

@@ -1,27 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n';
 import { colors, radii, space } from '../../utils/theme';
+import { ReviewText } from '../reviews/ReviewCard';
 import Stars from '../reviews/Stars';
 import Text from '../Text';
 
-// A listing's text can be a whole ingredient list, which its own screen shows better.
-const LISTING_LINES = 6;
-
 /** Each wording that was reported, and the present one when it differs. */
-export default function ReportedContent({ reportCase: { reported, current } }) {
+export default function ReportedContent({ reportCase: { reported, unkeptCount, current } }) {
   const hasChanged = current && !reported.some((wording) => wording.isCurrent);
   return (
     <>
       {reported.map((wording, position) => (
         <Wording key={position} label={t('reports.queue.asReported')} content={wording} />
       ))}
+      {unkeptCount > 0 && <Text variant="caption">{t('reports.queue.unkept', { count: unkeptCount })}</Text>}
       {hasChanged && <Wording label={t('reports.queue.current')} content={current} />}
       {!current && <Text variant="caption">{t('reports.queue.deleted')}</Text>}
     </>
   );
 }
 
-function Wording({ label, content: { title, text, stars } }) {
+/** One version of a review or listing, under a `label`. */
+export function Wording({ label, content: { title, text, stars } }) {
   return (
     <View style={styles.wording}>
       <Text variant="eyebrow">{label}</Text>
@@ -31,9 +31,7 @@ function Wording({ label, content: { title, text, stars } }) {
         </Text>
         {Boolean(stars) && <Stars value={stars} />}
       </View>
-      <Text variant="note" numberOfLines={stars ? undefined : LISTING_LINES}>
-        {text}
-      </Text>
+      <ReviewText text={text} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useMyReviews } from '../../hooks/useReviews';
+import { useMyReviews } from '../../hooks/useOwnReviews';
 import { t } from '../../i18n';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
@@ -20,6 +20,7 @@ export default function MyReviews({ header }) {
         <OwnReview
           review={review}
           pending={pending}
+          product={product}
           editLabel={t('reviews.mine.editLabel', { name: product.name })}
           heading={
             <Pressable

@@ -6,7 +6,7 @@ import Button from '../Button';
 import QueryView from '../QueryView';
 import Section from '../Section';
 import SkeletonCards from '../SkeletonCards';
-import NoReviews from './NoReviews';
+import NoReviews, { HiddenPeopleNote } from './NoReviews';
 import OwnReview from './OwnReview';
 import PublicReview from './PublicReview';
 import RatingSummary from './RatingSummary';
@@ -17,14 +17,14 @@ const PREVIEW_COUNT = 3;
 /** Product Detail's reviews: the rating, the user's own review and the newest few. */
 export default function ProductReviews({ product }) {
   const [filter, setFilter] = useState({});
-  const feed = useReviewFeed(product.id, filter);
+  const feed = useReviewFeed(product, filter);
   const options = useSelection();
-  const isRated = product.ratingCount > 0;
+  const isRated = feed.ratings.all.ratingCount > 0;
 
   return (
     <Section card icon="star" title={t('reviews.title')}>
-      {isRated && <RatingSummary product={product} filter={filter} onFilter={setFilter} />}
-      {feed.own && <OwnReview inset {...feed.own} />}
+      {isRated && <RatingSummary ratings={feed.ratings} filter={filter} onFilter={setFilter} />}
+      {feed.own && <OwnReview inset product={product} {...feed.own} />}
       <QueryView compact query={feed.query} skeleton={<SkeletonCards count={2} />}>
         {() =>
           feed.others.length === 0 ? (
@@ -38,6 +38,7 @@ export default function ProductReviews({ product }) {
           )
         }
       </QueryView>
+      <HiddenPeopleNote feed={feed} />
       {isRated && (
         <Button
           compact

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { formatAverage, ratingOf } from '../../domain/review';
-import { useSkinRatings } from '../../hooks/useReviews';
+import { formatAverage, ratingGroup, ratingOf } from '../../domain/review';
 import { useSkinTypes } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
@@ -12,23 +11,20 @@ import { spokenRating, writtenRating } from './wording';
 
 const UNRATED = ratingOf([0, 0, 0, 0, 0]);
 
-/** The average and histogram, of everyone or of one skin type, with the controls that set `filter`. */
-export default function RatingSummary({ product, filter, onFilter }) {
-  const skinRatings = useSkinRatings(product.id);
+/** The average and histogram, of everyone or of one kind of skin, with the controls that set `filter`. */
+export default function RatingSummary({ ratings, filter, onFilter }) {
   const { skinTypes, ownSkinType } = useSkinTypes();
-  const ratingFor = (skinType) => skinRatings?.find((rating) => rating.skinType === skinType) ?? UNRATED;
-  const shown = filter.skinType ? ratingFor(filter.skinType) : product;
+  const ratingFor = (changes) => ratings[ratingGroup({ ...filter, ...changes })] ?? UNRATED;
+  const shown = ratingFor({});
   const offered = skinTypes.filter(
-    (skinType) =>
-      skinType === filter.skinType ||
-      ratingFor(skinType).ratingCount > 0 ||
-      (skinRatings && skinType === ownSkinType),
+    (skinType) => ratings[skinType] || skinType === filter.skinType || skinType === ownSkinType,
   );
+  const offersSensitive = Boolean(ratings.sensitive || filter.isSensitive);
 
   function skinLabel(skinType) {
     const name = t(`reviews.skin.${skinType}`);
     const skin = skinType === ownSkinType ? t('reviews.skin.yours', { skin: name }) : name;
-    return t('reviews.skin.option', { skin, rating: writtenRating(ratingFor(skinType)) });
+    return t('reviews.skin.option', { skin, rating: writtenRating(ratingFor({ skinType })) });
   }
 
   return (
@@ -45,7 +41,7 @@ export default function RatingSummary({ product, filter, onFilter }) {
           onSelect={(stars) => onFilter({ ...filter, stars })}
         />
       </View>
-      {offered.length > 0 && (
+      {(offered.length > 0 || offersSensitive) && (
         <View role="group" aria-label={t('reviews.skin.filter')} style={styles.skinTypes}>
           <Text variant="labelSmall" style={styles.caption}>
             {t('reviews.skin.filter')}
@@ -60,6 +56,16 @@ export default function RatingSummary({ product, filter, onFilter }) {
               }
             />
           ))}
+          {offersSensitive && (
+            <Pill
+              label={t('reviews.skin.option', {
+                skin: t('reviews.skin.sensitive'),
+                rating: writtenRating(ratingFor({ isSensitive: true })),
+              })}
+              selected={Boolean(filter.isSensitive)}
+              onPress={() => onFilter({ ...filter, isSensitive: filter.isSensitive ? undefined : true })}
+            />
+          )}
         </View>
       )}
     </View>

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { foldReview } from '../../domain/review';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';
 import { colors, radii, space } from '../../utils/theme';
 import Avatar from '../Avatar';
+import Button from '../Button';
 import Card from '../Card';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
@@ -28,12 +31,36 @@ export default function ReviewCard({ review, heading, caption, action, inset = f
             label={t('reviews.skin.tag', { skin: t(`reviews.skin.${review.skinType}`) })}
           />
         )}
+        {Boolean(review.isSensitive) && (
+          <StatusCapsule plain tone="accent" label={t('reviews.skin.sensitive')} />
+        )}
       </View>
-      <Text variant="supporting" color="body">
-        {review.text}
-      </Text>
+      <ReviewText text={review.text} />
       {children}
     </Surface>
+  );
+}
+
+/** A review's words. A long one shows its opening until the reader asks for the rest. */
+export function ReviewText({ text }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { whole, opening } = foldReview(text);
+  return (
+    <View>
+      <Text variant="supporting" color="body" style={styles.text}>
+        {opening === null || isOpen ? whole : `${opening}…`}
+      </Text>
+      {opening !== null && (
+        <Button
+          compact
+          variant="quiet"
+          title={t(isOpen ? 'reviews.less' : 'reviews.more')}
+          expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={styles.more}
+        />
+      )}
+    </View>
   );
 }
 
@@ -59,6 +86,9 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   action: { marginVertical: -space.sm, marginRight: -space.sm },
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // Stacked accents would otherwise draw over the neighbouring cards.
+  text: { overflow: 'hidden' },
+  more: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   name: { flex: 1, alignItems: 'flex-start' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

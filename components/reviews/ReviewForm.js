@@ -1,49 +1,64 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { REVIEW_LENGTH } from '../../domain/review';
-import { useReviewEditor } from '../../hooks/useReviewEditor';
+import { Controller, useController } from 'react-hook-form';
+import { z } from 'zod';
+import { REVIEW_LENGTH, reviewFields } from '../../domain/review';
+import { useDraftForm } from '../../hooks/useForms';
+import { conflictOf, deleteReview, saveReview } from '../../hooks/useOwnReviews';
+import { useSkinTypes } from '../../hooks/useSkinProfile';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import { haptics } from '../../utils/haptics';
 import { goBack } from '../../utils/navigation';
 import Button from '../Button';
 import Card from '../Card';
-import ConfirmSheet from '../ConfirmSheet';
+import Checkbox from '../Checkbox';
 import Divider from '../Divider';
+import DraftNotice from '../DraftNotice';
 import FieldError from '../FieldError';
 import FormField from '../FormField';
 import Notice from '../Notice';
+import PillBar from '../PillBar';
 import Screen from '../Screen';
+import Section from '../Section';
+import StandingNotice from '../staffUsers/StandingNotice';
 import Text from '../Text';
+import { DeleteReviewSheet } from './OwnReview';
 import ProductHeading from './ProductHeading';
-import SkinTypeInput from './SkinTypeInput';
+import ReviewConflict from './ReviewConflict';
 import StarInput from './StarInput';
+
+const formSchema = z.object(reviewFields);
+
+const valuesOf = ({ stars = null, text = '', skinType = null, isSensitive = false }) => ({
+  stars,
+  text,
+  skinType,
+  isSensitive,
+});
 
 function confirmation({ status, reply }, action) {
   if (status === 'waiting') return t('reviews.editor.queued');
   if (action === 'delete') return t('reviews.editor.deleted');
-  const count = reply?.pointsEarned;
+  if (reply.status === 'hidden') return t('reviews.held.toast');
+  const count = reply.pointsEarned;
   return count > 0 ? t('reviews.editor.postedWithPoints', { count }) : t('reviews.editor.posted');
 }
 
-/** The Review Editor, once the product, the user's `own` review and their draft are known. */
-export default function ReviewForm({ product, own, drafts }) {
+/** The Review Editor, once the product and the user's `own` review (from `useOwnReview`) are known. */
+export default function ReviewForm({ product, own }) {
   const productPath = `/product/${product.id}`;
+  const form = useDraftForm(formSchema, { name: `review/${product.id}`, start: valuesOf(own.review ?? {}) });
   const isFocused = useIsFocused();
+  const [busyWith, setBusyWith] = useState(null);
+  const [error, setError] = useState(null);
   const [isDone, setIsDone] = useState(false);
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
-  const editor = useReviewEditor({
-    product,
-    own,
-    drafts,
-    onDone(outcome, action) {
-      haptics.success();
-      showToast(confirmation(outcome, action));
-      setIsDone(true);
-    },
-  });
-  const { control, busyWith, error } = editor;
+  const { control } = form;
+
+  // Another device may have saved before this one's write arrived, or while its draft was being typed.
+  const isDraftBehind = !own.pending && !isDone && 'text' in form.draft.conflicts;
+  const conflict = conflictOf(own.pending) ?? (isDraftBehind && { review: own.review });
 
   // Saving or deleting changes `own` at once, which must not relabel the screen as it closes.
   const [isEditing, setIsEditing] = useState(Boolean(own.review));
@@ -54,6 +69,26 @@ export default function ReviewForm({ product, own, drafts }) {
     if (isDone && isFocused) goBack(productPath);
   }, [isDone, isFocused, productPath]);
 
+  async function run(action, queue) {
+    setBusyWith(action);
+    setError(null);
+    try {
+      const ending = await (await queue()).outcome;
+      if (ending.status === 'failed') throw ending.error;
+      if (action === 'delete') form.draft.discard();
+      haptics.success();
+      showToast(confirmation(ending, action));
+      setIsDone(true);
+    } catch (failure) {
+      setError(failure);
+    }
+    setBusyWith(null);
+  }
+
+  const save = form.handleSubmit((values) =>
+    run('save', () => saveReview(form, { product, values, replaces: own.replaces })),
+  );
+
   const footer = (
     <>
       <FieldError message={error && describeError(error)} />
@@ -61,23 +96,21 @@ export default function ReviewForm({ product, own, drafts }) {
         title={t(isEditing ? 'reviews.editor.update' : 'reviews.editor.post')}
         busy={busyWith === 'save'}
         disabled={busyWith === 'delete'}
-        onPress={editor.save}
+        onPress={save}
       />
     </>
   );
 
   return (
     <Screen title={t(isEditing ? 'reviews.edit' : 'reviews.write')} backTo={productPath} footer={footer}>
+      <StandingNotice />
       {own.query.data?.staysHidden && (
         <Notice tone="waiting" icon="eye-off-outline" message={t('reviews.hidden.stays')} />
       )}
-      {editor.isFromDraft && (
-        <Notice
-          icon="document-text-outline"
-          message={t('reviews.editor.draft')}
-          action={{ title: t('reviews.editor.discardDraft'), onPress: editor.discardDraft }}
-        />
+      {conflict && (
+        <ReviewConflict review={conflict.review} message={conflict.review && t('reviews.conflict.draft')} />
       )}
+      <DraftNotice form={form} />
       <Card>
         <ProductHeading product={product} />
         <Divider />
@@ -98,11 +131,7 @@ export default function ReviewForm({ product, own, drafts }) {
           limit={REVIEW_LENGTH.max}
         />
       </Card>
-      <Controller
-        control={control}
-        name="skinType"
-        render={({ field }) => <SkinTypeInput value={field.value} onChange={field.onChange} />}
-      />
+      <SkinFields control={control} />
       <Text variant="caption" align="center">
         {t('reviews.editor.public')}
       </Text>
@@ -116,15 +145,38 @@ export default function ReviewForm({ product, own, drafts }) {
           onPress={() => setIsAskingToDelete(true)}
         />
       )}
-      <ConfirmSheet
-        destructive
+      <DeleteReviewSheet
         visible={isAskingToDelete}
-        title={t('reviews.editor.deleteTitle')}
-        message={t('reviews.editor.deleteMessage')}
-        confirmTitle={t('common.delete')}
-        onConfirm={editor.remove}
+        onConfirm={() => run('delete', () => deleteReview(product, own.replaces))}
         onClose={() => setIsAskingToDelete(false)}
       />
     </Screen>
+  );
+}
+
+// Nothing is chosen for the author, whatever their private skin profile says.
+function SkinFields({ control }) {
+  const { field: skinType } = useController({ control, name: 'skinType' });
+  const { field: isSensitive } = useController({ control, name: 'isSensitive' });
+  const options = [
+    { value: null, label: t('reviews.editor.skinNone') },
+    ...useSkinTypes().skinTypes.map((value) => ({ value, label: t(`reviews.skin.${value}`) })),
+  ];
+  return (
+    <Section card icon="water-outline" title={t('reviews.editor.skinTitle')}>
+      <Text variant="caption">{t('reviews.editor.skinHint')}</Text>
+      <PillBar
+        wrap
+        label={t('reviews.editor.skinTitle')}
+        options={options}
+        value={skinType.value}
+        onChange={skinType.onChange}
+      />
+      <Checkbox
+        label={t('reviews.editor.sensitive')}
+        checked={isSensitive.value}
+        onChange={isSensitive.onChange}
+      />
+    </Section>
   );
 }

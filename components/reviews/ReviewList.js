@@ -6,7 +6,7 @@ import { t } from '../../i18n';
 import Card from '../Card';
 import PagedList from '../PagedList';
 import PillBar from '../PillBar';
-import NoReviews from './NoReviews';
+import NoReviews, { HiddenPeopleNote } from './NoReviews';
 import OwnReview from './OwnReview';
 import ProductHeading from './ProductHeading';
 import PublicReview from './PublicReview';
@@ -17,20 +17,22 @@ import ReviewOptions from './ReviewOptions';
 export default function ReviewList({ product, initialFilter }) {
   const [filter, setFilter] = useState(initialFilter);
   const [sort, setSort] = useState('newest');
-  const feed = useReviewFeed(product.id, { ...filter, sort });
+  const feed = useReviewFeed(product, { ...filter, sort });
   const options = useSelection();
+  const isRated = feed.ratings.all.ratingCount > 0;
   const sorts = REVIEW_SORTS.map((value) => ({ value, label: t(`reviews.sort.${value}`) }));
 
   const header = (
     <>
       <Card>
         <ProductHeading product={product} />
-        {product.ratingCount > 0 && <RatingSummary product={product} filter={filter} onFilter={setFilter} />}
+        {isRated && <RatingSummary ratings={feed.ratings} filter={filter} onFilter={setFilter} />}
       </Card>
-      {product.ratingCount > 0 && (
+      {isRated && (
         <PillBar wrap label={t('reviews.sortLabel')} options={sorts} value={sort} onChange={setSort} />
       )}
-      {feed.own && <OwnReview {...feed.own} />}
+      <HiddenPeopleNote feed={feed} />
+      {feed.own && <OwnReview product={product} {...feed.own} />}
     </>
   );
 

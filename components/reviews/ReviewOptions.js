@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
 import { useRef } from 'react';
 import { useReportSheet } from '../../hooks/useReports';
+import { useWriteDone } from '../../hooks/useOutbox';
 import { useSetReviewerHidden } from '../../hooks/useReviews';
+import { useSelection } from '../../hooks/useScreen';
 import { useSession } from '../../hooks/useSession';
-import { t } from '../../i18n';
+import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
+import HideReviewSheet from '../reports/HideReviewSheet';
 import ReportSheet from '../reports/ReportSheet';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
@@ -12,15 +16,28 @@ import Sheet from '../Sheet';
 /** What a reader can do about a review. A list has one of these, since its rows come and go under an open sheet. */
 export default function ReviewOptions({ review, ...menu }) {
   const sheet = useReportSheet('review');
+  const hiding = useSelection();
+  // A refused mark just springs back, so this says why.
+  useWriteDone(
+    ({ entry, error }) => entry.command === 'helpful.set' && error && showToast(describeError(error)),
+  );
   return (
     <>
-      {review && <Menu review={review} onReport={() => sheet.open(review.id)} {...menu} />}
-      <ReportSheet key={sheet.targetId} targetType="review" targetId={sheet.targetId} sheet={sheet} />
+      {review && (
+        <Menu
+          review={review}
+          onReport={() => sheet.open(review.id, review.updatedAt)}
+          onHideForAll={() => hiding.open(review)}
+          {...menu}
+        />
+      )}
+      <ReportSheet sheet={sheet} />
+      <HideReviewSheet selection={hiding} />
     </>
   );
 }
 
-function Menu({ review, visible, onClose, onReport }) {
+function Menu({ review, visible, onClose, onReport, onHideForAll }) {
   const { user } = useSession();
   const setReviewerHidden = useSetReviewerHidden();
   const chosen = useRef(null);
@@ -62,6 +79,22 @@ function Menu({ review, visible, onClose, onReport }) {
           />
         )}
       </RowGroup>
+      {user?.isModerator && (
+        <RowGroup title={t('reviews.menu.staff')}>
+          <Row
+            icon="shield-outline"
+            title={t('reviews.menu.hideForAll')}
+            onPress={() => choose(onHideForAll)}
+          />
+          {Boolean(review.userId) && (
+            <Row
+              icon="person-circle-outline"
+              title={t('reports.account.open')}
+              onPress={() => choose(() => router.push(`/staff/users/${review.userId}`))}
+            />
+          )}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -32,7 +32,7 @@ export default function StarInput({ value, onChange, error }) {
         ))}
       </View>
       <Text variant="label" color={value ? 'accent' : 'meta'}>
-        {t(value ? `reviews.editor.verdicts.${value}` : 'reviews.editor.ratingPrompt')}
+        {t(value ? `reviews.editor.starWords.${value}` : 'reviews.editor.ratingPrompt')}
       </Text>
       <FieldError message={error} />
     </View>

@@ -1,4 +1,4 @@
-import { useOwnReview } from '../../hooks/useReviews';
+import { useOwnReview } from '../../hooks/useOwnReviews';
 import { useSignInGate } from '../../hooks/useSignIn';
 import { t } from '../../i18n';
 import Button from '../Button';

@@ -1,4 +1,4 @@
-import { REPORT_DECISIONS } from '../../domain/report.js';
+import { REPORT_DECISIONS, likelyReason } from '../../domain/report.js';
 import { lockUser } from '../accounts/users.js';
 import { recordAudit } from '../audit.js';
 import { Refusal, found } from '../errors.js';
@@ -6,9 +6,6 @@ import { lockCatalog } from '../products/writer.js';
 import { PLACES, countReasons, findCase, openCase, targetIdOf, updateCase } from '../reportCases/store.js';
 import { findReview } from '../reviews/store.js';
 import { TARGETS } from './targets.js';
-
-// What the filter found, as the reason that an author is given when the moderator chooses none.
-const HOLD_REASONS = { link: 'spam', phone: 'spam', copied: 'spam', slur: 'offensive' };
 
 // Publishing a review may earn its author points, and hiding a product changes the catalog. Both of those locks
 // come before a product's own.
@@ -43,7 +40,7 @@ async function decide(call, { row, reportCase, decision }) {
 
   const target = TARGETS[reportCase.targetType];
   const reasons = await countReasons(trx, reportCase);
-  const usualReason = reasons[0]?.reason ?? HOLD_REASONS[row.heldFor] ?? row.hiddenReason ?? 'other';
+  const usualReason = likelyReason({ reasons, heldFor: row.heldFor, hideReason: row.hiddenReason });
   const reason = decision === 'hide' ? (body.reason ?? usualReason) : undefined;
   const changes = target.changesFor(decision, { reason, now });
   if (changes) await target.apply(trx, { row, changes, moderatorId: user.id, now });

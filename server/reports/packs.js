@@ -5,6 +5,7 @@ import { countRows } from '../db/count.js';
 import { newId } from '../db/ids.js';
 import { Refusal, found } from '../errors.js';
 import { paginate } from '../http/paging.js';
+import { queueNews } from '../mail/store.js';
 import { attachUploads } from '../media/store.js';
 import { findProduct, presentWholeProduct } from '../products/store.js';
 
@@ -116,6 +117,10 @@ export async function decidePackReports({
     .returning(['id', 'userId'])
     .execute();
   if (decided.length < new Set(reportIds).size) throw new Refusal('stale_version');
+
+  const news = { kind: `pack_${outcome}`, about: product.name, note, path: `/product/${product.id}`, now };
+  for (const userId of new Set(decided.map((report) => report.userId)))
+    await queueNews(trx, { userId, ...news });
 
   await recordAudit(trx, {
     moderatorId: user.id,

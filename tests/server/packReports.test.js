@@ -34,7 +34,7 @@ test('pack reports reach staff grouped by product, and no number of them changes
 });
 
 test('a decision covers only the reports that the moderator saw, and their senders see it', async (t) => {
-  const { moderator, staffPath, signIn, send, decide } = await setUp(t);
+  const { moderator, context, staffPath, signIn, send, decide } = await setUp(t);
   const shopper = await signIn();
   const [seen, later] = [await send(shopper), await send(await signIn())];
   assert.equal(await decide([seen], { outcome: 'warned' }), 'invalid_transition', 'there is no warning');
@@ -43,6 +43,9 @@ test('a decision covers only the reports that the moderator saw, and their sende
 
   const [mine] = (await shopper.get('/me/pack-reports')).body.items;
   assert.deepEqual([mine.status, mine.staffNote], ['genuine', 'New box this year.']);
+  assert.deepEqual(await context.db.selectFrom('mailQueue').select(['userId', 'kind']).execute(), [
+    { userId: shopper.user.id, kind: 'pack_genuine' },
+  ]);
   assert.deepEqual((await moderator.get(staffPath)).body.items, [later]);
   assert.equal(await decide([await send(moderator)], { outcome: 'genuine' }), 'own_case');
 });

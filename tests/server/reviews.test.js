@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '../../domain/limits.js';
+import { arrangeReviews } from '../../domain/review.js';
 import { shiftTime } from '../../domain/time.js';
 import { REVIEW_TEXT, reviewActions } from '../support/reviews.js';
 import { standInFor } from '../support/standIn.js';
@@ -180,6 +181,11 @@ test('every sort and filter pages through exactly its reviews, in order', async 
       const expected = newestFirst
         .filter((review) => Object.entries(filter).every(([field, value]) => review[field] === value))
         .sort((one, other) => rank(one) - rank(other));
+      assert.deepEqual(
+        arrangeReviews(newestFirst, { sort, ...filter }),
+        expected,
+        'as a phone sorts it offline',
+      );
       const query = new URLSearchParams({ sort, ...filter });
       assert.deepEqual(
         await walk(query),

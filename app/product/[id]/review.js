@@ -4,10 +4,8 @@ import ReviewForm from '../../../components/reviews/ReviewForm';
 import Screen from '../../../components/Screen';
 import SignInPrompt from '../../../components/SignInPrompt';
 import SkeletonCards from '../../../components/SkeletonCards';
-import { useDraft } from '../../../hooks/useForms';
+import { useOwnReview } from '../../../hooks/useOwnReviews';
 import { useProduct } from '../../../hooks/useProduct';
-import { reviewDraftSchema } from '../../../hooks/useReviewEditor';
-import { useOwnReview } from '../../../hooks/useReviews';
 import { useSession } from '../../../hooks/useSession';
 import { t } from '../../../i18n';
 
@@ -16,13 +14,12 @@ export default function ReviewEditorScreen() {
   const { user } = useSession();
   const query = useProduct(id);
   const own = useOwnReview(id);
-  const drafts = useDraft(`review/${id}`, reviewDraftSchema);
   const product = query.data;
-  // A read that failed still lets the author write: the review is sent once there is a connection.
-  const isKnown = drafts.isLoaded && (own.query.isFetched || own.query.data !== undefined);
+  // A read that failed still lets the author write: if they turn out to have a review, they are asked which to keep.
+  const isKnown = own.query.isFetched || own.query.data !== undefined || own.review !== null;
 
-  if (user && product && isKnown && (!product.withdrawn || own.review)) {
-    return <ReviewForm product={product} own={own} drafts={drafts} />;
+  if (user && product && isKnown && !product.withdrawn) {
+    return <ReviewForm product={product} own={own} />;
   }
   return (
     <Screen title={t('reviews.write')} backTo={`/product/${id}`}>

@@ -15,6 +15,7 @@ export default function ProductReviewsScreen() {
   const filter = {
     stars: STARS.find((stars) => String(stars) === params.stars),
     skinType: SKIN_TYPES.find((skinType) => skinType === params.skinType),
+    isSensitive: params.isSensitive === 'true' || undefined,
   };
 
   return (
