@@ -13,7 +13,8 @@ const OPEN_TO_ALL = list(`
   GET /sellers, GET /sellers/:id, GET /sellers/:id/products, GET /media/:name,
   POST /auth/email/start, POST /auth/email/verify, POST /auth/phone/start, POST /auth/phone/verify,
   GET /auth/google/start, GET /auth/google/callback, GET /auth/apple/start, POST /auth/apple/callback,
-  POST /auth/apple/nonce, POST /auth/apple/verify, POST /auth/handoff`);
+  POST /auth/apple/nonce, POST /auth/apple/verify, POST /auth/handoff,
+  GET /mail/unsubscribe/:token, POST /mail/unsubscribe/:token`);
 
 // These act on the caller's own records, whoever the caller is.
 const SIGNED_IN = list(`
@@ -25,13 +26,15 @@ const SIGNED_IN = list(`
   GET /products/:id/review, PUT /products/:id/review, DELETE /products/:id/review, POST /reports,
   GET /requests, POST /requests, GET /requests/unread, GET /tickets, POST /tickets, GET /tickets/unread-count,
   GET /me/standing, PUT /reviews/:id/helpful, DELETE /reviews/:id/helpful, GET /products/:id/helpful-marks,
-  POST /products/:id/pack-reports, GET /me/pack-reports`);
+  POST /products/:id/pack-reports, GET /me/pack-reports, GET /me/mail, PUT /me/mail`);
 
 // Each with a valid body, so that only ownership can be the reason for a refusal.
 const OWNER_ONLY = {
   'GET /requests/:id': undefined,
   'PATCH /requests/:id': { name: 'Renamed' },
+  'POST /requests/:id/finish': undefined,
   'PUT /requests/:id/seen': { position: 1 },
+  'DELETE /requests/:id': undefined,
   'GET /tickets/:id': undefined,
   'POST /tickets/:id/messages': { body: 'Hello' },
   'PUT /tickets/:id/read': { version: 1 },
