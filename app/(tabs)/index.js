@@ -1,4 +1,5 @@
 import AdBanner from '../../components/ads/AdBanner';
+import ForYouRail from '../../components/catalog/ForYouRail';
 import ProductCardSkeleton from '../../components/catalog/ProductCardSkeleton';
 import ProductRail from '../../components/catalog/ProductRail';
 import CatalogCopyCard from '../../components/catalogCopy/CatalogCopyCard';
@@ -12,12 +13,11 @@ import Screen from '../../components/Screen';
 import StaleNotice from '../../components/StaleNotice';
 import TabHeader from '../../components/TabHeader';
 import { refreshAll } from '../../hooks/useApi';
-import { useRails, useRecommendedProducts } from '../../hooks/useCatalog';
+import { useRails } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
 
 export default function HomeScreen() {
   const rails = useRails();
-  const recommended = useRecommendedProducts();
   return (
     <Screen documentTitle={t('home.title')} header={<TabHeader />} onRefresh={refreshAll}>
       <StaleNotice query={rails} />
@@ -26,7 +26,7 @@ export default function HomeScreen() {
       <RequestUpdates />
       <CatalogCopyCard promptOnly />
       <RecentScans />
-      <ProductRail title={t('home.forYou')} icon="person-outline" products={recommended} />
+      <ForYouRail />
       <QueryView query={rails} compact skeleton={<ProductCardSkeleton />}>
         {(products) => (
           <>

@@ -7,6 +7,7 @@ import Card from '../Card';
 import Picture from '../Picture';
 import Pressable from '../Pressable';
 import Rail from '../Rail';
+import PackCheck from '../reports/PackCheck';
 import ReportButton from '../reports/ReportButton';
 import RequestAction from '../requests/RequestAction';
 import ProductReviews from '../reviews/ProductReviews';
@@ -92,6 +93,7 @@ export default function ProductDetail({ product, verdict, code, onOpenPhoto }) {
       {isVerdictDrawn && !product.withdrawn && (
         <>
           {product.imageUrls.length > 1 && <Photos urls={product.imageUrls} onOpen={onOpenPhoto} />}
+          <PackCheck product={product} batch={code.pack?.batch} />
           <Section card icon="flask-outline" title={t('product.ingredients')}>
             <Text variant="supporting" selectable>
               {product.ingredients || t('product.noIngredients')}

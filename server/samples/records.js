@@ -1,9 +1,11 @@
 import { DAY_MS } from '../../domain/limits.js';
+import { CHECKS } from '../../domain/product.js';
 import { shiftTime } from '../../domain/time.js';
 import { SAMPLE_ARTICLES, SAMPLE_ARTICLE_NOTE, SAMPLE_VIDEO } from './content/articles.js';
 import { SAMPLE_CATEGORIES } from './content/categories.js';
 import { SAMPLE_PRODUCTS } from './content/products.js';
 import { SAMPLE_SELLERS } from './content/sellers.js';
+import { SAMPLE_WARNINGS } from './content/warnings.js';
 
 /** What the id of every sample record, and the name of every sample media file, begins with. */
 export const SAMPLE_PREFIX = 'sample-';
@@ -53,9 +55,16 @@ export function sampleRecords(now) {
         imageUrls: product.pictures.map(({ file }) => file),
         verified: product.verified,
         verifiedAt: daysAgo(product.ageDays),
+        badgeSource: 'staff',
+        checks: CHECKS,
         createdAt: daysAgo(product.ageDays),
       }),
     ),
+    warnings: SAMPLE_WARNINGS.map(({ ageDays, ...warning }) => ({
+      id: `${SAMPLE_PREFIX}warning-${warning.barcode}`,
+      ...warning,
+      issuedAt: daysAgo(ageDays),
+    })),
     sellers: SAMPLE_SELLERS.map(({ key, name, about, addressText, lat, lng, region, hours }) =>
       sample(key, {
         name: `${name} (sample)`,
