@@ -3,12 +3,10 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import { colors, space } from '../utils/theme';
 import PhotoViewerBar from './frame/PhotoViewerBar';
+import ZoomablePhoto from './frame/ZoomablePhoto';
 import IconButton from './IconButton';
-import Picture from './Picture';
 
-const ZOOMED_SIZE = '250%';
-
-// react-native-image-viewing has no web build. Here a zoomed photo pans by scrolling.
+// react-native-image-viewing has no web build.
 export default function PhotoViewer({ index, ...props }) {
   return index === null || index === undefined ? null : <OpenViewer firstIndex={index} {...props} />;
 }
@@ -23,13 +21,6 @@ function OpenViewer({ urls, firstIndex, isPrivate = false, onClose }) {
     setIsZoomed(false);
   }
 
-  function centerScroll(stage) {
-    stage?.scrollTo(
-      (stage.scrollWidth - stage.clientWidth) / 2,
-      (stage.scrollHeight - stage.clientHeight) / 2,
-    );
-  }
-
   const stepButton = (distance, icon, label) =>
     count > 1 && <IconButton icon={icon} variant="onDark" label={label} onPress={() => step(distance)} />;
 
@@ -37,15 +28,14 @@ function OpenViewer({ urls, firstIndex, isPrivate = false, onClose }) {
     <Modal visible aria-label={t('common.photos.title')} onRequestClose={onClose}>
       <View style={styles.viewer}>
         <PhotoViewerBar index={index} count={count} onClose={onClose} />
-        <View key={`${index}-${isZoomed}`} ref={centerScroll} tabIndex={0} style={styles.stage}>
-          <Picture
-            url={urls[index]}
-            isPrivate={isPrivate}
-            label={t('common.photos.position', { position: index + 1, count })}
-            fit="contain"
-            style={[styles.photo, isZoomed && styles.zoomed]}
-          />
-        </View>
+        <ZoomablePhoto
+          key={index}
+          url={urls[index]}
+          isPrivate={isPrivate}
+          label={t('common.photos.position', { position: index + 1, count })}
+          isZoomed={isZoomed}
+          onZoom={setIsZoomed}
+        />
         <View style={styles.controls}>
           {stepButton(-1, 'chevron-back', t('common.photos.previous'))}
           <IconButton
@@ -63,8 +53,5 @@ function OpenViewer({ urls, firstIndex, isPrivate = false, onClose }) {
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.ink },
-  stage: { flex: 1, overflow: 'auto' },
-  photo: { width: '100%', height: '100%', backgroundColor: colors.transparent },
-  zoomed: { width: ZOOMED_SIZE, height: ZOOMED_SIZE },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: space.xl, padding: space.lg },
 });

@@ -10,7 +10,8 @@ import Header from './frame/Header';
 
 /**
  * A page under a floating header, with an optional floating `footer`. Its `layout` is `scroll`, `fixed` (fills the
- * space between the bars) or `list` (the child scrolls by itself and takes `useScreenPadding()`).
+ * space between the bars) or `list` (the child scrolls by itself and takes `useScreenPadding()`). A `wide` one fills
+ * its parent instead of keeping to the content column.
  */
 export default function Screen({
   title,
@@ -21,11 +22,13 @@ export default function Screen({
   backTo,
   footer,
   layout = 'scroll',
+  wide = false,
   onRefresh,
   scrollProps,
   children,
 }) {
-  const { top, bottom, side, tabBar } = useClearance();
+  const { top, bottom, side: columnSide, tabBar } = useClearance();
+  const side = wide ? sizes.gutter : columnSide;
   const isKeyboardOpen = useKeyboardOpen();
   const refresh = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(sizes.control + 2 * space.sm);

@@ -93,9 +93,9 @@ export function judgePhotos(photos, keys) {
     (barcodes ?? []).map((barcode) => ({ number: index + 1, barcode })),
   );
   const match = readings.find(({ barcode }) => keys.includes(barcode));
-  if (match) return { verdict: 'confirmed', ...match };
-  if (photos.some(({ barcodes }) => barcodes === null)) return { verdict: 'unchecked' };
-  return readings.length > 0 ? { verdict: 'mismatch', ...readings[0] } : { verdict: 'unreadable' };
+  if (match) return { finding: 'confirmed', ...match };
+  if (photos.some(({ barcodes }) => barcodes === null)) return { finding: 'unchecked' };
+  return readings.length > 0 ? { finding: 'mismatch', ...readings[0] } : { finding: 'unreadable' };
 }
 
 export const reasonInputSchema = z.strictObject({ decision: z.enum(['reject', 'ask']), text: requiredNote });

@@ -46,6 +46,8 @@ const visitsIn = ({ product, seller, article, video, requests, ticket }) => ({
     '/staff': { shows: requests.pending.name },
     '/staff/requests/[id]': { id: requests.pending.id, shows: 'Is it one of these?' },
     '/staff/products/[id]': { id: product.id, shows: 'Withdraw badge' },
+    '/staff/products/[id]/warning': { id: product.id, shows: 'Source link' },
+    '/staff/products/new': { shows: 'Supplements' },
     '/staff/tickets/[id]': { id: ticket.id, shows: 'Close ticket' },
   },
   guest: {

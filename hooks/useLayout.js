@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../utils/theme';
@@ -31,6 +31,33 @@ const NARROWEST_ROW = 260;
 export function useIsCramped() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < NARROWEST_ROW;
+}
+
+const NARROWEST_DESK = 1100;
+
+/** Whether this is a laptop's browser, with room for several panes. */
+export function useIsDesk() {
+  return useWindowDimensions().width >= NARROWEST_DESK && Platform.OS === 'web';
+}
+
+const CLEAR_OF_HEADER = 140;
+
+/**
+ * Scrolls a form to what stopped it. Give `page` to the ScrollView and `anchor(name)` to a View around each field
+ * that takes no focus, such as a choice; the form itself focuses a text field that is wrong.
+ */
+export function useFormScroll() {
+  const page = useRef(null);
+  const anchors = useRef(new Map());
+  const scrollTo = (y) => page.current?.scrollTo({ y });
+
+  function showError(errors) {
+    const [, view] = [...anchors.current].find(([name, node]) => node && errors[name]) ?? [];
+    view?.measureLayout(page.current.getInnerViewRef(), (x, y) => scrollTo(Math.max(0, y - CLEAR_OF_HEADER)));
+  }
+
+  const anchor = (name) => (node) => void anchors.current.set(name, node);
+  return { page, anchor, showError, showTop: () => scrollTo(0) };
 }
 
 const NARROWEST_CARD = 150;

@@ -1,5 +1,4 @@
-import { useQueries } from '@tanstack/react-query';
-import { useState } from 'react';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
 import { z } from 'zod';
 import { pageOf } from '../domain/fields';
 import {
@@ -12,9 +11,12 @@ import {
 } from '../domain/moderation';
 import { productFields, productSchema } from '../domain/product';
 import { keysOfRequest, listChanges, optionalNote } from '../domain/request';
+import { draftKey, useDraftStore } from '../services/drafts';
 import { apiQueryOptions } from '../services/queries';
 import { useApiList, useApiQuery } from './useApi';
-import { useSchemaForm } from './useForms';
+import { useDraftForm } from './useForms';
+import { useSession } from './useSession';
+import { editableValues, useStaffProduct } from './useStaffProduct';
 
 const PHOTO_CHECK_TIMEOUT_MS = 45_000;
 const SEARCH_RESULTS = 5;
@@ -58,10 +60,9 @@ export function useRequestQueueCounts() {
 }
 
 export function useStaffRequest(id, filters) {
-  return useApiQuery({ ...requestRead(id, filters), staleTime: 0 });
+  // Changing the filters changes only what comes next, so the request stays on screen meanwhile.
+  return useApiQuery({ ...requestRead(id, filters), staleTime: 0, placeholderData: keepPreviousData });
 }
-
-export const usePhotoCheck = (id) => useApiQuery(photoCheckRead(id));
 
 /** Loads the next request and has its photos read while the moderator is still looking at this one. */
 export function useReadAhead(nextId, filters) {
@@ -78,7 +79,7 @@ export function useLinkCandidates(requestId, search) {
         query: { q: search, verified: false, limit: SEARCH_RESULTS },
       }
     : { ...READS, path: `/staff/requests/${requestId}/matches` };
-  return useApiQuery({ ...read, schema: productPage });
+  return useApiQuery({ ...read, schema: productPage, productsIn: 'items' });
 }
 
 export function useSavedReasons() {
@@ -86,37 +87,67 @@ export function useSavedReasons() {
   return useApiQuery({ ...read, persist: true }).data?.items ?? [];
 }
 
-const formSchema = z.object({ ...productFields, imageUrls: z.array(z.string()), note: optionalNote });
-
-/** A product's, or a request's, values for the fields that staff edit. */
-export function editableValues({ name, brand, categoryId, ingredients, tags = [] }) {
-  return { name, brand, categoryId: categoryId ?? '', ingredients: ingredients ?? '', tags };
-}
+const texts = z.array(z.string());
+const formSchema = z.object({
+  barcode: z.string(),
+  ...productFields,
+  imageUrls: texts,
+  checks: texts,
+  note: optionalNote,
+});
 
 /**
- * What approving a request would do: the `barcode` kept, the `target` product (null for a new one) and the form
- * of corrections. `toBody(values)` sends a linked product only what was changed, so that it overwrites no more.
+ * What approving a request would do. Its `target` is the `holder` of the barcode, else the `linked` product, else
+ * nothing, for a new one. The form starts from the target, with the sender's answers where that has none.
+ * `toBody(values)` sends a target only what differs from it.
  */
 export function useApproval(request) {
   const keys = keysOfRequest(request);
-  const photoCheck = usePhotoCheck(request.id);
-  const finding = photoCheck.data && judgePhotos(photoCheck.data.photos, keys);
-  const [chosenBarcode, chooseBarcode] = useState(null);
-  const [linked, link] = useState(null);
+  const photoCheck = useApiQuery(photoCheckRead(request.id));
+  const reading = photoCheck.data && judgePhotos(photoCheck.data.photos, keys);
+  const confirmedBarcode = reading?.finding === 'confirmed' ? reading.barcode : null;
+  const likelyBarcode = keys.length === 1 ? keys[0] : confirmedBarcode;
 
-  const confirmedBarcode = finding?.verdict === 'confirmed' ? finding.barcode : null;
-  const barcode = keys.length === 1 ? keys[0] : (chosenBarcode ?? confirmedBarcode);
+  // These two choices decide what the rest of the form starts from, so they are read before it is built.
+  const name = `staff-request/${request.id}`;
+  const key = draftKey(useSession().user?.id, name);
+  const { barcode = likelyBarcode, linkedId } = useDraftStore((drafts) => drafts[key]?.typed) ?? {};
   const holder = request.listings.find((listing) => listing.barcode === barcode);
-  const target = holder ?? linked;
-  const original = editableValues(target ?? request);
-  const form = useSchemaForm(formSchema, { values: { ...original, imageUrls: [], note: '' } });
+  const linked = useStaffProduct(holder ? null : linkedId);
+  const target = holder ?? linked.data;
 
-  function toBody({ note, imageUrls: published, ...fields }) {
-    const changes = listChanges(original, fields, Object.keys(fields));
+  const listed = editableValues(target ?? request);
+  const form = useDraftForm(formSchema, {
+    name,
+    lists: ['tags'],
+    start: {
+      ...listed,
+      brand: listed.brand || request.brand,
+      categoryId: listed.categoryId || (request.categoryId ?? ''),
+      barcode: likelyBarcode,
+      linkedId: null,
+      imageUrls: [],
+      checks: [],
+      note: '',
+      rejectNote: null,
+      askNote: null,
+    },
+  });
+
+  function toBody({ barcode: keptBarcode, note, checks, imageUrls: published, ...fields }) {
+    const changes = listChanges(listed, fields, Object.keys(fields));
     const corrections = target ? Object.fromEntries(changes.map(({ field, to }) => [field, to])) : fields;
-    const product = { ...corrections, imageUrls: request.photoUrls.filter((url) => published.includes(url)) };
-    return { version: request.version, note, barcode, productId: target?.id ?? null, product };
+    return {
+      version: request.version,
+      note,
+      checks,
+      barcode: keptBarcode,
+      productId: target?.id ?? null,
+      productVersion: target?.version,
+      product: { ...corrections, imageUrls: request.photoUrls.filter((url) => published.includes(url)) },
+    };
   }
 
-  return { form, photoCheck, finding, barcode, chooseBarcode, holder, target, link, toBody };
+  const isReady = !linkedId || Boolean(target);
+  return { form, photoCheck, reading, holder, linkedId, linked, target, isReady, toBody };
 }

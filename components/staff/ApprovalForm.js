@@ -1,62 +1,55 @@
-import { StyleSheet, View } from 'react-native';
+import { useController } from 'react-hook-form';
+import { printedBarcode } from '../../domain/barcode';
+import { keysOfRequest } from '../../domain/request';
+import { useIsDesk } from '../../hooks/useLayout';
 import { t } from '../../i18n';
-import { space } from '../../utils/theme';
 import Card from '../Card';
-import ChoiceList from '../ChoiceList';
 import FormField from '../FormField';
-import PhotoCheck from '../requests/PhotoCheck';
 import Section from '../Section';
-import Text from '../Text';
+import Checks from './Checks';
+import PhotoCheck from './PhotoCheck';
 import PhotoChoice from './PhotoChoice';
+import ProductAlerts from './ProductAlerts';
 import ProductFields from './ProductFields';
 import ProductLinker from './ProductLinker';
+import ReadingChoice from './ReadingChoice';
 
-const COLUMN_WIDTH = 300;
-
-function ReadingChoice({ request, approval: { form, barcode, chooseBarcode } }) {
-  const options = [
-    { value: request.barcode, label: t('staff.decision.ean8'), hint: t('staff.decision.ean8Hint') },
-    { value: request.otherBarcode, label: t('staff.decision.upcE'), hint: t('staff.decision.upcEHint') },
-  ];
+/** A pending request's photos and the listing that it will become. At a desk, photos and ticks have their own panes. */
+export default function ApprovalForm({ request, approval, anchor }) {
+  const { form, photoCheck, reading, holder } = approval;
+  const { field: barcode, fieldState } = useController({ control: form.control, name: 'barcode' });
+  const isDesk = useIsDesk();
   return (
     <>
-      <Text variant="supporting">{t('staff.decision.reading')}</Text>
-      <ChoiceList
-        label={t('requests.fields.barcode')}
-        options={options}
-        value={barcode}
-        onChange={chooseBarcode}
-        error={form.formState.isSubmitted && !barcode ? t('errors.field.choose') : undefined}
-      />
+      {holder && <ProductAlerts product={holder} />}
+      {!isDesk && (
+        <Card>
+          <PhotoCheck query={photoCheck} reading={reading} />
+          <PhotoChoice
+            control={form.control}
+            urls={request.photoUrls}
+            label={t('staff.decision.publish')}
+            describe={(number) => t('staff.decision.publishPhoto', { number })}
+          />
+        </Card>
+      )}
+      {request.otherBarcode && (
+        <Card ref={anchor('barcode')}>
+          <ReadingChoice
+            digits={printedBarcode(request.barcode)}
+            keys={keysOfRequest(request)}
+            value={barcode.value}
+            onChange={barcode.onChange}
+            error={fieldState.error && t('errors.field.choose')}
+          />
+        </Card>
+      )}
+      <Section card icon="pricetag-outline" title={t('staff.decision.listing')}>
+        <ProductLinker requestId={request.id} approval={approval} />
+        <ProductFields form={form} anchor={anchor} />
+        {!isDesk && <Checks control={form.control} />}
+        <FormField optional control={form.control} name="note" label={t('staff.fields.note')} />
+      </Section>
     </>
   );
 }
-
-/** A pending request's photos and the listing that it will become: side by side where there is room. */
-export default function ApprovalForm({ request, approval }) {
-  const { form, photoCheck, finding } = approval;
-  return (
-    <View style={styles.columns}>
-      <Card style={styles.column}>
-        <PhotoCheck query={photoCheck} finding={finding} />
-        {request.otherBarcode && <ReadingChoice request={request} approval={approval} />}
-        <PhotoChoice
-          control={form.control}
-          urls={request.photoUrls}
-          label={t('staff.decision.publish')}
-          describe={(number) => t('staff.decision.publishPhoto', { number })}
-        />
-      </Card>
-      <Section card icon="pricetag-outline" title={t('staff.decision.listing')} style={styles.column}>
-        <ProductLinker requestId={request.id} approval={approval} />
-        <ProductFields form={form} />
-        <FormField optional control={form.control} name="note" label={t('staff.decision.note')} />
-      </Section>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.lg },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: COLUMN_WIDTH },
-});

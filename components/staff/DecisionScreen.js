@@ -1,25 +1,34 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { needsConfirmation } from '../../domain/moderation';
 import { REQUEST_PHOTO_LIMIT, isOpen } from '../../domain/request';
+import { useKeys } from '../../hooks/useKeys';
+import { useFormScroll, useIsDesk } from '../../hooks/useLayout';
 import { useStaffWrite } from '../../hooks/useStaffProduct';
 import { useApproval, useReadAhead } from '../../hooks/useStaffRequests';
 import { t } from '../../i18n';
-import { formatAge } from '../../utils/dates';
+import { keyboardScrolling } from '../../utils/focus';
 import { goBack } from '../../utils/navigation';
+import { space } from '../../utils/theme';
 import Button from '../Button';
+import Card from '../Card';
+import ConfirmSheet from '../ConfirmSheet';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import PhotoGrid from '../requests/PhotoGrid';
 import RequestPhoto from '../requests/RequestPhoto';
-import RequestSummary from '../requests/RequestSummary';
 import Timeline from '../requests/Timeline';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Screen from '../Screen';
 import StaleNotice from '../StaleNotice';
-import Text from '../Text';
 import ApprovalForm from './ApprovalForm';
 import DecisionBar from './DecisionBar';
+import DeskPhotos from './DeskPhotos';
+import PhotoCheck from './PhotoCheck';
+import ProductAlerts from './ProductAlerts';
+import RequestFacts from './RequestFacts';
 import StaffWriteState from './StaffWriteState';
 
 // The screen stays and its request changes, so hundreds of decisions leave one step to go back.
@@ -41,7 +50,8 @@ function OtherRequests({ others }) {
   );
 }
 
-function NotPending({ request }) {
+function NothingToDecide({ request }) {
+  const closedOrWaiting = isOpen(request) ? 'waiting' : 'closed';
   const product = request.productId && {
     title: t('staff.product.title'),
     href: `/staff/products/${request.productId}`,
@@ -49,38 +59,63 @@ function NotPending({ request }) {
   return (
     <>
       <Notice
-        message={t(isOpen(request) ? 'staff.decision.waiting' : 'staff.decision.closed')}
+        message={t(`staff.decision.${request.status === 'pending' ? 'ownCase' : closedOrWaiting}`)}
         action={product}
       />
-      <PhotoGrid urls={request.photoUrls} columns={REQUEST_PHOTO_LIMIT} />
+      {!useIsDesk() && <PhotoGrid urls={request.photoUrls} columns={REQUEST_PHOTO_LIMIT} />}
     </>
   );
 }
 
-/** One request of the queue, as `query` read it within `filters`. Each decision leads on to the next. */
-export default function DecisionScreen({ query, filters }) {
+/** One request of the queue, as `query` read it. Each decision leads to the next that is not in `decidedIds`. */
+export default function DecisionScreen({ query, filters, decidedIds, onDecided }) {
   const request = query.data;
-  const { name, status, version, events, others, nextId, peopleCount, createdAt } = request;
-  const approval = useApproval(request);
-  const write = useStaffWrite('staff.decideRequest', request);
-  const page = useRef(null);
-  useReadAhead(nextId, filters);
-  const showTop = () => page.current?.scrollTo({ y: 0 });
+  const { id, name, version, events, photoUrls } = request;
+  const others = request.others.filter((other) => !decidedIds.includes(other.id));
+  const nextId = decidedIds.includes(request.nextId) ? null : request.nextId;
+  const canDecide = request.status === 'pending' && !request.isOwnCase;
 
-  async function decide(action, body) {
-    const isTaken = await write.send({ action, body }, t(`staff.decision.done.${action}`, { name }));
+  const approval = useApproval(request);
+  const { form, target } = approval;
+  const write = useStaffWrite('staff.decideRequest', request, form);
+  const { page, anchor, showError, showTop } = useFormScroll();
+  const isDesk = useIsDesk();
+  const [unconfirmedBody, setUnconfirmedBody] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+  useReadAhead(nextId, filters);
+  useKeys({ n: nextId && (() => moveTo(nextId)) });
+
+  function decide(action, body) {
     // Only an approval settles the other people's requests for this barcode.
-    if (isTaken) moveTo(action === 'approve' ? nextId : (others[0]?.id ?? nextId));
-    else showTop();
+    const [settled, left] = action === 'approve' ? [others, []] : [[], others];
+    return write.send(
+      { action, body },
+      {
+        message: t(`staff.decision.done.${action}`, { name }),
+        onRefused: showTop,
+        onTaken() {
+          onDecided([id, ...settled.map((other) => other.id)]);
+          moveTo(left[0]?.id ?? nextId);
+        },
+      },
+    );
   }
 
-  const approve = (values) => (approval.barcode ? decide('approve', approval.toBody(values)) : showTop());
-  const isBusy = approval.form.formState.isSubmitting || ['sending', 'sent'].includes(write.entry?.state);
+  async function approve(values) {
+    const body = approval.toBody(values);
+    if (!needsConfirmation(target)) return decide('approve', body);
+    setUnconfirmedBody(body);
+    return setIsConfirming(true);
+  }
+
+  const isBusy = form.formState.isSubmitting || ['sending', 'sent'].includes(write.entry?.state);
   const footer =
-    status === 'pending' && (isBusy || !write.isUnderWay) ? (
+    canDecide && (isBusy || !write.isUnderWay) ? (
       <DecisionBar
+        form={form}
         isBusy={isBusy}
-        onApprove={() => approval.form.handleSubmit(approve)()}
+        canApprove={approval.isReady}
+        onApprove={() => form.handleSubmit(approve, showError)()}
         onNote={(action, note) => decide(action, { version, note })}
       />
     ) : (
@@ -89,37 +124,72 @@ export default function DecisionScreen({ query, filters }) {
         onPress={() => moveTo(nextId)}
       />
     );
-  const skip = nextId && (
-    <IconButton
-      icon="play-skip-forward-outline"
-      label={t('staff.decision.skip')}
-      onPress={() => moveTo(nextId)}
-    />
-  );
-
-  return (
-    <Screen
-      title={t('staff.decision.title')}
-      backTo="/staff"
-      actions={skip}
-      footer={footer}
-      onRefresh={query.refetch}
-      scrollProps={{ ref: page }}
-    >
+  const details = (
+    <>
       <StaleNotice query={query} />
       <StaffWriteState entry={write.entry} />
-      <RequestSummary request={request}>
-        <Text variant="caption">
-          {t('staff.queue.people', { count: peopleCount })} · {formatAge(createdAt)}
-        </Text>
-      </RequestSummary>
+      <RequestFacts request={request} />
       {events.length > 1 && <Timeline events={events} />}
-      {status === 'pending' ? (
-        <ApprovalForm request={request} approval={approval} />
+      {canDecide ? (
+        <ApprovalForm request={request} approval={approval} anchor={anchor} />
       ) : (
-        <NotPending request={request} />
+        <NothingToDecide request={request} />
       )}
       {others.length > 0 && <OtherRequests others={others} />}
+      <ConfirmSheet
+        visible={isConfirming}
+        destructive
+        title={t('staff.decision.confirm.title')}
+        message={t('staff.decision.confirm.message')}
+        confirmTitle={t('staff.decision.confirm.action')}
+        onConfirm={() => decide('approve', { ...unconfirmedBody, confirmed: true })}
+        onClose={() => setIsConfirming(false)}
+      >
+        {target && <ProductAlerts product={target} />}
+      </ConfirmSheet>
+    </>
+  );
+  const frame = {
+    title: t('staff.decision.title'),
+    backTo: '/staff',
+    actions: nextId && (
+      <IconButton
+        icon="play-skip-forward-outline"
+        label={t('staff.decision.skip')}
+        onPress={() => moveTo(nextId)}
+      />
+    ),
+  };
+
+  if (!isDesk) {
+    return (
+      <Screen {...frame} footer={footer} onRefresh={query.refetch} scrollProps={{ ref: page }}>
+        {details}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame} wide layout="fixed">
+      <View style={styles.panes}>
+        <View style={styles.photos}>
+          <DeskPhotos urls={photoUrls} control={form.control} canPublish={canDecide} />
+          {canDecide && <PhotoCheck query={approval.photoCheck} reading={approval.reading} />}
+        </View>
+        <View style={styles.form}>
+          <ScrollView ref={page} {...keyboardScrolling()} contentContainerStyle={styles.details}>
+            {details}
+          </ScrollView>
+          <Card style={styles.bar}>{footer}</Card>
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row', gap: space.lg },
+  photos: { flex: 3, gap: space.md },
+  form: { flex: 2, minWidth: 420, maxWidth: 620, gap: space.md },
+  details: { gap: space.md },
+  bar: { padding: space.md, gap: space.sm },
+});

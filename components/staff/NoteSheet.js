@@ -1,21 +1,24 @@
 import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 import { SAVED_REASON_LIMIT, requiredNote } from '../../domain/moderation';
-import { useSchemaForm } from '../../hooks/useForms';
+import { NOTE_LIMIT } from '../../domain/request';
+import { useKeys } from '../../hooks/useKeys';
+import { useIsDesk } from '../../hooks/useLayout';
 import { queueWrite } from '../../hooks/useOutbox';
 import { useSavedReasons } from '../../hooks/useStaffRequests';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import Button from '../Button';
 import Checkbox from '../Checkbox';
-import FormField from '../FormField';
 import IconButton from '../IconButton';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import Sheet from '../Sheet';
+import Text from '../Text';
+import TextField from '../TextField';
 
-const noteForm = z.object({ note: requiredNote });
+const REASON_KEYS = 9;
 const BUILT_IN_REASONS = {
   reject: ['scope', 'mismatch', 'unconfirmed'],
   ask: ['barcode', 'front', 'ingredients'],
@@ -24,11 +27,11 @@ const BUILT_IN_REASONS = {
 const changeReasons = (command, payload) =>
   queueWrite(command, payload).catch((error) => showToast(describeError(error)));
 
-function Reason({ id, text, onChoose }) {
+function Reason({ id, text, shortcut, onChoose }) {
   return (
     <View style={styles.reason}>
       <View style={styles.words}>
-        <Row title={text} onPress={() => onChoose(text)} />
+        <Row title={text} value={shortcut} label={text} onPress={() => onChoose(text)} />
       </View>
       {id && (
         <IconButton
@@ -42,21 +45,38 @@ function Reason({ id, text, onChoose }) {
   );
 }
 
-/** Takes the note for a `decision`, 'reject' or 'ask'. `onSend(note)` runs once the sheet has closed. */
-export default function NoteSheet({ decision, visible, onClose, onSend }) {
-  const form = useSchemaForm(noteForm, { defaultValues: { note: '' } });
+/**
+ * Takes the note for a `decision`, 'reject' or 'ask'. It starts as the note on the decision's form, and is kept in a
+ * field of its own, so that an abandoned rejection never goes out with an approval. `onSend(note)` runs once the
+ * sheet has closed.
+ */
+export default function NoteSheet({ decision, control, visible, onClose, onSend }) {
+  const { field } = useController({ control, name: `${decision}Note` });
+  const formNote = useWatch({ control, name: 'note' });
+  const note = field.value ?? formNote;
+  const parsed = requiredNote.safeParse(note);
   const saved = useSavedReasons();
+  const isDesk = useIsDesk();
   const [isKept, setIsKept] = useState(false);
+  const [wasTried, setWasTried] = useState(false);
   const [confirmedNote, setConfirmedNote] = useState(null);
   const reasons = [
-    ...saved.filter((reason) => reason.decision === decision),
     ...BUILT_IN_REASONS[decision].map((name) => ({ text: t(`staff.reasons.${decision}.${name}`) })),
+    ...saved.filter((reason) => reason.decision === decision),
   ];
   const isFull = saved.length >= SAVED_REASON_LIMIT;
 
-  function confirm({ note }) {
-    if (isKept) changeReasons('staff.saveReason', { decision, text: note });
-    setConfirmedNote(note);
+  // A reason replaces another reason, and follows anything typed.
+  function choose(text) {
+    const typed = reasons.reduce((rest, reason) => rest.replace(reason.text, ''), note).trim();
+    field.onChange(`${typed} ${text}`.trim());
+  }
+
+  function confirm() {
+    setWasTried(true);
+    if (!parsed.success) return;
+    if (isKept) changeReasons('staff.saveReason', { decision, text: parsed.data });
+    setConfirmedNote(parsed.data);
     onClose();
   }
 
@@ -65,15 +85,25 @@ export default function NoteSheet({ decision, visible, onClose, onSend }) {
     setConfirmedNote(null);
   }
 
+  const reasonKeys = reasons.slice(0, REASON_KEYS).map(({ text }, index) => [index + 1, () => choose(text)]);
+  useKeys(visible ? { ...Object.fromEntries(reasonKeys), submit: confirm } : {}, { inSheet: true });
+  const problem = note.trim() ? t('errors.field.tooLong', { count: NOTE_LIMIT }) : t('errors.field.required');
+
   return (
     <Sheet
       visible={visible}
       title={t(`staff.note.${decision}Title`)}
-      footer={<Button title={t(`staff.note.${decision}`)} onPress={form.handleSubmit(confirm)} />}
+      footer={<Button title={t(`staff.note.${decision}`)} onPress={confirm} />}
       onClose={onClose}
       onClosed={sendConfirmed}
     >
-      <FormField multiline control={form.control} name="note" label={t('staff.decision.note')} />
+      <TextField
+        multiline
+        label={t('staff.fields.note')}
+        value={note}
+        onChangeText={field.onChange}
+        error={wasTried && !parsed.success ? problem : undefined}
+      />
       <Checkbox
         label={t('staff.note.save')}
         hint={isFull ? t('staff.note.full', { count: SAVED_REASON_LIMIT }) : undefined}
@@ -82,15 +112,17 @@ export default function NoteSheet({ decision, visible, onClose, onSend }) {
         onChange={setIsKept}
       />
       <RowGroup title={t('staff.note.reasons')}>
-        {reasons.map(({ id, text }) => (
+        {reasons.map(({ id, text }, index) => (
           <Reason
             key={id ?? text}
             id={id}
             text={text}
-            onChoose={(note) => form.setValue('note', note, { shouldValidate: true })}
+            shortcut={isDesk && index < REASON_KEYS ? index + 1 : undefined}
+            onChoose={choose}
           />
         ))}
       </RowGroup>
+      {isDesk && <Text variant="caption">{t('staff.keys.inSheet')}</Text>}
     </Sheet>
   );
 }

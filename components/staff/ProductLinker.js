@@ -9,16 +9,28 @@ import QueryView from '../QueryView';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import SearchField from '../SearchField';
+import Skeleton from '../Skeleton';
 import Text from '../Text';
+import ProductAlerts from './ProductAlerts';
+
+function standingOf({ withdrawn, verified, badgeWithdrawnAt }) {
+  if (withdrawn) return 'withdrawn';
+  if (verified) return 'verified';
+  return badgeWithdrawnAt ? 'badgeWithdrawn' : 'unverified';
+}
 
 function ProductRow({ product, ...row }) {
-  const badge = product.verified ? 'verified' : 'unverified';
-  const state = t(`staff.link.${product.withdrawn ? 'withdrawn' : badge}`);
+  const facts = [
+    product.brand,
+    printedBarcode(product.barcode),
+    t(`staff.link.${standingOf(product)}`),
+    product.warnings.length > 0 && t('staff.link.warned'),
+  ];
   return (
     <Row
       leading={<Picture thumbnail url={product.imageUrls[0]} size={sizes.touch} radius={radii.sm} />}
       title={product.name}
-      subtitle={[product.brand, printedBarcode(product.barcode), state].join(' · ')}
+      subtitle={facts.filter(Boolean).join(' · ')}
       {...row}
     />
   );
@@ -37,7 +49,7 @@ function Candidates({ requestId, onLink }) {
             key={product.id}
             product={product}
             label={t('staff.link.choose', product)}
-            onPress={() => onLink(product)}
+            onPress={() => onLink(product.id)}
           />
         ))}
       </RowGroup>
@@ -56,17 +68,31 @@ function Candidates({ requestId, onLink }) {
 }
 
 /** Says which product an approval will verify, and lets the moderator choose one while the barcode is free. */
-export default function ProductLinker({ requestId, approval: { holder, target, link } }) {
-  if (!target) return <Candidates requestId={requestId} onLink={link} />;
+export default function ProductLinker({ requestId, approval: { form, holder, linkedId, linked } }) {
+  const link = (id) => form.setValue('linkedId', id);
+  const targetRow = (product) => (
+    <RowGroup>
+      <ProductRow product={product} href={`/staff/products/${product.id}`} />
+    </RowGroup>
+  );
+
+  if (holder) {
+    return (
+      <>
+        <Text variant="supporting">{t('staff.link.holder')}</Text>
+        {targetRow(holder)}
+      </>
+    );
+  }
+  if (!linkedId) return <Candidates requestId={requestId} onLink={link} />;
   return (
     <>
-      <Text variant="supporting">{t(holder ? 'staff.link.holder' : 'staff.link.chosen')}</Text>
-      <RowGroup>
-        <ProductRow product={target} href={`/staff/products/${target.id}`} />
-      </RowGroup>
-      {!holder && (
-        <Button compact variant="secondary" title={t('staff.link.undo')} onPress={() => link(null)} />
-      )}
+      <Text variant="supporting">{t('staff.link.chosen')}</Text>
+      <QueryView compact query={linked} skeleton={<Skeleton height={sizes.control} />}>
+        {targetRow}
+      </QueryView>
+      {linked.data && <ProductAlerts product={linked.data} />}
+      <Button compact variant="secondary" title={t('staff.link.undo')} onPress={() => link(null)} />
     </>
   );
 }

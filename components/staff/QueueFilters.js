@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCategories } from '../../hooks/useCatalog';
 import { t } from '../../i18n';
@@ -10,7 +10,8 @@ import { describeStatus } from '../requests/RequestStatus';
 import Sheet from '../Sheet';
 
 /** The queue's `filters`, as the API takes them. One that is off is left out. */
-export default function QueueFilters({ filters, onChange }) {
+export default function QueueFilters({ filters, onChange, wrap }) {
+  const Line = wrap ? Fragment : Rail;
   const categories = useCategories().items;
   const [isChoosing, setIsChoosing] = useState(false);
   const toggle = (name, value) => onChange({ ...filters, [name]: filters[name] ? undefined : value });
@@ -26,8 +27,8 @@ export default function QueueFilters({ filters, onChange }) {
 
   return (
     <>
-      <Rail>
-        <View style={styles.pills}>
+      <Line>
+        <View style={[styles.pills, wrap && styles.wrap]}>
           <Pill
             icon="funnel-outline"
             label={(options.find(({ value }) => value === filters.categoryId) ?? options[0]).label}
@@ -44,7 +45,7 @@ export default function QueueFilters({ filters, onChange }) {
             onPress={() => toggle('status', 'needs_info')}
           />
         </View>
-      </Rail>
+      </Line>
       <Sheet visible={isChoosing} title={t('staff.queue.category')} onClose={() => setIsChoosing(false)}>
         <ChoiceList
           label={t('staff.queue.category')}
@@ -58,5 +59,6 @@ export default function QueueFilters({ filters, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', gap: space.sm },
+  pills: { flexDirection: 'row', columnGap: space.sm },
+  wrap: { flexWrap: 'wrap' },
 });

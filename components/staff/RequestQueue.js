@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { printedBarcode } from '../../domain/barcode';
 import { usePendingWrites } from '../../hooks/useOutbox';
 import { useRequestQueue, useRequestQueueCounts } from '../../hooks/useStaffRequests';
 import { t } from '../../i18n';
 import { formatAge } from '../../utils/dates';
+import { colors, space } from '../../utils/theme';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
 import PagedList from '../PagedList';
@@ -13,20 +15,22 @@ import Text from '../Text';
 import QueueFilters from './QueueFilters';
 import UnsentStaffWrites from './UnsentStaffWrites';
 
-function QueueCard({ request, filters }) {
+function QueueCard({ request, filters, currentId }) {
   const { id, name, brand, barcode, symbology, photoUrls, peopleCount, createdAt } = request;
   const people = t('staff.queue.people', { count: peopleCount });
   const age = formatAge(createdAt);
+  const isCurrent = id === currentId;
+  const opening = currentId
+    ? { onPress: () => router.setParams({ id }), style: [styles.beside, isCurrent && styles.current] }
+    : { href: { pathname: '/staff/requests/[id]', params: { ...filters, id } } };
   return (
-    <Card
-      href={{ pathname: '/staff/requests/[id]', params: { ...filters, id } }}
-      label={[name, brand, people, age].join(', ')}
-    >
+    <Card {...opening} aria-current={isCurrent} label={[name, brand, people, age].join(', ')}>
       <RequestHeading
         photo={photoUrls[0]}
         name={name}
         brand={brand}
-        caption={`${printedBarcode(barcode, symbology)} · ${age}`}
+        caption={currentId ? age : `${printedBarcode(barcode, symbology)} · ${age}`}
+        opens={!currentId}
       />
       {peopleCount > 1 && <StatusCapsule tone="accent" icon="people" label={people} />}
     </Card>
@@ -40,9 +44,8 @@ function describeTally({ requests, barcodes }) {
   });
 }
 
-/** The Staff tab's requests, one card for each barcode, under the tab's own `header`. */
-export default function RequestQueue({ header }) {
-  const [filters, setFilters] = useState({});
+/** The requests within `filters`, one card for each barcode. With a `currentId`, it stands beside that request. */
+export default function RequestQueue({ header, filters, onFilter, currentId }) {
   const queue = useRequestQueue(filters);
   const counts = useRequestQueueCounts();
   const tally = counts.data?.[filters.status ?? 'pending'];
@@ -60,11 +63,11 @@ export default function RequestQueue({ header }) {
         <>
           {header}
           <UnsentStaffWrites />
-          <QueueFilters filters={filters} onChange={setFilters} />
+          <QueueFilters wrap={Boolean(currentId)} filters={filters} onChange={onFilter} />
           {isWhole && tally?.requests > 0 && <Text variant="caption">{describeTally(tally)}</Text>}
         </>
       }
-      renderItem={(request) => <QueueCard request={request} filters={filters} />}
+      renderItem={(request) => <QueueCard request={request} filters={filters} currentId={currentId} />}
       empty={
         <EmptyState
           icon="checkmark-done-outline"
@@ -76,3 +79,8 @@ export default function RequestQueue({ header }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  beside: { padding: space.sm, gap: space.sm },
+  current: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+});

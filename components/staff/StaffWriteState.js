@@ -3,7 +3,7 @@ import { describeError, t } from '../../i18n';
 import Notice from '../Notice';
 import PendingWrite from '../PendingWrite';
 
-/** A moderator's write while it waits, or why it was refused. Sending a refused one again could not succeed. */
+/** A moderator's write while it waits, or why it was refused. Its form sends a refused one anew, so it has no retry. */
 export default function StaffWriteState({ entry }) {
   if (entry?.state === 'sending') return null;
   if (entry?.state !== 'failed') return <PendingWrite entry={entry} />;
@@ -12,7 +12,7 @@ export default function StaffWriteState({ entry }) {
       tone="failed"
       title={t('staff.decision.failed')}
       message={describeError(entry.error)}
-      action={{ title: t('staff.decision.dismiss'), onPress: () => discardWrite(entry.id) }}
+      action={{ title: t('staff.decision.discard'), onPress: () => discardWrite(entry.id) }}
     />
   );
 }

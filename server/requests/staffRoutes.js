@@ -14,6 +14,7 @@ import { productSchema } from '../../domain/product.js';
 import { found } from '../errors.js';
 import { pageFields } from '../http/paging.js';
 import { write } from '../http/write.js';
+import { stamped } from '../products/stamp.js';
 import { approveRequest, decideWithNote } from './decisions.js';
 import { lockQueue } from './groups.js';
 import { findLikelyMatches } from './matches.js';
@@ -100,10 +101,10 @@ export function staffRequestRoutes(app, context) {
         response: { 200: pageOf(productSchema) },
       },
     },
-    async ({ params }) => ({
+    stamped(db, async ({ params }) => ({
       items: await findLikelyMatches(context, await requestAt(params)),
       nextCursor: null,
-    }),
+    })),
   );
 
   for (const [action, { decide, ...schema }] of Object.entries(DECISIONS)) {

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import ProductEditor from '../../../components/staff/ProductEditor';
-import StaffOnly from '../../../components/staff/StaffOnly';
-import StaffRecord from '../../../components/staff/StaffRecord';
-import { useStaffProduct } from '../../../hooks/useStaffProduct';
-import { t } from '../../../i18n';
+import ProductEditor from '../../../../components/staff/ProductEditor';
+import StaffOnly from '../../../../components/staff/StaffOnly';
+import StaffRecord from '../../../../components/staff/StaffRecord';
+import { useStaffProduct } from '../../../../hooks/useStaffProduct';
+import { t } from '../../../../i18n';
 
 function StaffProduct({ id }) {
   const query = useStaffProduct(id);
