@@ -44,9 +44,10 @@ async function serve(options) {
   // A log on a full disk loses lines. It must not take the service down with it.
   process.stdout.on('error', () => {});
   // Loaded here so that the other commands start without the web framework.
-  const [{ buildApp }, { startUpkeep }] = await Promise.all([
+  const [{ buildApp }, { startUpkeep }, { startMail }] = await Promise.all([
     import('../app.js'),
     import('../upkeep/index.js'),
+    import('../mail/delivery.js'),
   ]);
   const context = await openContext(readSettings(process.env), { isServing: true });
   const app = buildApp(context);
@@ -59,9 +60,10 @@ async function serve(options) {
   }
 
   const stopUpkeep = startUpkeep(context);
+  const stopMail = startMail(context, { listeningOrigin: app.listeningOrigin });
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger: context.log }, async ({ err }) => {
     if (err) context.log.error({ err }, 'stopping after an unexpected error');
-    await Promise.all([finishRequests(app), stopUpkeep()]);
+    await Promise.all([finishRequests(app), stopUpkeep(), stopMail()]);
     await context.close();
   });
   console.log(`Skincare Verify is running at ${app.listeningOrigin}`);
