@@ -12,7 +12,8 @@ const SLOW_READ_WAIT_MS = 1000;
 
 /**
  * PostgreSQL when `DATABASE_URL` is set, otherwise a SQLite file in `DATA_DIR`. Beside its dialect, an engine has
- * `claim()` (whether this process is the database's only user), `forgetErased()` and `analyze(tables)`.
+ * `claim()` (whether this process is the database's only user), `forgetErased()`, `expectBulkWrites()` and
+ * `analyze(tables)`.
  */
 export function chooseEngine({ DATABASE_URL, DATA_DIR }, log, { isServing, ifMissing = 'create' } = {}) {
   if (DATABASE_URL) return postgresEngine(DATABASE_URL, { log, isServing });

@@ -62,6 +62,7 @@ export function postgresEngine(connectionString, { log, isServing = false }) {
     isBusy: (error) => error.code === LOCK_NOT_AVAILABLE,
     claim: async () => (await pool.query(OTHER_PROCESSES)).rowCount === 0,
     forgetErased() {},
+    expectBulkWrites() {},
     analyze: (tables) => pool.query(`analyze ${tables.map(pg.escapeIdentifier).join(', ')}`),
     isUniqueViolation: (error) => error.code === UNIQUE_VIOLATION,
     close: () => Promise.all([pool.end(), lookUps.end()]),

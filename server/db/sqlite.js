@@ -87,6 +87,7 @@ export function sqliteEngine(file, { isServing = false } = {}) {
     claim: () => withWriter((connection) => connection.lockOthersOut()),
     // The write-ahead log keeps earlier copies of pages, erased rows included, until it is emptied.
     forgetErased: () => withWriter((connection) => connection.emptyLog()),
+    expectBulkWrites: () => writer.expectBulkWrites(),
     // The queries are written for the plans that SQLite picks without statistics.
     analyze() {},
     isUniqueViolation: (error) =>

@@ -2,6 +2,7 @@ import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 
 export const BUSY_TIMEOUT_MS = 5000;
+const CHANGES_TABLES = /^\s*(alter|drop) /im;
 const OPENING_PAUSE_MS = 20;
 // Long enough for the server's own reads to end, and too short to hold writes up behind a backup.
 const CHECKPOINT_WAIT_MS = 250;
@@ -20,6 +21,29 @@ function enterWalMode(database) {
   }
 }
 
+// Returns a function that runs the statement and gives Kysely's form of the result.
+function prepare(database, sql) {
+  const statement = database.prepare(sql);
+  if (!statement.reader) {
+    return (parameters) => {
+      const { changes, lastInsertRowid } = statement.run(parameters);
+      return { rows: [], numAffectedRows: BigInt(changes), insertId: BigInt(lastInsertRowid) };
+    };
+  }
+  // Making rows from arrays here takes half the time that better-sqlite3 needs for them.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
+    return row;
+  }
+  return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
+}
+
 /** One connection to a SQLite file. Its methods block the thread that calls them, also while they wait for a lock. */
 export function connect({ file, readonly = false, cacheMb }) {
   const database = new Database(file, { readonly, timeout: BUSY_TIMEOUT_MS });
@@ -29,7 +53,7 @@ export function connect({ file, readonly = false, cacheMb }) {
   database.pragma('secure_delete = ON');
   database.pragma(`cache_size = -${cacheMb * 1000}`);
   database.pragma('journal_size_limit = 67108864');
-  const statements = new LRUCache({ max: 300, memoMethod: (sql) => database.prepare(sql) });
+  const statements = new LRUCache({ max: 300, memoMethod: (sql) => prepare(database, sql) });
 
   function waitingAtMost(milliseconds, work) {
     database.pragma(`busy_timeout = ${milliseconds}`);
@@ -50,10 +74,9 @@ export function connect({ file, readonly = false, cacheMb }) {
         if (sql === 'rollback') return { rows: [] };
         throw new Error('SQLite has already rolled this transaction back.');
       }
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
-      const { changes, lastInsertRowid } = statement.run(parameters);
-      return { rows: [], numAffectedRows: BigInt(changes), insertId: BigInt(lastInsertRowid) };
+      // Prepared statements remember their columns' names.
+      if (CHANGES_TABLES.test(sql)) statements.clear();
+      return statements.memo(sql)(parameters);
     },
 
     /** Whether no other connection is open. If so, none can open until this one closes. */
@@ -71,6 +94,12 @@ export function connect({ file, readonly = false, cacheMb }) {
 
     /** Empties the write-ahead log, unless a long read still needs it. */
     emptyLog: () => waitingAtMost(CHECKPOINT_WAIT_MS, () => database.pragma('wal_checkpoint(TRUNCATE)')),
+
+    /** Otherwise a statement of many rows keeps its undo journal in a file, and each commit is copied at once. */
+    expectBulkWrites() {
+      database.pragma('temp_store = MEMORY');
+      database.pragma('wal_autocheckpoint = 16000');
+    },
 
     close: () => void database.close(),
   };

@@ -2,7 +2,7 @@
 import { Worker, parentPort, workerData } from 'node:worker_threads';
 import { connect } from './sqliteConnection.js';
 
-const METHODS = ['execute', 'lockOthersOut', 'emptyLog', 'close'];
+const METHODS = ['execute', 'lockOthersOut', 'emptyLog', 'expectBulkWrites', 'close'];
 
 /** `connect` on a new thread. The methods return promises, and run in the order of the calls. */
 export function connectOnThread(options) {
