@@ -30,6 +30,8 @@ const KNOWN_VALUES = {
   withdrawn: false,
   seenUpdatedAt: undefined,
   productVersion: undefined,
+  reviewOf: undefined,
+  token: SECRET,
   newImageUrls: [],
   replaces: ['none'],
   saveId: 'first',
@@ -69,6 +71,8 @@ export async function prepareValidInput(context, origin) {
   };
   const newProduct = () => seed.product({ barcode: newBarcode() });
   const upload = async (person) => (await succeeding(person.upload(PHOTO))).url;
+  // Nobody may decide their own case.
+  const senderFor = (person, path) => (path.startsWith('/staff') ? newPerson() : person);
   const other = await newPerson();
   await succeeding(other.put(`/products/${(await newProduct()).id}/review`, { stars: 3, text: TEXT }));
   await seedSellers(context, [{ id: 'shop' }]);
@@ -78,15 +82,16 @@ export async function prepareValidInput(context, origin) {
 
   async function openRequest(person, path, method) {
     const fields = { barcode: newBarcode(), name: 'Cream', brand: 'Fernleaf', categoryId: 'serums' };
-    // Nobody may decide their own request.
-    const sender = path.startsWith('/staff') ? await newPerson() : person;
+    const sender = await senderFor(person, path);
     const request = await succeeding(
       sender.post('/requests', { ...fields, photoUrls: [await upload(sender)] }),
     );
-    if (method !== 'PATCH') return request;
+    const isFinishing = path.endsWith('/finish');
+    if (method !== 'PATCH' && !isFinishing) return request;
     await succeeding(
       other.post(`/staff/requests/${request.id}/ask`, { version: request.version, note: TEXT }),
     );
+    if (isFinishing) await seed.product({ barcode: fields.barcode });
     return succeeding(person.get(`/requests/${request.id}`));
   }
 
@@ -122,8 +127,14 @@ export async function prepareValidInput(context, origin) {
     requests: openRequest,
     reports: openCase,
     products: newProduct,
-    tickets: (person) =>
-      succeeding(person.post('/tickets', { subject: 'Help', category: 'other', message: TEXT })),
+    tickets: async (person, path) =>
+      succeeding(
+        (await senderFor(person, path)).post('/tickets', {
+          subject: 'Help',
+          category: 'other',
+          message: TEXT,
+        }),
+      ),
     reasons: (person) => succeeding(person.post('/staff/reasons', { decision: 'ask', text: TEXT })),
     'hidden-reviewers': () => other.user,
     sellers: () => ({ id: 'shop' }),
