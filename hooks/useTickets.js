@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import {
   staffThreadSchema,
-  staffTicketSchema,
   threadSchema,
   ticketCountSchema,
+  ticketQueueSchema,
   ticketSchema,
 } from '../domain/ticket';
+import { apiQueryOptions, queryClient } from '../services/queries';
 import { createLogger } from '../utils/logger';
 import { useApiList, useApiQuery } from './useApi';
 import { queueWrite, usePendingWrites } from './useOutbox';
@@ -27,8 +28,25 @@ export function useTickets() {
   return { query, unsent: notYetIn(query.items, usePendingWrites('ticket.open')) };
 }
 
-export const useTicketQueue = (status) =>
-  useApiList({ ...TICKET_READS, path: '/staff/tickets', query: { status }, item: staffTicketSchema });
+const QUEUE_COUNT_READ = { ...TICKET_READS, path: '/staff/tickets/count', schema: ticketCountSchema };
+
+/** The tickets of one status. Each page brings the count of open ones, so the two always agree. */
+export function useTicketQueue(status) {
+  const queue = useApiList({
+    ...TICKET_READS,
+    path: '/staff/tickets',
+    query: { status },
+    schema: ticketQueueSchema,
+  });
+  const count = queue.data?.pages.at(-1).openCount;
+  const { dataUpdatedAt } = queue;
+  useEffect(() => {
+    const { queryKey } = apiQueryOptions(QUEUE_COUNT_READ);
+    const isNewest = dataUpdatedAt >= (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
+    if (count !== undefined && isNewest) queryClient.setQueryData(queryKey, { count });
+  }, [count, dataUpdatedAt]);
+  return queue;
+}
 
 export const useTicketWrites = (command, ticketId) =>
   usePendingWrites(command).filter(({ payload }) => payload.ticketId === ticketId);
@@ -39,11 +57,13 @@ function useThread({ id, folder, replyCommand, ...read }) {
   return {
     query,
     unsent: notYetIn(query.data?.messages, useTicketWrites(replyCommand, id)),
-    sendReply: (body, queue) => queue(replyCommand, { ticketId: id, body }),
+    replyCommand,
+    replyFields: { ticketId: id },
+    draftName: `${replyCommand}/${id}`,
   };
 }
 
-/** One of the user's tickets: `{ query, unsent, sendReply }`. Having it on screen marks it as read. */
+/** One of the user's tickets, with their `unsent` replies. Having it on screen marks it as read. */
 export function useTicket(id) {
   const thread = useThread({
     id,
@@ -63,8 +83,15 @@ export function useTicket(id) {
 }
 
 /** Any ticket, for a moderator. It holds a shopper's words, so it is not kept on the device. */
-export const useStaffTicket = (id) =>
-  useThread({ id, folder: '/staff/tickets', replyCommand: 'ticket.answer', schema: staffThreadSchema });
+export function useStaffTicket(id) {
+  const thread = useThread({
+    id,
+    folder: '/staff/tickets',
+    replyCommand: 'ticket.answer',
+    schema: staffThreadSchema,
+  });
+  return { ...thread, replyFields: { ticketId: id, version: thread.query.data?.version } };
+}
 
 /** How many of the user's tickets hold a reply that they have not read. */
 export function useUnreadTicketCount() {
@@ -75,11 +102,6 @@ export function useUnreadTicketCount() {
 /** How many tickets wait for staff. Zero for anyone but a moderator. */
 export function useTicketQueueCount() {
   const { user } = useSession();
-  const { data } = useApiQuery({
-    ...TICKET_READS,
-    path: '/staff/tickets/count',
-    schema: ticketCountSchema,
-    enabled: Boolean(user?.isModerator),
-  });
+  const { data } = useApiQuery({ ...QUEUE_COUNT_READ, enabled: Boolean(user?.isModerator) });
   return data?.count ?? 0;
 }

@@ -9,19 +9,16 @@ import IconButton from '../IconButton';
 
 const COUNTER_FROM = MESSAGE_LIMIT * 0.9;
 
-/** `onSend(body)` resolves once the reply is safely queued; until then the text stays here. */
-export default function ReplyBox({ onSend, draftName }) {
+/** Writes a reply to the `thread` of useTicket or useStaffTicket. Without `canSend`, it only shows what was typed. */
+export default function ReplyBox({ thread: { draftName, replyCommand, replyFields }, canSend }) {
   const form = useDraftForm(newMessageSchema, { name: draftName, start: { body: '' }, emptiesOnQueue: true });
-  const { control, handleSubmit, setError, formState } = form;
-  const typed = useWatch({ control, name: 'body' }).trim();
+  const typed = useWatch({ control: form.control, name: 'body' }).trim();
 
-  const send = handleSubmit(async ({ body }) => {
-    try {
-      await onSend(body, form.queue);
-    } catch (error) {
-      setError('body', { message: describeError(error) });
-    }
-  });
+  const send = form.handleSubmit(({ body }) =>
+    form
+      .queue(replyCommand, { ...replyFields, body })
+      .catch((error) => form.setError('body', { message: describeError(error) })),
+  );
 
   return (
     <View style={styles.box}>
@@ -29,7 +26,7 @@ export default function ReplyBox({ onSend, draftName }) {
         multiline
         quiet
         hideLabel
-        control={control}
+        control={form.control}
         name="body"
         label={t('tickets.thread.reply')}
         placeholder={t('tickets.thread.placeholder')}
@@ -42,8 +39,8 @@ export default function ReplyBox({ onSend, draftName }) {
         icon="arrow-up"
         haptic="medium"
         label={t('tickets.thread.send')}
-        disabled={typed === ''}
-        busy={formState.isSubmitting}
+        disabled={typed === '' || !canSend}
+        busy={form.formState.isSubmitting}
         onPress={send}
       />
     </View>

@@ -7,6 +7,7 @@ import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import Notice from '../Notice';
 import PendingWrite from '../PendingWrite';
+import AccountLink from '../staffUsers/AccountLink';
 import ThreadScreen from './ThreadScreen';
 
 function describeAuthor({ isFromStaff, authorName: name }) {
@@ -23,10 +24,6 @@ function CloseTicket({ ticket }) {
   const [isAsking, setIsAsking] = useState(false);
   const [closing] = useTicketWrites('ticket.close', ticket.id);
 
-  useWriteDone(({ entry, status }) => {
-    if (entry.command === 'ticket.close' && status === 'settled') showToast(t('tickets.staff.changed'));
-  });
-
   function ask() {
     setSeenVersion(ticket.version);
     setIsAsking(true);
@@ -37,6 +34,7 @@ function CloseTicket({ ticket }) {
       showToast(describeError(error)),
     );
 
+  if (ticket.isOwnCase) return <Notice icon="people-outline" message={t('errors.own_case')} />;
   if (closing) return <PendingWrite entry={closing} />;
   if (ticket.status === 'closed')
     return <Notice icon="lock-closed-outline" message={t('tickets.staff.closed')} />;
@@ -61,13 +59,31 @@ function CloseTicket({ ticket }) {
   );
 }
 
+function Sender({ ticket: { userId, review } }) {
+  const reviewTitle = review?.status === 'visible' ? 'tickets.staff.review' : 'tickets.staff.reviewHidden';
+  return (
+    <>
+      {review && <Notice icon="star-outline" title={t(reviewTitle, review)} message={review.text} />}
+      <AccountLink userId={userId} variant="secondary" />
+    </>
+  );
+}
+
 export default function StaffThread({ id }) {
   const thread = useStaffTicket(id);
+  const { status, isOwnCase } = thread.query.data ?? {};
+
+  useWriteDone(({ entry: { command }, error, reply }) => {
+    if (command === 'ticket.close' && error?.code === 'stale_version') showToast(t('tickets.staff.changed'));
+    if (command === 'ticket.answer' && reply?.status === 'open') showToast(t('tickets.staff.stillOpen'));
+  });
+
   return (
     <ThreadScreen
       thread={thread}
       backTo="/staff"
-      canReply={thread.query.data?.status !== 'closed'}
+      canReply={status !== 'closed' && !isOwnCase}
+      intro={(ticket) => <Sender ticket={ticket} />}
       describeAuthor={describeAuthor}
     >
       {(ticket) => <CloseTicket ticket={ticket} />}

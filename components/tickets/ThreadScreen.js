@@ -1,5 +1,6 @@
 import { Fragment, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasDraft } from '../../hooks/useForms';
 import { t } from '../../i18n';
 import { formatDate } from '../../utils/dates';
 import { space } from '../../utils/theme';
@@ -14,7 +15,7 @@ import MessageBubble from './MessageBubble';
 import ReplyBox from './ReplyBox';
 import TicketStatus from './TicketStatus';
 
-function TicketHeading({ ticket }) {
+function TicketHeading({ ticket, children }) {
   return (
     <Card>
       <Text variant="eyebrow">{describeCategory(ticket.category).label}</Text>
@@ -25,21 +26,18 @@ function TicketHeading({ ticket }) {
         <TicketStatus status={ticket.status} />
         <Text variant="caption">{t('tickets.thread.opened', { date: formatDate(ticket.createdAt) })}</Text>
       </View>
+      {children}
     </Card>
   );
 }
 
 /**
  * A ticket's conversation, for either side. `thread` comes from useTicket or useStaffTicket, `describeAuthor(message)`
- * gives `{ author, isOwnSide }`, and `children(ticket)` follows the last message.
+ * gives `{ author, isOwnSide }`, `intro(ticket)` joins the heading and `children(ticket)` follows the last message.
  */
-export default function ThreadScreen({
-  thread: { query, unsent, sendReply },
-  backTo,
-  canReply,
-  describeAuthor,
-  children,
-}) {
+export default function ThreadScreen({ thread, backTo, canReply, describeAuthor, intro, children }) {
+  const { query, unsent, draftName } = thread;
+  const hasDraft = useHasDraft(draftName);
   const scroller = useRef(null);
   const isGone = query.error?.status === 404;
 
@@ -53,9 +51,7 @@ export default function ThreadScreen({
         onContentSizeChange: () => scroller.current?.scrollToEnd({ animated: false }),
       }}
       footer={
-        query.data &&
-        !isGone &&
-        canReply && <ReplyBox onSend={sendReply} draftName={`ticket/${query.data.id}`} />
+        query.data && !isGone && (canReply || hasDraft) && <ReplyBox thread={thread} canSend={canReply} />
       }
     >
       <QueryView
@@ -70,7 +66,7 @@ export default function ThreadScreen({
       >
         {(ticket) => (
           <>
-            <TicketHeading ticket={ticket} />
+            <TicketHeading ticket={ticket}>{intro?.(ticket)}</TicketHeading>
             {ticket.messages.map((message) => (
               <MessageBubble
                 key={message.id}

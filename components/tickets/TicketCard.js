@@ -11,12 +11,17 @@ import TicketStatus, { describeStatus } from './TicketStatus';
 
 /** A ticket in a list. One that is still in the outbox has no status and no `href`. */
 export default function TicketCard({
-  ticket: { subject, category, status, isUnread, userName, updatedAt },
+  ticket: { subject, category, status, isUnread, userName, updatedAt, waitingSince },
   href,
 }) {
   const { label: categoryName, icon } = describeCategory(category);
-  const details = [userName, categoryName, formatAge(updatedAt)].filter(Boolean);
-  const spoken = [subject, status && describeStatus(status), isUnread && t('tickets.unread'), ...details];
+  const details = [
+    userName,
+    categoryName,
+    formatAge((status === 'open' && waitingSince) || updatedAt),
+  ].filter(Boolean);
+  const unread = t(status === 'closed' ? 'tickets.closedUnread' : 'tickets.unread');
+  const spoken = [subject, status && describeStatus(status), isUnread && unread, ...details];
 
   return (
     <Card {...(href && { href, label: spoken.filter(Boolean).join(', ') })}>
@@ -25,7 +30,7 @@ export default function TicketCard({
         {status && (
           <CapsuleRow>
             <TicketStatus status={status} />
-            {isUnread && <StatusCapsule tone="ink" icon="notifications" label={t('tickets.unread')} />}
+            {isUnread && <StatusCapsule tone="ink" icon="notifications" label={unread} />}
           </CapsuleRow>
         )}
       </ItemLine>

@@ -1,13 +1,15 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
+import { id } from '../../domain/fields';
 import { MESSAGE_LIMIT, SUBJECT_LIMIT, TICKET_CATEGORIES, newTicketSchema } from '../../domain/ticket';
-import { useSchemaForm } from '../../hooks/useForms';
-import { queueWrite } from '../../hooks/useOutbox';
+import { useDraftForm } from '../../hooks/useForms';
+import { usePendingWrites } from '../../hooks/useOutbox';
 import { describeError, t } from '../../i18n';
-import { goBack } from '../../utils/navigation';
 import Button from '../Button';
 import Card from '../Card';
+import DraftNotice from '../DraftNotice';
 import FieldError from '../FieldError';
 import FormField from '../FormField';
 import Notice from '../Notice';
@@ -15,7 +17,6 @@ import OfflineChip from '../OfflineChip';
 import PillBar from '../PillBar';
 import Screen from '../Screen';
 import Text from '../Text';
-import UnsavedGuard from '../UnsavedGuard';
 import { describeCategory } from './categories';
 
 function CategoryField({ field, fieldState }) {
@@ -35,21 +36,48 @@ function CategoryField({ field, fieldState }) {
   );
 }
 
-/** Opens a ticket. `entry` is a refused one from the outbox, to correct and send again. */
-export default function TicketForm({ entry }) {
-  const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(newTicketSchema, {
-    defaultValues: entry?.payload ?? { subject: '', category: null, message: '' },
-  });
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = formState;
+const formSchema = newTicketSchema.omit({ reviewOf: true });
 
-  const send = handleSubmit(async (ticket) => {
+function describeTopic({ entry, about, reviewOf, name = '' }) {
+  if (entry) return { draftName: `ticket/unsent/${entry.id}`, ...entry.payload };
+  if (id.safeParse(reviewOf).success) {
+    const subject = [...t('tickets.form.aboutReview', { name })].slice(0, SUBJECT_LIMIT).join('');
+    return { draftName: `ticket/review/${reviewOf}`, subject, category: 'content', reviewOf };
+  }
+  if (about === 'suspension') {
+    return {
+      draftName: 'ticket/suspension',
+      subject: t('tickets.form.aboutSuspension'),
+      category: 'account',
+    };
+  }
+  return { draftName: 'ticket/new' };
+}
+
+/**
+ * Opens a ticket. It starts filled in when it is to `edit` a refused one from the outbox, when it concerns the user's
+ * review of the product `reviewOf` (called `name`), or when it is `about` a suspension.
+ */
+export default function TicketForm({ edit, ...topic }) {
+  const navigation = useNavigation();
+  const entries = usePendingWrites('ticket.open');
+  // Remembered, because sending the form replaces the entry.
+  const [entry] = useState(() => entries.find((other) => other.id === edit));
+  const { draftName, reviewOf, ...given } = describeTopic({ entry, ...topic });
+  const start = { subject: '', category: null, message: '', ...given };
+  const form = useDraftForm(formSchema, { name: draftName, start, emptiesOnQueue: true });
+  const { control, setFocus } = form;
+  const { errors, isSubmitting } = form.formState;
+
+  const send = form.handleSubmit(async (ticket) => {
     try {
-      const { outcome } = await queueWrite('ticket.open', ticket, { replaces: entry?.id });
+      const { outcome } = await form.queue('ticket.open', { ...ticket, reviewOf }, { replaces: entry?.id });
       const { status, reply } = await outcome;
+      if (!navigation.isFocused()) return;
       if (status === 'sent') router.replace(`/tickets/${reply.id}`);
-      else goBack('/tickets');
+      else router.dismissTo('/tickets');
     } catch (error) {
-      setError('root', { message: describeError(error) });
+      form.setError('root', { message: describeError(error) });
     }
   });
 
@@ -61,6 +89,8 @@ export default function TicketForm({ entry }) {
     >
       <OfflineChip />
       {errors.root && <Notice tone="failed" message={errors.root.message} />}
+      <DraftNotice form={form} />
+      {Boolean(reviewOf) && <Notice icon="link-outline" message={t('tickets.form.reviewLinked')} />}
       <Card>
         <FormField
           control={control}
@@ -81,7 +111,6 @@ export default function TicketForm({ entry }) {
           limit={MESSAGE_LIMIT}
         />
       </Card>
-      <UnsavedGuard when={isDirty && !isSubmitting && !isSubmitSuccessful} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { closeApp, currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
 
 const FORM = { subject: 'Wrong brand', category: 'content', message: 'The brand is misspelled.' };
 
@@ -95,4 +96,54 @@ test('a half-typed reply outlasts a restart, and comes back when it is refused',
   await screen.findByText('A whole thought');
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('');
   expect(screen.queryByText('Not sent')).toBeNull();
+});
+
+test("a moderator's reply leaves an unseen follow-up open, and their typing outlasts a colleague's close", async () => {
+  const shopper = await standIn.signIn();
+  const { id } = (await shopper.post('/tickets', FORM)).body;
+  await openApp(`/staff/tickets/${id}`, { as: await standIn.signIn({ isModerator: true }) });
+  await type('Reply', 'Fixed.');
+  await shopper.post(`/tickets/${id}/messages`, { body: 'The name too' });
+  await press('Send reply');
+  await screen.findByText(/The shopper wrote again meanwhile/);
+  await screen.findByText('The name too');
+
+  await type('Reply', 'About the na');
+  const colleague = await standIn.signIn({ isModerator: true });
+  await colleague.post(`/staff/tickets/${id}/close`, { version: 3 });
+  await restartApp(`/staff/tickets/${id}`);
+  await screen.findByText('This ticket is closed. Only the shopper can reopen it.');
+  expect(screen.getByLabelText('Reply')).toHaveDisplayValue('About the na');
+});
+
+test('the Tickets count follows its queue', async () => {
+  const shopper = await standIn.signIn();
+  await shopper.post('/tickets', FORM);
+  await openApp('/staff', { as: await standIn.signIn({ isModerator: true }) });
+  await press('Tickets, 1', 'tab');
+  await screen.findByRole('button', { name: /^Wrong brand/ });
+  await shopper.post('/tickets', FORM);
+  await press('Answered', 'radio');
+  await screen.findByRole('tab', { name: 'Tickets, 2' });
+});
+
+test('a ticket about a review opens filled in and shows staff the review, and a slow send moves nobody', async () => {
+  const shopper = await standIn.signIn();
+  const product = await standIn.seed.product();
+  await shopper.put(`/products/${product.id}/review`, { stars: 2, text: 'It stung for an hour.' });
+  await openApp('/tickets', { as: shopper });
+  await screen.findByText('How can we help?');
+  act(() => router.push({ pathname: '/tickets/new', params: { reviewOf: product.id, name: 'Night Balm' } }));
+  await screen.findByDisplayValue('My review of Night Balm');
+  await type('Message', 'Why was it hidden?');
+  standIn.faults.add({ kind: 'slow', delayMs: 1500, method: 'POST', path: '/tickets' });
+  await press('Send ticket');
+  await press('Back');
+  await screen.findByRole('button', { name: /^My review of Night Balm, Open/ });
+  expect(currentPath()).toBe('/tickets');
+
+  const [{ id }] = (await shopper.get('/tickets')).body.items;
+  await closeApp();
+  await openApp(`/staff/tickets/${id}`, { as: await standIn.signIn({ isModerator: true }) });
+  await screen.findByText('It stung for an hour.');
 });

@@ -1,5 +1,10 @@
 import { id } from '../../../domain/fields.js';
-import { newMessageSchema, newTicketSchema, seenVersionSchema } from '../../../domain/ticket.js';
+import {
+  answerSchema,
+  newMessageSchema,
+  newTicketSchema,
+  seenVersionSchema,
+} from '../../../domain/ticket.js';
 
 const affects = ['tickets'];
 
@@ -34,7 +39,7 @@ export const ticketCommands = {
     settledBy: ['not_found'],
   },
   'ticket.answer': onTicket({
-    schema: newMessageSchema,
+    schema: answerSchema,
     subject: 'staffTicket',
     path: (ticketId) => `/staff/tickets/${ticketId}/reply`,
   }),
