@@ -5,9 +5,13 @@ import { describeError, t } from '../i18n';
 import ConfirmSheet from './ConfirmSheet';
 import Notice from './Notice';
 
-function describe(entry, isOnline) {
+function describe(entry, { isOnline, refusal }) {
   if (entry.state === 'failed') {
-    return { tone: 'failed', title: t('common.pending.failed'), message: describeError(entry.error) };
+    return {
+      tone: 'failed',
+      title: t('common.pending.failed'),
+      message: refusal ?? describeError(entry.error),
+    };
   }
   if (entry.state === 'stale') {
     return {
@@ -29,18 +33,17 @@ function describe(entry, isOnline) {
   return { tone: 'waiting', title: t('common.pending.waiting'), message };
 }
 
-/** Where an outbox entry stands, with what can be done about it. Nothing once it is sent, or with no entry. */
-export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
+/**
+ * Where an outbox entry stands, with what can be done about it. Nothing once it is sent, or with no entry.
+ * `refusal` explains a refusal that trying again cannot mend. `discard` is `{ message, run }`, for a write that
+ * takes more than removing from the device.
+ */
+export default function PendingWrite({ entry, refusal, discard, onEdit, style }) {
   const isOnline = useOnline();
   const [isAsking, setIsAsking] = useState(false);
   if (!entry || entry.state === 'sent') return null;
 
-  async function discard() {
-    await discardWrite(entry.id);
-    onDiscarded?.();
-  }
-
-  const canRetry = entry.state !== 'waiting' || (isOnline && entry.error);
+  const canRetry = !refusal && (entry.state !== 'waiting' || (isOnline && entry.error));
   const actions = [
     canRetry && {
       title: t(['stale', 'held'].includes(entry.state) ? 'common.pending.send' : 'common.retry'),
@@ -53,7 +56,7 @@ export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
   return (
     <>
       <Notice
-        {...describe(entry, isOnline)}
+        {...describe(entry, { isOnline, refusal })}
         actions={entry.state === 'sending' ? [] : actions}
         style={style}
       />
@@ -61,9 +64,12 @@ export default function PendingWrite({ entry, onEdit, onDiscarded, style }) {
         visible={isAsking}
         destructive
         title={t('common.pending.discardTitle')}
-        message={t(entry.mayHaveArrived ? 'common.pending.discardUnsure' : 'common.pending.discardMessage')}
+        message={
+          discard?.message ??
+          t(entry.mayHaveArrived ? 'common.pending.discardUnsure' : 'common.pending.discardMessage')
+        }
         confirmTitle={t('common.discard')}
-        onConfirm={discard}
+        onConfirm={discard?.run ?? (() => discardWrite(entry.id))}
         onClose={() => setIsAsking(false)}
       />
     </>

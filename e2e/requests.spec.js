@@ -116,6 +116,7 @@ test('acceptance check 4: a question is answered, and approval gives a link and 
   await staff.goto(page.url().replace('/product/', '/staff/products/'));
   await expect(field(staff, 'Ingredients')).toHaveValue('Aqua, Glycerin');
   await button(staff, 'Withdraw badge').click();
+  await staff.getByRole('radio', { name: /^Another reason/ }).click();
   await button(staff, 'Confirm').click();
   await expect(button(staff, 'Restore badge')).toBeEnabled();
   await check(staff, 'staff-product');

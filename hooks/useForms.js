@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { applyDraft, changeDraft, isSameValue } from '../domain/draft';
 import { describeError, t } from '../i18n';
-import { draftKey, saveDraft as keepDraft, useDraftStore } from '../services/drafts';
+import { draftKey, saveDraft, useDraftStore } from '../services/drafts';
 import { needsUser } from '../services/outbox/entries';
-import { ownerKey, readStored, removeStored, writeStored } from '../services/storage';
 import { useOutboxStore } from '../stores/outbox';
-import { createLogger } from '../utils/logger';
 import { queueWrite } from './useOutbox';
 import { useSession } from './useSession';
 
@@ -28,6 +26,12 @@ export function useSchemaForm(schema, options) {
   return useForm({ resolver: zodResolver(schema, { error: describeIssue }), ...options });
 }
 
+/** Whether the user has a draft of this name. */
+export function useHasDraft(name) {
+  const key = draftKey(useSession().user?.id, name);
+  return useDraftStore((drafts) => key in drafts);
+}
+
 const writeOf = (draft, entries) => entries.find(({ id }) => id === draft?.writeId);
 
 /**
@@ -41,7 +45,8 @@ const writeOf = (draft, entries) => entries.find(({ id }) => id === draft?.write
  *   const form = useDraftForm(schema, { name: `review/${id}`, start: { stars, text } });
  *   const save = form.handleSubmit((review) => form.queue('review.save', { productId, review }));
  *
- * `form.draft` is `{ changed, conflicts, isRestored, isQueued, discard }`; see `applyDraft` for the first two.
+ * `form.draft` has `changed` and `conflicts` (see `applyDraft`), `isEdited` (on this visit), `isRestored` (from an
+ * earlier one), `isQueued` and `discard()`.
  */
 export function useDraftForm(schema, { name, start, lists, emptiesOnQueue = false, ...options }) {
   const key = draftKey(useSession().user?.id, name);
@@ -63,7 +68,7 @@ export function useDraftForm(schema, { name, start, lists, emptiesOnQueue = fals
     const value = form.getValues(field);
     if (!(field in start) || isSameValue(value, currentValues()[field])) return;
     setEditedKey(key);
-    keepDraft(key, changeDraft(currentDraft(), { name: field, value, start }));
+    saveDraft(key, changeDraft(currentDraft(), { name: field, value, start }));
   });
   useLayoutEffect(
     () =>
@@ -88,41 +93,13 @@ export function useDraftForm(schema, { name, start, lists, emptiesOnQueue = fals
   async function queue(command, payload, { replaces = isRefused ? stored.writeId : undefined } = {}) {
     const draft = currentDraft();
     const queued = await queueWrite(command, payload, { replaces });
-    if (draft) await keepDraft(key, { ...draft, writeId: queued.entry.id, isQueued: true });
+    if (draft) await saveDraft(key, { ...draft, writeId: queued.entry.id, isQueued: true });
     return queued;
   }
 
   const isQueued = isUnderWay(stored);
-  const isRestored = changed.length > 0 && editedKey !== key && !stored.isQueued;
-  const discard = () => keepDraft(key, null);
-  return { ...form, queue, draft: { changed, conflicts, isRestored, isQueued, discard } };
-}
-
-const log = createLogger('draft');
-const noteFailure = (error) => log.error('A draft could not be read or saved', error);
-
-/**
- * Unsent text of the signed-in user, kept across restarts. `draft` is what was stored when the screen
- * opened, or null: build the form once `isLoaded`. `schema` must not change between renders.
- */
-export function useDraft(name, schema) {
-  const { user } = useSession();
-  const key = user && ownerKey(user.id, `draft/${name}`);
-  const [loaded, setLoaded] = useState({});
-
-  useEffect(() => {
-    if (!key) return undefined;
-    let isCurrent = true;
-    readStored(key, schema)
-      .catch(noteFailure)
-      .then((draft = null) => isCurrent && setLoaded({ key, draft }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [key, schema]);
-
-  const saveDraft = useCallback(async (value) => key && writeStored(key, value).catch(noteFailure), [key]);
-  const clearDraft = useCallback(async () => key && removeStored(key).catch(noteFailure), [key]);
-  const isLoaded = loaded.key === key;
-  return { isLoaded, draft: isLoaded ? loaded.draft : null, saveDraft, clearDraft };
+  const isEdited = editedKey === key;
+  const isRestored = changed.length > 0 && !isEdited && !stored.isQueued;
+  const discard = () => saveDraft(key, null);
+  return { ...form, queue, draft: { changed, conflicts, isEdited, isRestored, isQueued, discard } };
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, usePathname } from 'expo-router';
+import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { openFileUri } from '../services/files';
@@ -6,8 +6,9 @@ import { mediaSource } from '../services/media';
 import { isOnDevice } from '../services/outbox/commands/request';
 import { keepPhoto, removePhoto } from '../services/photos/kept';
 import { pickPhotos, recoverPickedPhotos } from '../services/photos/picker';
+import { ownerKey, readStored, removeStored, writeStored } from '../services/storage';
 import { createLogger } from '../utils/logger';
-import { useDraft } from './useForms';
+import { usePendingWrites } from './useOutbox';
 import { useSession } from './useSession';
 
 /** A source that stays the same object between renders, since a new one makes the picture load again. */
@@ -31,26 +32,34 @@ export function useKeptPhoto(name) {
 
 const addressSchema = z.object({ pathname: z.string(), params: z.record(z.string(), z.string()) });
 
-/**
- * The form to go back to if Android closes the app behind the photo picker. It is stored only while a picker
- * is open, so an `address` at start-up means that this happened.
- */
-export function usePickerReturn() {
-  const { draft, saveDraft, clearDraft } = useDraft('picker-return', addressSchema);
-  return { address: draft, remember: saveDraft, forget: clearDraft };
+const log = createLogger('photos');
+// Holds the address of a form for as long as its photo picker is open.
+const returnKey = (ownerId) => ownerKey(ownerId, 'draft/picker-return');
+
+async function reopenForm(ownerId) {
+  const address = await readStored(returnKey(ownerId), addressSchema);
+  if (!address) return;
+  await removeStored(returnKey(ownerId));
+  router.navigate(address);
 }
 
-const log = createLogger('photos');
+/** At start-up, reopens the form that was waiting for a photo when Android closed the app behind the picker. */
+export function usePickerReturn() {
+  const ownerId = useSession().user?.id;
+  useEffect(() => {
+    if (ownerId) reopenForm(ownerId).catch(log.error);
+  }, [ownerId]);
+}
 
 /**
  * Fills and empties the form's `photos`: a list of slots, null where empty. `problem` is 'denied', 'unreadable'
- * or null. The files of `borrowed` photos belong to a queued write, and are never deleted here.
+ * or null. The file of a photo that a queued write holds is never deleted here.
  */
-export function usePhotoSlots({ form, borrowed }) {
+export function usePhotoSlots({ form }) {
   const { user } = useSession();
   const pathname = usePathname();
   const { recoverInto, ...params } = useLocalSearchParams();
-  const pickerReturn = usePickerReturn();
+  const borrowed = usePendingWrites().flatMap(({ photoNames }) => photoNames);
   const [isBusy, setIsBusy] = useState(false);
   const [problem, setProblem] = useState(null);
 
@@ -77,9 +86,12 @@ export function usePhotoSlots({ form, borrowed }) {
     setProblem(null);
     setIsBusy(true);
     try {
-      await pickerReturn.remember({ pathname, params: { ...params, recoverInto: String(slots[0]) } });
+      const address = { pathname, params: { ...params, recoverInto: String(slots[0]) } };
+      await writeStored(returnKey(user.id), address).catch(log.error);
       const picking = pickPhotos({ source, limit: slots.length });
-      const { status, assets } = await picking.finally(pickerReturn.forget);
+      const { status, assets } = await picking.finally(() =>
+        removeStored(returnKey(user.id)).catch(log.error),
+      );
       if (status === 'denied') setProblem('denied');
       await fill(slots, assets);
     } catch (error) {

@@ -1,27 +1,19 @@
-import { useEffect, useState } from 'react';
+import { useNavigation } from 'expo-router';
 import { z } from 'zod';
 import { printedBarcode } from '../domain/barcode';
 import { REQUEST_PHOTO_LIMIT, optionalNote, photoList, submissionFields } from '../domain/request';
 import { describeError } from '../i18n';
 import { haptics } from '../utils/haptics';
-import { useSchemaForm } from './useForms';
+import { useDraftForm } from './useForms';
 import { usePhotoSlots } from './usePhotos';
 
-const slots = z.array(z.string().nullable());
 const formSchema = z.object({
   ...submissionFields,
-  photos: slots.transform((photos) => photos.filter(Boolean)).pipe(photoList(z.string())),
+  photos: z
+    .array(z.string().nullable())
+    .transform((photos) => photos.filter(Boolean))
+    .pipe(photoList(z.string())),
   reply: optionalNote,
-});
-
-/** The form as it is kept between restarts: anything typed so far, valid or not. */
-export const submissionDraftSchema = z.object({
-  barcode: z.string(),
-  name: z.string(),
-  brand: z.string(),
-  categoryId: z.string(),
-  reply: z.string(),
-  photos: slots.length(REQUEST_PHOTO_LIMIT),
 });
 
 /** An existing request as the starting point of a form. */
@@ -36,45 +28,39 @@ export function submissionOf({ barcode, symbology, name, brand, categoryId, phot
   };
 }
 
-function toFormValues({ barcode = '', name = '', brand = '', categoryId, reply = '', photos = [] }) {
-  const filled = Array.from({ length: REQUEST_PHOTO_LIMIT }, (_, slot) => photos[slot] ?? null);
-  return { barcode, name, brand, categoryId: categoryId ?? '', reply, photos: filled };
+function toFormValues({ barcode = '', name = '', brand = '', categoryId, reply, photos = [] }) {
+  const slots = Array.from({ length: REQUEST_PHOTO_LIMIT }, (_, slot) => photos[slot] ?? null);
+  return { barcode, name, brand, categoryId: categoryId ?? '', reply: reply ?? '', photos: slots };
 }
 
 /**
- * The Submission Form's state, starting from a stored `draft` or else from `start`, and saved on every change.
- * `queue(values, form)` puts it in the outbox, or returns false to stay; `onQueued` then leaves the screen.
+ * The Submission Form's state. `queue(values, form)` puts the values in the outbox, or returns nothing to stay.
+ * `onQueued({ entry, ...outcome })` then leaves the screen, unless the shopper has left it already.
  */
-export function useSubmissionForm({ start, stored: { draft, saveDraft, clearDraft }, queue, onQueued }) {
-  const form = useSchemaForm(formSchema, { defaultValues: draft ?? toFormValues(start) });
-  const photoSlots = usePhotoSlots({ form, borrowed: start.photos ?? [] });
-  const [isRestored, setIsRestored] = useState(Boolean(draft));
-  const [failure, setFailure] = useState(null);
-  const { watch } = form;
-
-  useEffect(() => watch((values, { name }) => name && saveDraft(values)).unsubscribe, [watch, saveDraft]);
+export function useSubmissionForm({ draftName, start, queue, onQueued }) {
+  const navigation = useNavigation();
+  const form = useDraftForm(formSchema, {
+    name: draftName,
+    start: toFormValues(start),
+    emptiesOnQueue: true,
+  });
+  const photoSlots = usePhotoSlots({ form });
 
   async function send(values) {
     // The scanner's symbology describes the digits that it read, not corrected ones.
     const symbology = values.barcode === start.barcode ? start.symbology : undefined;
-    setFailure(null);
     try {
-      if ((await queue({ ...values, symbology }, form)) === false) return;
+      const queued = await queue({ ...values, symbology }, form);
+      if (!queued) return;
+      const outcome = await queued.outcome;
+      if (!navigation.isFocused()) return;
+      haptics[outcome.status === 'failed' ? 'warning' : 'success']();
+      onQueued({ entry: queued.entry, ...outcome });
     } catch (error) {
-      setFailure(describeError(error));
-      return;
+      form.setError('root', { message: describeError(error) });
     }
-    haptics.success();
-    onQueued();
-    await clearDraft();
   }
 
-  async function startOver() {
-    const deleting = photoSlots.deleteFiles();
-    form.reset(toFormValues(start));
-    setIsRestored(false);
-    await Promise.all([clearDraft(), deleting]);
-  }
-
-  return { form, photoSlots, isRestored, failure, startOver, send };
+  const startOver = () => Promise.all([photoSlots.deleteFiles(), form.draft.discard()]);
+  return { form, photoSlots, startOver, send };
 }

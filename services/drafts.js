@@ -4,6 +4,8 @@ import { createLogger } from '../utils/logger';
 import { ownerKey, readStored, removeStored, storedKeys, writeStored } from './storage';
 
 const log = createLogger('drafts');
+// Version 0.1 named a reply to a moderator after the request's version as well as its id.
+const OLD_REPLY_NAME = /request\/reply\/([\w-]+)\/\d{1,9}$/;
 
 /** Every draft on this device by its storage key. They are loaded at start-up, so no form has to wait for one. */
 export const useDraftStore = create(() => ({}));
@@ -13,7 +15,13 @@ export const draftKey = (ownerId, name) => ownerKey(ownerId, `draft/${name}`);
 export async function loadDrafts() {
   const keys = (await storedKeys()).filter((key) => key.split('/')[2] === 'draft');
   const pairs = await Promise.all(keys.map(async (key) => [key, await readStored(key, draftSchema)]));
-  useDraftStore.setState(Object.fromEntries(pairs.filter(([, draft]) => draft)), true);
+  const drafts = pairs.filter(([, draft]) => draft);
+  useDraftStore.setState(Object.fromEntries(drafts), true);
+
+  for (const [key, draft] of drafts.filter(([name]) => OLD_REPLY_NAME.test(name))) {
+    await saveDraft(key.replace(OLD_REPLY_NAME, 'request/$1/edit'), draft);
+    await saveDraft(key, null);
+  }
 }
 
 /** Keeps a draft, or removes it when given null. If the disk is full, it still lasts until the app closes. */

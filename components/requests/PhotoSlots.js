@@ -55,12 +55,17 @@ function Slot({ prompt, photo, isBusy, onTake, onRemove }) {
 }
 
 /** The form's four photo tiles. `slots` comes from `usePhotoSlots`. */
-export default function PhotoSlots({ control, slots }) {
+export default function PhotoSlots({
+  control,
+  slots,
+  title = t('requests.fields.photoUrls'),
+  hint = t('requests.form.photosHint'),
+}) {
   const { field, fieldState } = useController({ control, name: 'photos' });
 
   return (
-    <Section card icon="camera-outline" title={t('requests.fields.photoUrls')}>
-      <Text variant="caption">{t('requests.form.photosHint')}</Text>
+    <Section card icon="camera-outline" title={title}>
+      <Text variant="caption">{hint}</Text>
       <View style={styles.slots}>
         {PROMPTS.map((prompt, slot) => (
           <Slot

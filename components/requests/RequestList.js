@@ -1,7 +1,10 @@
 import { useState } from 'react';
-import { useRequests, useUnsentRequests } from '../../hooks/useRequests';
+import { useMailSettings } from '../../hooks/useMail';
+import { isUnneeded, requestIdOf, useRequests, useUnsentRequests } from '../../hooks/useRequests';
+import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import EmptyState from '../EmptyState';
+import Notice from '../Notice';
 import PagedList from '../PagedList';
 import PillBar from '../PillBar';
 import RequestCard from './RequestCard';
@@ -13,11 +16,21 @@ const STATES = ['all', 'open', 'closed'];
 function layer(entries, requests) {
   const listedIds = requests.map((request) => request.id);
   const unsent = entries.filter((entry) => !listedIds.includes(entry.reply?.id));
-  const editedIds = unsent.map((entry) => entry.payload.id);
+  const editedIds = unsent.filter((entry) => !isUnneeded(entry)).map(requestIdOf);
   return [...unsent, ...requests.filter((request) => !editedIds.includes(request.id))];
 }
 
-export default function RequestList() {
+function Confirmation() {
+  const { address, isOn } = useMailSettings();
+  const message = t(address && isOn ? 'requests.thanks.byMail' : 'requests.thanks.inApp', { address });
+  useAnnouncement(message);
+  return (
+    <Notice tone="accent" icon="paper-plane-outline" title={t('requests.thanks.title')} message={message} />
+  );
+}
+
+/** My Requests. Straight after a submission it says how the sender will hear back. */
+export default function RequestList({ hasSubmitted }) {
   const [state, setState] = useState('all');
   const requests = useRequests(state);
   const open = useRequests('open');
@@ -33,7 +46,10 @@ export default function RequestList() {
       query={requests}
       items={state === 'closed' ? requests.items : layer(unsent, requests.items)}
       header={
-        <PillBar label={t('requests.filter.label')} options={filters} value={state} onChange={setState} />
+        <>
+          {hasSubmitted && <Confirmation />}
+          <PillBar label={t('requests.filter.label')} options={filters} value={state} onChange={setState} />
+        </>
       }
       renderItem={(item) =>
         item.command ? <UnsentRequestCard entry={item} /> : <RequestCard request={item} />

@@ -11,7 +11,8 @@ export default function RequestPage({ id, title, children }) {
   const { user } = useSession();
   const query = useRequest(id);
   if (!user) return <SignInScreen title={title} />;
-  if (query.data) return children(query.data, query);
+  // A saved copy of a request that has since been cancelled is not shown.
+  if (query.data && query.error?.status !== 404) return children(query.data, query);
 
   const notFound = (
     <EmptyState

@@ -1,4 +1,5 @@
-import { useRequests, useUnreadRequests, useUnsentRequests } from '../../hooks/useRequests';
+import { useMailSettings } from '../../hooks/useMail';
+import { isUnneeded, useRequests, useUnreadRequests, useUnsentRequests } from '../../hooks/useRequests';
 import { t } from '../../i18n';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
@@ -13,17 +14,26 @@ function describeNews({ count, latest }) {
 }
 
 function describeUnsent(entries) {
-  const failedCount = entries.filter((entry) => entry.state === 'failed').length;
+  if (entries.every(isUnneeded)) {
+    return {
+      icon: 'information',
+      title: t('requests.updates.unneeded', { count: entries.length }),
+      subtitle: null,
+    };
+  }
+  const toSend = entries.filter((entry) => !isUnneeded(entry));
+  const failedCount = toSend.filter((entry) => entry.state === 'failed').length;
   if (failedCount > 0) return { tone: 'failed', title: t('requests.updates.failed', { count: failedCount }) };
-  return { tone: 'waiting', title: t('requests.updates.unsent', { count: entries.length }) };
+  return { tone: 'waiting', title: t('requests.updates.unsent', { count: toSend.length }) };
 }
 
 /** Home's notice of unread news and unsent requests. Nothing when there is neither. */
 export default function RequestUpdates() {
   const unread = useUnreadRequests();
   const unsent = useUnsentRequests().filter((entry) => entry.state !== 'sent');
-  // Kept fresh from Home, so that a rescan with no signal still knows the shopper's open requests.
+  // Kept fresh from Home, so that with no signal a rescan knows the open requests, and a submission how news will come.
   useRequests('open');
+  useMailSettings();
   if (!unread.latest && unsent.length === 0) return null;
 
   return (

@@ -1,32 +1,18 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { useCategories } from '../../hooks/useCatalog';
 import { useWriteDone } from '../../hooks/useOutbox';
 import { usePickerReturn } from '../../hooks/usePhotos';
-import { describeError } from '../../i18n';
-import { refreshResources } from '../../services/queries';
+import { t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 
-/**
- * What requests need on every screen. A submission may end long after its form has closed, and then takes the
- * shopper to the product or to their earlier request. A form that Android closed behind the picker reopens.
- */
+const TOO_LATE = {
+  'request.cancel': 'requests.cancel.tooLate',
+  'request.finish': 'requests.detail.notFinished',
+};
+
+/** What requests need on every screen: word of a step that came too late, and a way back from Android's picker. */
 export default function RequestWatcher() {
-  // Loaded early, because the form cannot be filled in offline without them.
-  useCategories();
-
-  useWriteDone(({ entry, status, error }) => {
-    if (entry.command !== 'request.create' || status !== 'settled') return;
-    const { product, request } = error.details;
-    showToast(describeError(error));
-    if (product) refreshResources(['products']);
-    router.push(product ? `/product/${product.id}` : `/requests/${request.id}`);
+  usePickerReturn();
+  useWriteDone(({ entry: { command }, error }) => {
+    if (TOO_LATE[command] && error?.code === 'invalid_transition') showToast(t(TOO_LATE[command]));
   });
-
-  const { address, forget } = usePickerReturn();
-  useEffect(() => {
-    if (address) forget().then(() => router.navigate(address));
-  }, [address, forget]);
-
   return null;
 }

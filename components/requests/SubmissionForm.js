@@ -1,24 +1,39 @@
 import { useRef } from 'react';
 import { useOnline } from '../../hooks/useApi';
-import { useDraft } from '../../hooks/useForms';
-import { submissionDraftSchema, useSubmissionForm } from '../../hooks/useSubmissionForm';
+import { useSubmissionForm } from '../../hooks/useSubmissionForm';
 import { t } from '../../i18n';
 import { haptics } from '../../utils/haptics';
 import Button from '../Button';
 import Card from '../Card';
+import DraftNotice from '../DraftNotice';
 import FormField from '../FormField';
 import Notice from '../Notice';
 import Screen from '../Screen';
 import Section from '../Section';
-import SkeletonCards from '../SkeletonCards';
 import IdentityFields from './IdentityFields';
 import PhotoSlots from './PhotoSlots';
 
-function LoadedForm({ title, question, ...options }) {
-  const { form, photoSlots, isRestored, failure, startOver, send } = useSubmissionForm(options);
-  const { errors, isSubmitting } = form.formState;
+/**
+ * The screen that sends a product in, corrects it, or answers a moderator's `question`. `instead` takes its place,
+ * but never once the shopper has begun. See `useSubmissionForm` for the other props.
+ */
+export default function SubmissionForm({
+  title,
+  submitTitle = t('requests.form.submit'),
+  question,
+  notice,
+  instead,
+  ...options
+}) {
+  const { form, photoSlots, startOver, send } = useSubmissionForm(options);
+  const {
+    errors: { root: failure, ...problems },
+    isSubmitting,
+    isSubmitted,
+  } = form.formState;
   const isOnline = useOnline();
   const page = useRef(null);
+  if (instead && !form.draft.isEdited && !isSubmitting && !isSubmitted) return instead;
 
   function showProblems({ photos }) {
     haptics.warning();
@@ -27,10 +42,10 @@ function LoadedForm({ title, question, ...options }) {
 
   const footer = (
     <>
-      {failure && <Notice tone="failed" message={failure} />}
+      {failure && <Notice tone="failed" message={failure.message} />}
       <Button
         icon="paper-plane-outline"
-        title={t(question ? 'requests.form.send' : 'requests.form.submit')}
+        title={submitTitle}
         busy={isSubmitting}
         disabled={photoSlots.isBusy}
         onPress={() => form.handleSubmit(send, showProblems)()}
@@ -40,17 +55,13 @@ function LoadedForm({ title, question, ...options }) {
 
   return (
     <Screen title={title} backTo="/requests" footer={footer} scrollProps={{ ref: page }}>
-      {Object.keys(errors).length > 0 && <Notice tone="failed" message={t('requests.form.problems')} />}
+      {Object.keys(problems).length > 0 && <Notice tone="failed" message={t('requests.form.problems')} />}
       {!isOnline && (
         <Notice tone="waiting" icon="cloud-offline-outline" message={t('requests.form.offline')} />
       )}
-      {isRestored && (
-        <Notice
-          message={t('requests.form.draft')}
-          action={{ title: t('requests.form.startOver'), onPress: startOver }}
-        />
-      )}
-      {question && (
+      {notice}
+      <DraftNotice form={form} onDiscard={startOver} />
+      {Boolean(question) && (
         <Card>
           <Notice tone="progress" title={t('requests.detail.question')} message={question} />
           <FormField multiline control={form.control} name="reply" label={t('requests.fields.reply')} />
@@ -70,20 +81,6 @@ function LoadedForm({ title, question, ...options }) {
         />
         <IdentityFields form={form} />
       </Section>
-    </Screen>
-  );
-}
-
-/**
- * The screen that sends a product in, or answers a moderator's `question`. What is entered is kept under
- * `draftName`, so leaving loses nothing. See `useSubmissionForm` for the other props.
- */
-export default function SubmissionForm({ draftName, ...props }) {
-  const stored = useDraft(draftName, submissionDraftSchema);
-  if (stored.isLoaded) return <LoadedForm key={draftName} stored={stored} {...props} />;
-  return (
-    <Screen title={props.title} backTo="/requests">
-      <SkeletonCards />
     </Screen>
   );
 }

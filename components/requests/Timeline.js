@@ -7,9 +7,11 @@ import TimelineEntry from './TimelineEntry';
 
 const LOOKS = {
   submitted: { icon: 'paper-plane-outline', tone: 'accent' },
+  corrected: { icon: 'create-outline', tone: 'accent' },
   needs_info: { icon: 'help', tone: 'progress' },
   edited: { icon: 'create-outline', tone: 'accent' },
   product_listed: { icon: 'link-outline', tone: 'done' },
+  finished: { icon: 'checkmark-done', tone: 'accent' },
   approved: { icon: 'checkmark', tone: 'done' },
   rejected: { icon: 'close', tone: 'failed' },
   other: { icon: 'ellipsis-horizontal', tone: 'neutral' },

@@ -92,7 +92,8 @@ export function createOutbox({
     dropSuperseded();
     const { token, user } = getSession();
     const now = clock.now();
-    const waiting = frontOfEachSubject(list.all(), user?.id).filter(
+    const inLine = list.all().filter(({ record }) => !(record.refusal && commands[record.command].stepsAsideIfRefused));
+    const waiting = frontOfEachSubject(inLine, user?.id).filter(
       (entry) => stateOf(entry, now) === 'waiting',
     );
     const freeSlots = SENDS_AT_ONCE - list.all().filter((entry) => entry.isSending).length;
@@ -111,6 +112,14 @@ export function createOutbox({
   function wake() {
     for (const entry of list.all()) entry.dueAt = entry.notBefore;
     sendDue();
+  }
+
+  const find = (id) => list.all().find(({ record }) => record.id === id);
+
+  // An edited write does not upload again the photos that it keeps.
+  function uploadsOf(id, photoNames = []) {
+    const uploads = Object.entries(find(id)?.record.uploads ?? {});
+    return Object.fromEntries(uploads.filter(([name]) => photoNames.includes(name)));
   }
 
   /** Resolves once the write is on the device. `outcome` then resolves when its first try ends. */
@@ -137,7 +146,7 @@ export function createOutbox({
         payload,
         createdAt: nowText(),
         confirmedAt: nowText(),
-        uploads: {},
+        uploads: uploadsOf(replaces, command.photos?.(payload)),
         refusal: null,
       },
       (other) => other.record.id === replaces || (command.replacesEarlier && isOutdated(other)),
@@ -145,8 +154,6 @@ export function createOutbox({
     sendDue();
     return { entry: presentEntry(entry, clock.now()), outcome };
   }
-
-  const find = (id) => list.all().find(({ record }) => record.id === id);
 
   /** Keeps an entry back while the user edits it, or lets it go again. */
   function hold(id, isHeld) {

@@ -74,6 +74,7 @@ export function presentEntry(entry, nowMs) {
     error: refusal ?? entry.setback ?? null,
     mayHaveArrived: Boolean(entry.mayHaveArrived) && !refusal,
     uploaded: Object.keys(uploads).length,
+    photoNames: entry.photoNames,
     photoCount: entry.photoNames.length,
     reply: entry.reply,
   };

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync } from 'expo-image-picker';
 import { Image } from 'react-native';
+import { useOutboxStore } from '../../stores/outbox';
 import { currentPath, openApp, press, restartApp, setOnline, type } from '../support/app';
 import { disk } from '../support/device/fileSystem';
 import { network } from '../support/device/network';
@@ -116,12 +118,130 @@ test('an unsent request shows on a rescan with no signal, and discarding it remo
   await screen.findByText('No requests yet');
 });
 
-test('a product verified while the request waited is opened instead', async () => {
+test('a request that was not needed leaves a trace, and never moves the shopper', async () => {
   await submitOffline(1);
   const product = await standIn.seed.product({ barcode: `0${BARCODE}` });
+  await restartApp('/tickets/new');
+  await type('Subject', 'Half a sen');
   await setOnline(true);
+  await waitFor(() => expect(useOutboxStore.getState().entries[0].state).toBe('failed'));
+  expect(currentPath()).toBe('/tickets/new');
+
+  await restartApp('/');
+  await press(/^1 request wasn't needed/);
+  await screen.findByText(/Staff had already checked this product/);
+  await press('View product');
   await arriveAt(`/product/${product.id}`);
+  await press('Back');
+  await press('Dismiss');
+  await screen.findByText('No requests yet');
+  expect(keptPhotos()).toEqual([]);
+});
+
+test('a request that is being edited waits through a reconnect and a restart, and only the correction is sent', async () => {
+  await submitOffline(1);
+  await press('Edit');
+  await screen.findByDisplayValue('Calm Cream');
+  await setOnline(true);
+  await type('Product name', 'Night Cream');
+  await restartApp('/requests');
+  await screen.findByText('Waiting for your changes');
   expect(await requestsOf(shopper)).toEqual([]);
+
+  await press('Edit');
+  await screen.findByDisplayValue('Night Cream');
+  await press('Submit');
+  await screen.findByRole('button', { name: /^Night Cream, Pending/ });
+  expect((await requestsOf(shopper)).map(({ name, version }) => [name, version])).toEqual([
+    ['Night Cream', 1],
+  ]);
+});
+
+describe('when staff have a request whose reply was lost', () => {
+  beforeEach(async () => {
+    standIn.faults.add({ kind: 'loseReply', method: 'POST', path: '/requests' });
+    await openApp(FORM, { as: shopper });
+    await fillSubmission(1);
+    await press('Submit');
+    await waitFor(async () => expect(await requestsOf(shopper)).toHaveLength(1));
+    await setOnline(false);
+    standIn.faults.clear();
+    await restartApp('/requests');
+    await screen.findByText('Waiting to send');
+  });
+
+  test('an edit corrects it', async () => {
+    await press('Edit');
+    await type('Barcode', '4005900136107');
+    await press('Submit');
+    await arriveAt('/requests');
+    await setOnline(true);
+    await pendingRow();
+    const requests = await requestsOf(shopper);
+    expect(requests.map(({ barcode }) => barcode)).toEqual(['4005900136107']);
+    const { events } = await actions.reread(shopper, requests[0]);
+    expect(events[1].changes.map(({ field }) => field)).toEqual(['barcode']);
+  });
+
+  test('Discard says so, and cancels it', async () => {
+    await press('Discard');
+    await screen.findByText(/If an earlier try reached us, we'll cancel that too/);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1));
+    await waitFor(() => expect(keptPhotos()).toEqual([]));
+    await setOnline(true);
+    await waitFor(async () => expect(await requestsOf(shopper)).toEqual([]));
+  });
+});
+
+test('a correction outlasts a question that arrives under it, and one tap finishes a request that was overtaken', async () => {
+  const moderator = await standIn.signIn({ isModerator: true });
+  const request = await actions.open(shopper);
+  await openApp(`/requests/${request.id}`, { as: shopper });
+  await press('Correct details');
+  await type('Brand', 'Fernleaf Labs');
+  await actions.decide(moderator, request, 'ask', { note: 'Which size?' });
+  await press('Save correction');
+  await screen.findByText(/The request changed before this arrived/);
+  await press('Edit');
+  await screen.findByDisplayValue('Fernleaf Labs');
+  await press('Send reply');
+  await screen.findByText('Brand: Fernleaf → Fernleaf Labs');
+
+  await actions.decide(moderator, await actions.reread(shopper, request), 'ask', { note: 'And the size?' });
+  await actions.decide(
+    moderator,
+    await actions.open(await standIn.signIn(), { barcode: request.barcode }),
+    'approve',
+  );
+  await restartApp(`/requests/${request.id}`);
+  await press('Finish request');
+  await screen.findByText(/^A moderator approved this request/);
+});
+
+test("version 0.1's drafts of a submission and of a reply open", async () => {
+  const request = await actions.open(shopper);
+  await actions.decide(await standIn.signIn({ isModerator: true }), request, 'ask', { note: 'Which size?' });
+  const values = { barcode: BARCODE, name: 'Half a na', brand: '', categoryId: '', reply: 'It is 50 m' };
+  const text = JSON.stringify({ version: 1, value: { ...values, photos: [null, null, null, null] } });
+  for (const name of [`request/0${BARCODE}`, `request/reply/${request.id}/2`]) {
+    await AsyncStorage.setItem(`owner/${shopper.user.id}/draft/${name}`, text);
+  }
+  await openApp(FORM, { as: shopper });
+  await screen.findByDisplayValue('Half a na');
+  await press('Start over');
+  await waitFor(() => expect(screen.getByLabelText('Product name')).toHaveDisplayValue(''));
+  await restartApp(`/requests/${request.id}/edit`);
+  await screen.findByDisplayValue('It is 50 m');
+});
+
+test("Profile's switch turns news by email off, with no signal too", async () => {
+  await openApp('/profile', { as: shopper });
+  const control = await screen.findByRole('switch', { name: 'News by email', checked: true });
+  await setOnline(false);
+  fireEvent(control, 'valueChange', false);
+  await screen.findByRole('switch', { name: 'News by email', checked: false });
+  await setOnline(true);
+  await waitFor(async () => expect((await shopper.get('/me/mail')).body.isOn).toBe(false));
 });
 
 test('a request whose photo has gone says so, and can be mended without retyping', async () => {
@@ -207,4 +327,28 @@ test('a rejected request is submitted again with its details and photos', async 
   await press('Closed', 'radio');
   await screen.findByRole('button', { name: /^Calm Cream, Rejected/ });
   expect(screen.queryByRole('button', { name: /^Calm Cream, Pending/ })).toBeNull();
+});
+
+test("a decided request follows its product's present verdict", async () => {
+  const moderator = await standIn.signIn({ isModerator: true });
+  const rejected = await actions.open(shopper);
+  await actions.decide(moderator, rejected, 'reject', { note: 'Blurred' });
+  const approved = await actions.open(shopper, { barcode: rejected.barcode });
+  const { productId } = (await actions.decide(moderator, approved, 'approve')).body;
+  const productNow = (verdict) =>
+    screen.findByRole('button', { name: new RegExp(`^This product now,? ${verdict}`) });
+
+  await openApp(`/requests/${rejected.id}`, { as: shopper });
+  await productNow('Verified');
+  expect(screen.queryByText('Submit again')).toBeNull();
+
+  await standIn.seed.changeProduct(productId, { verified: false });
+  await restartApp(`/requests/${approved.id}`);
+  await productNow('Badge withdrawn');
+  expect(screen.queryByText(/verified/i)).toBeNull();
+
+  await standIn.seed.changeProduct(productId, { hiddenAt: standIn.context.now() });
+  await restartApp(`/requests/${rejected.id}`);
+  await productNow('Listing withdrawn');
+  expect(screen.queryByText('Submit again')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, version } from '../../../domain/fields.js';
+import { mailChoiceSchema } from '../../../domain/mail.js';
 import { MEDIA_PREFIX } from '../../../domain/media.js';
 import { keysOfSubmission, optionalNote, photoList, submissionFields } from '../../../domain/request.js';
 
@@ -15,14 +16,40 @@ function toBody({ photos, ...fields }, uploadedUrls) {
   return { ...fields, photoUrls };
 }
 
+const affects = ['requests', 'staffRequests'];
+// An approval changes the points and what the barcode finds.
+const affectedByApproval = [...affects, 'me', 'points', 'products'];
+const byBarcode = (payload) => `request-for:${keysOfSubmission(payload)[0]}`;
+
 export const requestCommands = {
+  // The request takes the id of the first write that sent it. A write that corrects that one repeats it as `requestId`.
   'request.create': {
-    schema: submission,
-    subject: (payload) => `request-for:${keysOfSubmission(payload)[0]}`,
+    schema: submission.extend({ requestId: id.optional() }),
+    subject: byBarcode,
     photos: photosToUpload,
-    request: (payload, urls) => ({ method: 'POST', path: '/requests', body: toBody(payload, urls) }),
-    settledBy: ['duplicate_open_request', 'already_verified'],
-    affects: ['requests', 'staffRequests'],
+    request: ({ requestId, ...fields }, urls, writeId) => ({
+      method: 'POST',
+      path: '/requests',
+      body: { ...toBody(fields, urls), id: requestId ?? writeId },
+    }),
+    // A refused one may stay in My Requests for good, and must not block later writes for its barcode.
+    stepsAsideIfRefused: true,
+    affects,
+  },
+  'request.cancel': {
+    schema: submission.pick({ barcode: true, symbology: true }).extend({ id }),
+    // A new request for the barcode has to wait for this, or it would be refused as a duplicate.
+    subject: byBarcode,
+    request: (payload) => ({ method: 'DELETE', path: `/requests/${payload.id}` }),
+    settledBy: ['not_found', 'invalid_transition'],
+    affects,
+  },
+  'request.finish': {
+    schema: z.object({ id }),
+    subject: (payload) => `request:${payload.id}`,
+    request: (payload) => ({ method: 'POST', path: `/requests/${payload.id}/finish` }),
+    settledBy: ['not_found', 'invalid_transition'],
+    affects: affectedByApproval,
   },
   'request.edit': {
     schema: submission.extend({ id, version, reply: optionalNote }),
@@ -33,7 +60,7 @@ export const requestCommands = {
       path: `/requests/${requestId}`,
       body: toBody(edit, urls),
     }),
-    affects: ['requests', 'staffRequests'],
+    affects,
   },
   'request.seen': {
     schema: z.object({ id, position: z.number() }),
@@ -45,7 +72,13 @@ export const requestCommands = {
     }),
     replacesEarlier: true,
     settledBy: ['not_found'],
-    // The news may be an approval, which changes the points and what the barcode finds.
-    affects: ['requests', 'me', 'points', 'products'],
+    affects: affectedByApproval,
+  },
+  'mail.set': {
+    schema: mailChoiceSchema,
+    subject: () => 'mail',
+    request: (body) => ({ method: 'PUT', path: '/me/mail', body }),
+    replacesEarlier: true,
+    affects: ['mail'],
   },
 };
