@@ -1,7 +1,7 @@
 const TIMEOUT_MS = 10_000;
 
-/** Hands one nodemailer message to the operator's mail server, and rejects unless that takes it. */
-export async function sendBySmtp({ SMTP_URL, MAIL_FROM }, message) {
+/** Runs `work(transport)` with a nodemailer transport to the operator's mail server, and closes that afterwards. */
+export async function withTransport({ SMTP_URL }, work) {
   const { createTransport } = await import('nodemailer');
   const transport = createTransport({
     url: SMTP_URL,
@@ -9,5 +9,9 @@ export async function sendBySmtp({ SMTP_URL, MAIL_FROM }, message) {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });
-  await transport.sendMail({ from: MAIL_FROM, ...message }).finally(() => transport.close());
+  return work(transport).finally(() => transport.close());
 }
+
+/** Hands one message to the mail server, and rejects unless that takes it. */
+export const sendBySmtp = (settings, message) =>
+  withTransport(settings, (transport) => transport.sendMail({ from: settings.MAIL_FROM, ...message }));
