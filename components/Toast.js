@@ -47,6 +47,9 @@ export default function Toast() {
 const styles = StyleSheet.create({
   region: { position: 'absolute', pointerEvents: 'box-none' },
   toast: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -9,7 +9,7 @@ const SMALL_PHONE = { width: 360, height: 640 };
 const WITH_ADS = ['/', '/learn'];
 
 /** For each person and route: a text that shows the screen has its content, and the `id` or `query` to open it with. */
-const visitsIn = ({ product, seller, article, video, requests, ticket }) => ({
+const visitsIn = ({ shopper, product, seller, article, video, requests, ticket }) => ({
   shopper: {
     '/': { shows: 'Recommended reading' },
     '/catalog': { shows: product.name },
@@ -24,6 +24,8 @@ const visitsIn = ({ product, seller, article, video, requests, ticket }) => ({
     '/product/[id]': { id: product.id, shows: 'See all reviews' },
     '/product/[id]/reviews': { id: product.id, shows: 'Wolfeschlegel' },
     '/product/[id]/review': { id: product.id, shows: 'Delete review' },
+    '/packs': { shows: 'No pack reports' },
+    '/packs/new': { query: `?productId=${product.id}`, shows: 'Where you bought it' },
     '/profile': { shows: 'Combination skin' },
     '/profile/edit': { shows: 'Display name' },
     '/profile/points': { shows: 'Review written' },
@@ -48,6 +50,9 @@ const visitsIn = ({ product, seller, article, video, requests, ticket }) => ({
     '/staff/products/[id]': { id: product.id, shows: 'Withdraw badge' },
     '/staff/products/[id]/warning': { id: product.id, shows: 'Source link' },
     '/staff/products/new': { shows: 'Supplements' },
+    '/staff/packs/[id]': { id: product.id, shows: 'Every report is answered' },
+    '/staff/sellers/[id]': { id: seller.id, shows: seller.name },
+    '/staff/users/[id]': { id: shopper.user.id, shows: 'Suspend account' },
     '/staff/tickets/[id]': { id: ticket.id, shows: 'Close ticket' },
   },
   guest: {

@@ -42,9 +42,9 @@ function BarcodesField({ control }) {
   );
 }
 
-/** The fields and pictures of a `useListingForm`. `entry` is its write in the outbox, if any. */
-export default function ListingForm({ form, anchor, imageUrls = [], entry }) {
-  const slots = usePhotoSlots({ form, borrowed: entry?.payload.photos ?? [] });
+/** The fields and pictures of a `useListingForm`. `imageUrls` are the pictures that the product has. */
+export default function ListingForm({ form, anchor, imageUrls = [] }) {
+  const slots = usePhotoSlots({ form });
   return (
     <>
       <DraftNotice form={form} />

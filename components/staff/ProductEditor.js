@@ -56,7 +56,7 @@ export default function ProductEditor({ query }) {
       <StaffWriteState entry={write.entry} />
       <BadgeCard product={product} />
       <ProductWarnings product={product} />
-      <ListingForm form={form} anchor={anchor} imageUrls={product.imageUrls} entry={write.entry} />
+      <ListingForm form={form} anchor={anchor} imageUrls={product.imageUrls} />
       <ProductHistory productId={product.id} />
       <ConfirmSheet
         visible={isAsking}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { printedBarcode } from '../../domain/barcode';
 import { usePendingWrites } from '../../hooks/useOutbox';
@@ -15,12 +16,12 @@ import Text from '../Text';
 import QueueFilters from './QueueFilters';
 import UnsentStaffWrites from './UnsentStaffWrites';
 
-function QueueCard({ request, filters, currentId }) {
+// Each step of a queued decision redraws the list, and only a card or two of it change.
+const QueueCard = memo(function QueueCard({ request, filters, isBeside, isCurrent }) {
   const { id, name, brand, barcode, symbology, photoUrls, peopleCount, createdAt } = request;
   const people = t('staff.queue.people', { count: peopleCount });
   const age = formatAge(createdAt);
-  const isCurrent = id === currentId;
-  const opening = currentId
+  const opening = isBeside
     ? { onPress: () => router.setParams({ id }), style: [styles.beside, isCurrent && styles.current] }
     : { href: { pathname: '/staff/requests/[id]', params: { ...filters, id } } };
   return (
@@ -29,13 +30,13 @@ function QueueCard({ request, filters, currentId }) {
         photo={photoUrls[0]}
         name={name}
         brand={brand}
-        caption={currentId ? age : `${printedBarcode(barcode, symbology)} · ${age}`}
-        opens={!currentId}
+        caption={isBeside ? age : `${printedBarcode(barcode, symbology)} · ${age}`}
+        opens={!isBeside}
       />
       {peopleCount > 1 && <StatusCapsule tone="accent" icon="people" label={people} />}
     </Card>
   );
-}
+});
 
 function describeTally({ requests, barcodes }) {
   return t('staff.queue.summary', {
@@ -67,7 +68,14 @@ export default function RequestQueue({ header, filters, onFilter, currentId }) {
           {isWhole && tally?.requests > 0 && <Text variant="caption">{describeTally(tally)}</Text>}
         </>
       }
-      renderItem={(request) => <QueueCard request={request} filters={filters} currentId={currentId} />}
+      renderItem={(request) => (
+        <QueueCard
+          request={request}
+          filters={filters}
+          isBeside={Boolean(currentId)}
+          isCurrent={request.id === currentId}
+        />
+      )}
       empty={
         <EmptyState
           icon="checkmark-done-outline"

@@ -1,4 +1,5 @@
 import { keysOfRequest } from '../../domain/request.js';
+import { accountsOf, findPerson } from '../accounts/people.js';
 import { lockUser } from '../accounts/users.js';
 import { recordAudit } from '../audit.js';
 import { Refusal, found } from '../errors.js';
@@ -66,15 +67,18 @@ async function lockSenders(trx, { request, productId }) {
   for (const { userId } of requests) await lockUser(trx, userId);
 }
 
-// The ledger pays once for each source, so a product that loses and regains its badge earns nothing again.
+// A person is paid once for a product, whichever of their accounts asks and however often it regains its badge.
 async function rewardSender(trx, { userId, productId, now }) {
-  const { isModerator } = await trx
-    .selectFrom('users')
-    .select('isModerator')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (isModerator) return 0;
-  return awardPoints(trx, { userId, action: 'approved_submission', source: productId, now });
+  const award = { action: 'approved_submission', source: productId };
+  const person = await findPerson(trx, userId);
+  const accounts = await accountsOf(trx, person.id)
+    .leftJoin('pointsEntries', (join) =>
+      join.onRef('userId', '=', 'users.id').on('action', '=', award.action).on('source', '=', award.source),
+    )
+    .select(['isModerator', 'delta'])
+    .execute();
+  const earnsNothing = accounts.some(({ isModerator, delta }) => isModerator || delta !== null);
+  return earnsNothing ? 0 : awardPoints(trx, { userId, ...award, now });
 }
 
 async function approveOne(trx, { request, listing: { productId, keys }, note, mail, now }) {

@@ -237,6 +237,10 @@ test("an account's pending requests are rejected together, and other people's st
   await decide(staff, asked, 'ask', { note: 'Blurred' });
   const rejection = { userId: ana.user.id, moderatorId: staff.user.id, note: 'Spam', now: context.now() };
   assert.equal(await context.transact((trx) => rejectRequestsOf(trx, rejection)), 2);
+  assert.deepEqual(
+    await context.db.selectFrom('mailQueue').select('id').where('kind', '=', 'rejected').execute(),
+    [],
+  );
 
   const after = await Promise.all([first, second, asked].map((request) => reread(ana, request)));
   assert.deepEqual(
@@ -288,4 +292,19 @@ test('a badge records what the moderator ticked, and claims nothing else', async
   await decide(staff, plain, 'approve');
   assert.deepEqual((await scan(ana, ticked.barcode))[0].checks, ['barcode', 'name']);
   assert.deepEqual((await scan(ana, plain.barcode))[0].checks, []);
+});
+
+test("a second account under the same mailbox is not paid again, nor a moderator's at all", async (t) => {
+  const { decide, open, seed, signIn } = await requestDesk(t);
+  await seed.config({ pointsActive: true });
+  const emails = ['cleo@example.com', 'cleo+2@example.com', 'mo+shop@example.com'];
+  const [first, second, moderators] = await Promise.all(emails.map((email) => signIn({ email })));
+  const mo = await signIn({ email: 'mo@example.com', isModerator: true });
+  const request = await open(first);
+  await open(second, { barcode: request.barcode });
+  const own = await open(moderators, { barcode: request.barcode });
+
+  assert.deepEqual(refusalOf(await decide(mo, own, 'approve')), [403, 'own_case']);
+  assert.equal((await decide(mo, request, 'approve')).body.decidedCount, 3);
+  assert.deepEqual(await Promise.all([first, second, moderators].map(pointsOf)), [20, 0, 0]);
 });

@@ -43,7 +43,7 @@ function NewProduct() {
   return (
     <Screen title={t('staff.product.add')} backTo="/staff" footer={footer} scrollProps={{ ref: page }}>
       <StaffWriteState entry={write.entry} />
-      <ListingForm form={form} anchor={anchor} entry={write.entry} />
+      <ListingForm form={form} anchor={anchor} />
       <Section card icon="shield-checkmark-outline" title={t('staff.product.badge')}>
         <Text variant="supporting">{t('staff.product.badgeHint')}</Text>
         <Checks control={form.control} />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DecisionScreen from '../../../components/staff/DecisionScreen';
 import DeskQueue from '../../../components/staff/DeskQueue';
@@ -25,7 +25,7 @@ function StaffRequest({ id, filters, isDesk, ...decisions }) {
 
 export default function StaffRequestScreen() {
   const { id, status, categoryId, shared } = useLocalSearchParams();
-  const filters = { status, categoryId, shared };
+  const filters = useMemo(() => ({ status, categoryId, shared }), [status, categoryId, shared]);
   const isDesk = useIsDesk();
   // On a slow connection the server's replies still offer requests that were decided here a moment ago.
   const [decidedIds, setDecidedIds] = useState([]);
