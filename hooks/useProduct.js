@@ -1,12 +1,13 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { forShoppers } from '../domain/product';
 import { codeOfEntry, isNewResult } from '../domain/scanHistory';
 import { describeCode } from '../domain/scannedCode';
+import { verdictOf } from '../domain/verdict';
 import { reviseEntry } from '../services/scanner/history';
 import { findCachedProduct, productSpec } from '../services/scanner/products';
 import { useCurrentScan, useScanHistory } from '../stores/scan';
-import { useApiQuery } from './useApi';
+import { useApiQuery, useOnline } from './useApi';
 import { useListing } from './useVerdicts';
 
 /**
@@ -31,9 +32,9 @@ export function useProduct(id, { hasJustArrived = false } = {}) {
   return query;
 }
 
-function freshnessOf(query, scan) {
+function freshnessOf({ query, scan, isOnline }) {
   if (query.isFetching) return 'checking';
-  if (query.isError) return 'saved';
+  if (query.isError || !isOnline) return 'saved';
   return query.isFetchedAfterMount || scan?.isAnswered ? 'confirmed' : 'checking';
 }
 
@@ -47,7 +48,7 @@ export function useProductPage(id, barcode) {
     ({ entries }) => barcode && entries.find((one) => codeOfEntry(one).keys.includes(barcode)),
   );
   const query = useProduct(id, { hasJustArrived: scan?.isAnswered });
-  const freshness = freshnessOf(query, scan);
+  const freshness = freshnessOf({ query, scan, isOnline: useOnline() });
   const believed = useListing(query.data, barcode);
 
   const { data } = query;
@@ -64,6 +65,12 @@ export function useProductPage(id, barcode) {
   useEffect(() => {
     if (entry && verdict && isNewResult(entry, verdict)) reviseEntry(entry, { outcome: verdict });
   }, [entry, verdict]);
+
+  // The copy has learnt of a change while the page was open, so the details are old too.
+  const isOutdated =
+    freshness === 'confirmed' && Boolean(data && verdict) && !hasLeft && verdict !== verdictOf(data);
+  const readAgain = useEffectEvent(() => isOutdated && query.refetch());
+  useEffect(() => void readAgain(), [verdict]);
 
   const product = useMemo(
     () => data && forShoppers({ ...data, withdrawn: verdict === 'withdrawn' || data.withdrawn }),

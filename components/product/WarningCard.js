@@ -48,7 +48,7 @@ function BatchCheck({ warning, scannedBatch = '' }) {
 
   return (
     <>
-      <View role="status" style={styles.line}>
+      <View role="status" style={[styles.line, !finding && styles.silent]}>
         {isListed && <Icon name="alert-circle" color="danger" />}
         {Boolean(finding) && (
           <Text
@@ -134,8 +134,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     backgroundColor: tones.alarm.wash,
   },
-  body: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  body: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  // A screen reader hears of changes only in a region that was there before them.
+  silent: { position: 'absolute' },
   fill: { flex: 1 },
   source: { marginVertical: -space.sm, marginRight: -space.sm },
 });

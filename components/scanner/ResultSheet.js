@@ -36,11 +36,13 @@ export default function ResultSheet({ scan, result, visible, onDismiss, onClosed
   const { code, isChecking, hasFailed, isAnswered } = shown.scan;
   const isVerdict = LISTED_VERDICTS.includes(outcome);
   const canRetry = hasFailed && !isAnswered;
+  const isSettled = isVerdict && !CAN_BE_SUBMITTED.includes(outcome);
 
   const footer = (
     <>
       {canRetry && (
         <Button
+          compact={isVerdict}
           variant="secondary"
           icon="refresh"
           title={t('common.retry')}
@@ -57,8 +59,8 @@ export default function ResultSheet({ scan, result, visible, onDismiss, onClosed
         />
       )}
       <Button
-        compact
-        variant="quiet"
+        compact={!isSettled}
+        variant={isSettled ? 'primary' : 'quiet'}
         title={t(outcome === 'loading' ? 'common.cancel' : 'scan.another')}
         onPress={() => onDismiss()}
       />

@@ -3,10 +3,12 @@ import { formatStamp } from '../../domain/verdict.js';
 import { PRODUCT_FIELDS, presentProduct } from './store.js';
 
 const FIELDS = [...PRODUCT_FIELDS, 'matchedBarcode', 'categoryName'];
-const KEYS_PER_QUERY = 64;
+const KEYS_PER_QUERY = 32;
+// Rows that all start from one shape are much quicker to fill and to read.
+const BLANK_ROW = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
 function toRow(values) {
-  const row = {};
+  const row = { ...BLANK_ROW };
   for (let column = 0; column < FIELDS.length; column += 1) row[FIELDS[column]] = values[column];
   return row;
 }
@@ -35,26 +37,25 @@ export function prepareLookup({ db, engine }) {
     .compile();
   const query = engine.prepare(sql);
 
-  async function findEach(scans) {
-    const wanted = scans.flat();
-    const rows = await query(blanks.map((blank, index) => wanted[index] ?? blank));
+  async function findEach(keys) {
+    const rows = await query(blanks.map((blank, index) => keys[index] ?? blank));
     const [catalogId, revision] = rows[0].slice(FIELDS.length);
     const stamp = formatStamp({ catalogId, revision });
-    const byKey = new Map();
+    const products = new Map();
     for (const row of rows.map(toRow))
-      if (row.id !== null) byKey.set(row.matchedBarcode, presentProduct(row));
-
-    return scans.map((keys) => {
-      const [first, second] = keys.map((key) => byKey.get(key));
-      return { products: [first, second?.id === first?.id ? null : second].filter(Boolean), stamp };
-    });
+      if (row.id !== null) products.set(row.matchedBarcode, presentProduct(row));
+    return keys.map((key) => ({ product: products.get(key), stamp }));
   }
-
-  // A scan has one key, or two when its eight digits are valid both ways.
   const loader = new DataLoader(findEach, {
     cache: false,
-    maxBatchSize: KEYS_PER_QUERY / 2,
+    maxBatchSize: KEYS_PER_QUERY,
     batchScheduleFn: setImmediate,
   });
-  return (keys) => loader.load(keys);
+
+  // A scan has one key, or two when its eight digits are valid both ways.
+  return async (keys) => {
+    const [{ product, stamp }, second] = await Promise.all(keys.map((key) => loader.load(key)));
+    const other = second?.product?.id === product?.id ? null : second?.product;
+    return { products: [product, other].filter(Boolean), stamp };
+  };
 }

@@ -33,8 +33,11 @@ export const PRODUCT_FIELDS = [
   'createdAt',
 ];
 
+// Most of these lists are empty, and every scan reads four of them.
+const parseList = (json) => (json === '[]' ? [] : JSON.parse(json));
+
 /** Every key that finds a product row, its main one first. */
-export const barcodesOf = (row) => [row.barcode, ...JSON.parse(row.otherBarcodes)];
+export const barcodesOf = (row) => [row.barcode, ...parseList(row.otherBarcodes)];
 
 /** A product row as staff see it: whole, even when hidden. */
 export function presentWholeProduct(row) {
@@ -47,16 +50,16 @@ export function presentWholeProduct(row) {
     brand: row.brand,
     categoryId: row.categoryId,
     categoryName: row.categoryName,
-    imageUrls: JSON.parse(row.imageUrls),
+    imageUrls: parseList(row.imageUrls),
     ingredients: row.ingredients,
     tags: tagsOfMask(row.tagMask),
     verified: Boolean(row.verified),
     verifiedAt: row.verifiedAt,
     badgeSource: row.badgeSource,
-    checks: JSON.parse(row.checks),
+    checks: parseList(row.checks),
     badgeWithdrawnAt: row.badgeWithdrawnAt,
     withdrawalReason: row.withdrawalReason,
-    warnings: JSON.parse(row.warnings),
+    warnings: parseList(row.warnings),
     withdrawn: row.hiddenAt !== null,
     sample: Boolean(row.isSample),
     ratingAvg: row.ratingAvg,

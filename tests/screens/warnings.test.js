@@ -71,7 +71,7 @@ test('a saved product warns on Home too, and stays dismissed', async () => {
   await restartApp('/favorites');
   await cardOf('Dew Serum', 'Recalled');
   await act(async () => router.navigate('/'));
-  await heading(/skincare|verif/i);
+  await heading('Check a product in seconds');
   expect(screen.queryByText(TEXT)).toBeNull();
 });
 

@@ -68,7 +68,7 @@ test('a recall of every batch takes the badge, and only staff give it back', asy
   const { verified, withdrawalReason, badgeWithdrawnAt } = await scan();
   assert.deepEqual([verified, withdrawalReason, Boolean(badgeWithdrawnAt)], [false, 'recall', true]);
 
-  await edit({ verified: true, checks: ['photos', 'barcode'], confirmed: true });
+  await edit({ verified: true, checks: ['photos', 'barcode'] });
   const restored = await scan();
   assert.deepEqual(
     [restored.badgeSource, restored.checks, restored.badgeWithdrawnAt],
