@@ -4,7 +4,7 @@ import { recordAudit } from '../audit.js';
 import { insertRows, selectInBatches, updateRows } from '../db/batches.js';
 import { newId } from '../db/ids.js';
 import { Refusal, found } from '../errors.js';
-import { addToIndex, removeFromIndex, searchWordsOf } from '../search/wordIndex.js';
+import { searchWordsOf, updateIndex } from '../search/wordIndex.js';
 import { firstBadge, nextBadge } from './badge.js';
 import { barcodesOf, presentWholeProduct } from './store.js';
 
@@ -36,7 +36,8 @@ function takeRevision(trx, newProducts = 0) {
 // A barcode's row outlives its product, so that the change feed can report the removal. It stays marked as warned,
 // so that the feed of warned barcodes can report that a warning was lifted.
 function pointBarcodes(trx, rows) {
-  return insertRows(trx, 'productBarcodes', rows, (insert) =>
+  const inKeyOrder = rows.toSorted((a, b) => (a.barcode < b.barcode ? -1 : 1));
+  return insertRows(trx, 'productBarcodes', inKeyOrder, (insert) =>
     insert.onConflict((conflict) =>
       conflict.column('barcode').doUpdateSet((row) => ({
         productNumber: row.ref('excluded.productNumber'),
@@ -58,12 +59,13 @@ async function assertFree(trx, barcodes) {
   if (taken.length > 0 || new Set(barcodes).size < barcodes.length) throw new Refusal('barcode_taken');
 }
 
-// In the form in which they are stored, so that saying the same thing another way is not a change.
-function tidy({ barcodes, imageUrls, ingredients, tags, ...fields }) {
-  const [mainBarcode, ...others] = new Set(barcodes);
+// The edited fields in the form in which they are stored, so that saying the same thing another way is not a change.
+function tidy({ name, brand, categoryId, barcodes, imageUrls, ingredients, tags }) {
   return {
-    ...fields,
-    barcodes: barcodes && [mainBarcode, ...others.sort()],
+    name,
+    brand,
+    categoryId,
+    barcodes: barcodes && [...new Set([barcodes[0], ...barcodes.toSorted()])],
     imageUrls: imageUrls && [...new Set(imageUrls)],
     ingredients: ingredients === '' ? null : ingredients,
     tags: tags && tagsOfMask(tagMask(tags)),
@@ -93,65 +95,65 @@ function auditEntry({ id, by: { moderatorId, ...given } = {} }, { action, ...det
  */
 export async function insertProducts(trx, additions, now) {
   if (additions.length === 0) return [];
-  const products = additions.map((product) => tidy({ ...product, id: product.id ?? newId() }));
-  const { revision, lastNumber } = await takeRevision(trx, products.length);
+  const listings = additions.map(tidy);
+  const { revision, lastNumber } = await takeRevision(trx, additions.length);
   await assertFree(
     trx,
-    products.flatMap((product) => product.barcodes),
+    listings.flatMap(({ barcodes }) => barcodes),
   );
 
-  const rows = products.map((product, index) => ({
-    number: lastNumber - products.length + index + 1,
-    id: product.id,
-    revision,
-    isSample: Number(product.isSample ?? false),
-    createdAt: product.createdAt ?? now,
-    hiddenAt: product.hiddenAt ?? null,
-    ...listingColumns(product),
-    ...firstBadge(product, now),
-  }));
+  const rows = additions.map((product, index) => {
+    const row = {
+      number: lastNumber - additions.length + index + 1,
+      id: product.id ?? newId(),
+      revision,
+      isSample: Number(product.isSample ?? false),
+      createdAt: product.createdAt ?? now,
+      hiddenAt: product.hiddenAt ?? null,
+    };
+    return Object.assign(row, listingColumns(listings[index]), firstBadge(product, now));
+  });
   await insertRows(trx, 'products', rows);
   await pointBarcodes(
     trx,
-    products.flatMap(({ barcodes }, index) =>
+    listings.flatMap(({ barcodes }, index) =>
       barcodes.map((barcode) => ({ barcode, productNumber: rows[index].number, revision, wasWarned: 0 })),
     ),
   );
-  await addToIndex(trx, rows);
-  const byStaff = products.filter(({ by }) => by);
+  await updateIndex(trx, rows);
   await recordAudit(
     trx,
-    byStaff.map((product) => auditEntry(product, { action: 'product.create' }, now)),
+    additions.flatMap(({ by }, index) =>
+      by ? auditEntry({ id: rows[index].id, by }, { action: 'product.create' }, now) : [],
+    ),
   );
   return rows.map((row) => row.id);
 }
 
 // What one edit does to a product's row: its new `columns`, and the `actions` for its history.
-function planEdit(row, { id, by, ...edit }, now) {
-  const changes = tidy(edit.changes);
-  const before = presentWholeProduct(row);
-  const edited = listChanges(before, changes, EDITED_FIELDS);
+function planEdit(row, { id, by, changes }, now) {
+  const listing = presentWholeProduct(row);
+  const edited = listChanges(listing, tidy(changes), EDITED_FIELDS);
+  for (const { field, to } of edited) listing[field] = to;
   const badge = nextBadge(row, { changes, by, now });
-  const isMoved = changes.hiddenAt !== undefined && before.withdrawn !== Boolean(changes.hiddenAt);
+  const isMoved = changes.hiddenAt !== undefined && listing.withdrawn !== Boolean(changes.hiddenAt);
 
-  const columns = {
-    ...listingColumns({ ...before, ...Object.fromEntries(edited.map(({ field, to }) => [field, to])) }),
-    ...badge,
+  const wanted = Object.assign(listingColumns(listing), badge, {
     createdAt: changes.createdAt,
     hiddenAt: isMoved ? changes.hiddenAt : undefined,
     isSample: changes.isSample === undefined ? undefined : Number(changes.isSample),
     warnings: changes.warnings && JSON.stringify(changes.warnings),
-  };
+  });
+  const columns = {};
+  for (const name in wanted)
+    if (wanted[name] !== undefined && wanted[name] !== row[name]) columns[name] = wanted[name];
   const actions = [
     edited.length > 0 && { action: 'product.edit', changes: edited },
     badge?.verified === 1 && { action: 'product.verify', checks: JSON.parse(badge.checks) },
     badge?.verified === 0 && { action: 'product.withdraw_badge', reason: badge.withdrawalReason },
     isMoved && { action: changes.hiddenAt ? 'product.hide' : 'product.restore' },
   ].filter(Boolean);
-  const changed = Object.entries(columns).filter(
-    ([name, value]) => value !== undefined && value !== row[name],
-  );
-  return { id, by, row, columns: Object.fromEntries(changed), actions };
+  return { id, by, row, columns, actions };
 }
 
 // One statement sets the same columns in all its rows, and leaves the indexes on other columns alone.
@@ -165,13 +167,13 @@ async function saveColumns(trx, plans, revision) {
   for (const rows of alike.values()) await updateRows(trx, 'products', { key: 'number', rows });
 
   const reworded = plans.filter(({ columns }) => columns.searchWords !== undefined);
-  await removeFromIndex(
+  await updateIndex(
     trx,
-    reworded.map(({ row }) => row),
-  );
-  await addToIndex(
-    trx,
-    reworded.map(({ row, columns }) => ({ number: row.number, searchWords: columns.searchWords })),
+    reworded.map(({ row, columns }) => ({
+      number: row.number,
+      searchWords: columns.searchWords,
+      formerWords: row.searchWords,
+    })),
   );
 }
 
@@ -179,26 +181,31 @@ async function saveColumns(trx, plans, revision) {
  * Applies edits `{ id, changes, by }`, each to another product. `changes` holds any fields that `insertProducts` takes,
  * and `warnings`. `barcodes` replaces the keys. `verified: true` gives the badge anew, with its `checks`, and
  * `verified: false` withdraws it, for a `withdrawalReason`. An edit that changes nothing leaves no trace.
+ * A caller that has read the product's `row` at the present revision may pass it, to spare a second read.
  */
 export async function updateProducts(trx, edits, now) {
   if (edits.length === 0) return;
   await lockCatalog(trx);
-  const ids = edits.map(({ id }) => id);
+  const ids = edits.filter(({ row }) => !row).map(({ id }) => id);
   const stored = await selectInBatches(ids, (some) =>
     trx.selectFrom('products').selectAll().where('id', 'in', some),
   );
   const rows = new Map(stored.map((row) => [row.id, row]));
   const plans = edits
-    .map((edit) => planEdit(found(rows.get(edit.id)), edit, now))
+    .map((edit) => planEdit(edit.row ?? found(rows.get(edit.id)), edit, now))
     .filter(({ columns, actions }) => Object.keys(columns).length + actions.length > 0);
   if (plans.length === 0) return;
 
   const { revision } = await takeRevision(trx);
   const [gained, pointers] = [[], []];
   for (const { row, columns } of plans) {
-    const after = { ...row, ...columns };
-    const [oldKeys, newKeys] = [barcodesOf(row), barcodesOf(after)];
-    const wasWarned = Number(after.warnings !== '[]');
+    const {
+      barcode: mainKey = row.barcode,
+      otherBarcodes = row.otherBarcodes,
+      warnings = row.warnings,
+    } = columns;
+    const [oldKeys, newKeys] = [barcodesOf(row), barcodesOf({ barcode: mainKey, otherBarcodes })];
+    const wasWarned = Number(warnings !== '[]');
     gained.push(...newKeys.filter((key) => !oldKeys.includes(key)));
     for (const barcode of new Set([...newKeys, ...oldKeys])) {
       pointers.push({
@@ -229,7 +236,7 @@ export async function deleteProduct(trx, id) {
     .set({ productNumber: null, revision })
     .where('productNumber', '=', product.number)
     .execute();
-  await removeFromIndex(trx, [product]);
+  await updateIndex(trx, [{ number: product.number, formerWords: product.searchWords }]);
   await trx.deleteFrom('favorites').where('targetType', '=', 'product').where('targetId', '=', id).execute();
   await trx.deleteFrom('products').where('id', '=', id).execute();
 }

@@ -12,17 +12,39 @@ export function searchWordsOf({ name, brand, barcodes }) {
 }
 
 // Barcodes need no rows here, since `productBarcodes` lists them in order already.
-function indexRows({ number, searchWords }) {
-  const words = [...new Set(searchWords.split(' '))].filter((word) => word && word[0] !== BARCODE_MARK);
-  const signature = signatureOf(words);
-  return words.map((word) => ({ word, productNumber: number, signature }));
+const indexedWords = (searchWords) =>
+  [...new Set(searchWords.split(' '))].filter((word) => word && word[0] !== BARCODE_MARK);
+
+// In the index's order, so that rows on the same page are written together.
+function inIndexOrder(rows) {
+  const byWord = new Map();
+  for (const row of rows) {
+    if (byWord.has(row.word)) byWord.get(row.word).push(row);
+    else byWord.set(row.word, [row]);
+  }
+  return [...byWord.keys()].sort().flatMap((word) => byWord.get(word));
 }
 
-/** Makes products, given as `{ number, searchWords }`, findable by each of their words. */
-export const addToIndex = (trx, products) => insertRows(trx, 'productWords', products.flatMap(indexRows));
-
-/** Undoes `addToIndex`. */
-export function removeFromIndex(trx, products) {
-  const keys = products.flatMap(indexRows).map(({ word, productNumber }) => ({ word, productNumber }));
-  return deleteRows(trx, 'productWords', keys);
+/**
+ * Makes products, given as `{ number, searchWords, formerWords }`, findable by their words and no longer by
+ * their former ones. A new product has no `formerWords`, and a deleted one no `searchWords`.
+ */
+export async function updateIndex(trx, products) {
+  const [kept, lost] = [[], []];
+  for (const { number: productNumber, searchWords = '', formerWords } of products) {
+    const words = indexedWords(searchWords);
+    const signature = signatureOf(words);
+    for (const word of words) kept.push({ word, productNumber, signature });
+    if (!formerWords) continue;
+    for (const word of indexedWords(formerWords))
+      if (!words.includes(word)) lost.push({ word, productNumber });
+  }
+  await deleteRows(trx, 'productWords', inIndexOrder(lost));
+  await insertRows(trx, 'productWords', inIndexOrder(kept), (insert) =>
+    insert.onConflict((conflict) =>
+      conflict
+        .columns(['word', 'productNumber'])
+        .doUpdateSet((row) => ({ signature: row.ref('excluded.signature') })),
+    ),
+  );
 }

@@ -4,10 +4,15 @@ import { RowProblem } from './problems.js';
 
 const FEWEST_DIGITS = 5;
 const EAN8_DIGITS = 8;
+const SCIENTIFIC = /^(\d)(?:[.,](\d+))?E\+?(\d+)$/i;
 
 /** A cell's digits, without the marks that keep a spreadsheet from treating them as a number. */
 export function digitsOf(cell) {
   if (/^\d+$/.test(cell)) return cell;
+  const [, first, rest, exponent] = cell.trim().match(SCIENTIFIC) ?? [];
+  // A spreadsheet keeps six digits. A program that keeps them all leaves out only a final zero.
+  if (rest?.length >= 10 && [0, 1].includes(exponent - rest.length))
+    return first + rest.padEnd(exponent, '0');
   const digits = cleanBarcode(cell.trim().replace(/^="(.*)"$|^'(.*)$|^(\d+)\.0$/, '$1$2$3'));
   return /^\d+$/.test(digits) ? digits : undefined;
 }
@@ -24,7 +29,7 @@ function readBarcode(cell, fewestDigits) {
   const digits = digitsOf(cell);
   if (!digits) {
     throw new RowProblem(
-      /^\d([.,]\d+)?E\+?\d+$/i.test(cell)
+      SCIENTIFIC.test(cell)
         ? 'is in scientific notation, which drops digits. Format the column as text and enter it again.'
         : 'is not a barcode: it must be digits only.',
     );

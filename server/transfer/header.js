@@ -1,5 +1,4 @@
 import { OperatorError } from '../errors.js';
-import { barcode } from './barcodeCell.js';
 import { headingRank } from './barcodeColumn.js';
 import { looseName } from './cells.js';
 import { shown } from './problems.js';
@@ -24,7 +23,7 @@ export function barcodeCandidates(header, { barcodeColumn }) {
 function locateColumns(header, { kind, ...options }) {
   const headings = header.map(looseName);
   return kind.columns.flatMap((column) => {
-    if (column.type === barcode) {
+    if (column.name === 'barcode') {
       return barcodeCandidates(header, options)
         .slice(0, 1)
         .map(({ index }) => ({ column, index }));

@@ -7,14 +7,14 @@ import { planRows } from './plan.js';
 import { noteProblem } from './problems.js';
 import { emptyNotes } from './report.js';
 import { openScratchMap } from './scratchMap.js';
-import { inSizedBatches, rowBatch } from './streams.js';
+import { IMPORT_BATCH, inSizedBatches } from './streams.js';
 
 // A larger transaction costs less for each row, but a server's writes wait for it. So each takes as many rows as
-// fit in this time, going by the one before.
-const TRANSACTION_MS = 400;
+// can be written in this time, going by the one before.
+const WRITING_MS = 350;
 const FIRST_TRANSACTION_ROWS = 250;
-const BATCH_ROWS = 5000;
-// SQLite does not queue its writers: a waiting one tries again every 100 ms, and needs to find the lock free.
+const FEWEST_TRANSACTION_ROWS = 50;
+// SQLite does not queue its writers, so a server gets its turn only in a gap.
 const PAUSE_BETWEEN_WRITES_MS = 25;
 
 const planned = (rows, outcome) =>
@@ -58,18 +58,24 @@ function replacedMedia(rows, run) {
     .filter((url) => !shown.has(url));
 }
 
+function fitNextTransaction(run, { rowCount, tookMs }) {
+  const fitting = Math.max(Math.floor((rowCount * WRITING_MS) / tookMs), FEWEST_TRANSACTION_ROWS);
+  // A few rows at the end of a batch say little about how long many would take.
+  if (rowCount === run.transactionRows || tookMs > WRITING_MS)
+    run.transactionRows = Math.min(fitting, 2 * rowCount);
+}
+
 /** Writes rows that were planned at `revision`. Returns the new revision if nobody else has written since then. */
-function write(context, rows, { run, revision }) {
-  return context.transact(async (trx) => {
-    await lockCatalog(trx);
-    const isUndisturbed = run.kind.followsRevision && revision === (await currentRevision(trx));
-    if (!isUndisturbed || rows.some(({ problem }) => problem)) await planRows(trx, rows, run);
-    const now = context.now();
-    const added = planned(rows, 'added').map(({ values }) => values);
-    await run.kind.save(trx, { added, updated: planned(rows, 'updated'), now });
-    await noteReplaced(trx, replacedMedia(rows, run), now);
-    return isUndisturbed ? currentRevision(trx) : undefined;
-  });
+async function write(trx, rows, { run, revision, now }) {
+  await lockCatalog(trx);
+  const startedAt = performance.now();
+  const isUndisturbed = run.kind.followsRevision && revision === (await currentRevision(trx));
+  if (!isUndisturbed || rows.some(({ problem }) => problem)) await planRows(trx, rows, run);
+  const added = planned(rows, 'added').map(({ values }) => values);
+  await run.kind.save(trx, { added, updated: planned(rows, 'updated'), now });
+  await noteReplaced(trx, replacedMedia(rows, run), now);
+  fitNextTransaction(run, { rowCount: rows.length, tookMs: performance.now() - startedAt });
+  return isUndisturbed ? currentRevision(trx) : undefined;
 }
 
 async function writeInTurns(context, writes, { run, revision }) {
@@ -78,13 +84,8 @@ async function writeInTurns(context, writes, { run, revision }) {
     start += rows.length;
     for (const row of rows) if (row.files) await storeFiles(context, row);
     await pause(Math.max(0, run.committedAt + PAUSE_BETWEEN_WRITES_MS - performance.now()));
-
-    const startedAt = performance.now();
-    revision = await write(context, rows, { run, revision });
+    revision = await context.transact((trx) => write(trx, rows, { run, revision, now: context.now() }));
     run.committedAt = performance.now();
-    const fitting = Math.ceil((rows.length * TRANSACTION_MS) / (run.committedAt - startedAt));
-    if (rows.length === run.transactionRows)
-      run.transactionRows = Math.min(Math.max(fitting, 50), 2 * rows.length, BATCH_ROWS);
   }
 }
 
@@ -133,11 +134,12 @@ export async function importRows(context, { found, rows }, { onProblem, onProgre
   let isComplete = true;
 
   try {
-    for await (const batch of inSizedBatches(rows, rowBatch(BATCH_ROWS))) {
+    for await (const batch of inSizedBatches(rows, IMPORT_BATCH)) {
       await importBatch(context, batch, run);
-      for (const { line, plan, isFatal } of batch) {
+      for (const { line, plan, remark, isFatal } of batch) {
         counts[plan.outcome] += 1;
-        if (plan.message) onProblem({ line, message: plan.message });
+        const message = plan.message ?? remark;
+        if (message) onProblem({ line, message });
         if (isFatal) isComplete = false;
       }
       onProgress?.(counts);

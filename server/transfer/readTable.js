@@ -1,7 +1,6 @@
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { OperatorError } from '../errors.js';
-import { barcode } from './barcodeCell.js';
 import { SAMPLE, chooseBarcodeColumn, refusingShopNumbers } from './barcodeColumn.js';
 import { readDelimitedText } from './delimitedText.js';
 import { barcodeCandidates, isBlank } from './header.js';
@@ -65,7 +64,7 @@ async function chooseColumns({ header, rows: allRows }, options) {
   try {
     const found = header.found.map(({ column, index }) => ({
       column,
-      index: column.type === barcode ? chooseBarcodeColumn(candidates, sample) : index,
+      index: column.name === 'barcode' ? chooseBarcodeColumn(candidates, sample) : index,
     }));
     return { found, rows, used: found.map(({ index }) => index) };
   } catch (error) {
@@ -74,12 +73,12 @@ async function chooseColumns({ header, rows: allRows }, options) {
   }
 }
 
-const barcodeIndex = (found) => found.find(({ column }) => column.type === barcode)?.index;
+const barcodeIndex = (found) => found.find(({ column }) => column.name === 'barcode')?.index;
 
 /**
  * Reads a stream of delimited text or an .xlsx workbook, gzipped or not, in one pass. `options` may give the
  * `encoding` and the `barcodeColumn`. `found` gives each known column's index in a row's `cells`, and `rows`
- * yields `{ line, cells }`, or `{ line, problem }` for a row that cannot be used. The rest is for the report.
+ * yields `{ line, cells, remark }`, or `{ line, problem }` for a row that cannot be used. The rest is for the report.
  */
 export async function readTable(stream, kind, { encoding = 'UTF-8', barcodeColumn } = {}) {
   const options = { kind, encoding, barcodeColumn };

@@ -1,4 +1,5 @@
 import { LIST_LIMIT, looseName } from './cells.js';
+import { shown } from './problems.js';
 import { openScratchMap } from './scratchMap.js';
 
 // Each shop below has `isIts(has)`, which knows its header; `headings`, the cells that its rule needs; and the
@@ -84,10 +85,16 @@ const wooCommerce = {
   headings: { type: ['Type'], id: ['ID'], sku: ['SKU'], parent: ['Parent'], paths: ['Categories'] },
   async *rule(rows) {
     const parents = openScratchMap();
-    const withParent = (row) => ({
-      ...row,
-      product: inheriting(row.product, JSON.parse(parents.get(row.own.parent[0]) ?? '{}')),
-    });
+    const keyOf = (sku) => sku.normalize('NFKC').toLowerCase();
+    const parentOf = ({ own }) => parents.get(keyOf(own.parent[0]));
+    function withParent(row) {
+      const parent = parentOf(row);
+      if (parent) return { ...row, product: inheriting(row.product, JSON.parse(parent)) };
+      return {
+        ...row,
+        remark: `Its parent ${shown(row.own.parent[0])} is not in the file, and so adds nothing to it.`,
+      };
+    }
     const waiting = [];
     try {
       for await (const row of rows) {
@@ -99,11 +106,11 @@ const wooCommerce = {
         product.category ||= lastOfPath(deepest(wooList(own.paths[0])));
         product.brand = wooList(product.brand).map(lastOfPath).join(', ');
         product.imageUrls = pictureList([product.imageUrls]);
-        if (/variable|grouped/.test(own.type[0])) {
-          for (const key of [`id:${own.id[0]}`, ...own.sku]) parents.set(key, JSON.stringify(product));
+        if (/variable|grouped/i.test(own.type[0])) {
+          for (const key of [`id:${own.id[0]}`, ...own.sku]) parents.set(keyOf(key), JSON.stringify(product));
           if (product.barcode) yield row;
         } else if (own.parent.length === 0) yield row;
-        else if (parents.get(own.parent[0])) yield withParent(row);
+        else if (parentOf(row)) yield withParent(row);
         else if (waiting.push(row) > MOST_VARIATIONS_WAITING) yield withParent(waiting.shift());
       }
       yield* waiting.map(withParent);
@@ -169,8 +176,10 @@ export function readAsProducts(shop, { header, found, rows, kind }) {
   }
   async function* products() {
     for await (const row of shop.rule(named())) {
-      const { line, product, mayBeGarbled } = row;
-      yield product ? { line, mayBeGarbled, cells: columns.map(({ name }) => product[name] ?? '') } : row;
+      const { line, product, mayBeGarbled, remark } = row;
+      yield product
+        ? { line, mayBeGarbled, remark, cells: columns.map(({ name }) => product[name] ?? '') }
+        : row;
     }
   }
   return {

@@ -43,3 +43,6 @@ export const rowBatch = (rows) => ({
   size: rows,
   sizeOf: ({ cells = [] }) => Math.max(1, cells.reduce((sum, cell) => sum + cell.length, 0) / 2000),
 });
+
+/** The rows that an import holds at once. */
+export const IMPORT_BATCH = rowBatch(2500);

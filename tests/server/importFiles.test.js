@@ -109,21 +109,24 @@ soap,Soap,Moor,,Soaps,,Default Title,,,'${C},,,`,
   });
 
   test('WooCommerce: a variation finds its parent by SKU or id, above or below it', async (t) => {
-    const { stored, counts } = await imported(
+    const { stored, counts, problems } = await imported(
       t,
       `ID,Type,SKU,"GTIN, UPC, EAN, or ISBN",Name,Categories,Images,Parent,Brands
 7,"variation, virtual",,${A},Gel - Small,,,id:9,
 8,variable,OIL,,Oil,"Sale, Body > Oils\\, dry","${picture('a')}, ${picture('b')}",,Moor
 9,variable,,,Gel,Uncategorized,${picture('c')},,Fell
 10,simple,S,${B},Soap,Soaps,,,Moor
-11,variation,OIL-L,${C},Oil - Large,,${picture('d')},OIL,`,
+11,variation,OIL-L,${C},Oil - Large,,${picture('d')},oil,
+12,variation,,${D},Mist - Small,,,MIST,`,
     );
     assert.deepEqual(stored('name', 'brand', 'category', 'imageUrls').sort(), [
       ['Gel - Small', 'Fell', '', picture('c')],
+      ['Mist - Small', '', '', ''],
       ['Oil - Large', 'Moor', 'Oils, dry', picture('d')],
       ['Soap', 'Moor', 'Soaps', ''],
     ]);
-    assert.deepEqual(counts, { added: 3 });
+    assert.deepEqual(counts, { added: 4 });
+    assert.match(problems.join(), /^7: Its parent "MIST" is not in the file/);
   });
 
   test("Google Merchant: pictures and a category load, and the feed's ids do not", async (t) => {

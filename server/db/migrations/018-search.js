@@ -1,5 +1,5 @@
 import { indexWords, joinWords } from '../../../domain/search.js';
-import { addToIndex, searchWordsOf } from '../../search/wordIndex.js';
+import { updateIndex, searchWordsOf } from '../../search/wordIndex.js';
 import { updateRows } from '../batches.js';
 import { runScript } from '../script.js';
 
@@ -22,7 +22,7 @@ async function indexAnew(db) {
       searchWords: searchWordsOf({ name, brand, barcodes: [barcode, ...JSON.parse(otherBarcodes)] }),
     }));
     await updateRows(db, 'products', { key: 'number', rows });
-    await addToIndex(db, rows);
+    await updateIndex(db, rows);
   }
 
   for await (const page of pagesOf(db.selectFrom('sellers').select(['id', 'name', 'addressText']), 'id')) {

@@ -32,7 +32,12 @@ function forVerified(stored, { verified, verifiedAt, ingredients }) {
     !verifiedAt ||
     (dayOf(verifiedAt) === dayOf(stored.verifiedAt) && !isLater(verifiedAt, stored.verifiedAt));
   const values = mayRenew && !isSameDate ? {} : { ...KEEP_BADGE };
-  if (ingredients === undefined || !isAnotherFormula(stored.ingredients, ingredients)) return { values };
+  if (
+    ingredients === undefined ||
+    ingredients === stored.ingredients ||
+    !isAnotherFormula(stored.ingredients, ingredients)
+  )
+    return { values };
   // A list that was stored with its HTML entities is still the list that was checked.
   if (!isAnotherFormula(decodeEntities(stored.ingredients ?? ''), ingredients)) {
     return { values: { ...values, ingredients: undefined } };

@@ -1,14 +1,24 @@
 import { barcodeKeys, keysToStore } from '../../../domain/barcode.js';
 import { listCategories } from '../../catalog/categories.js';
 import { selectInBatches } from '../../db/batches.js';
-import { presentWholeProduct, selectProducts } from '../../products/store.js';
+import { PRODUCT_FIELDS, presentWholeProduct, selectProducts } from '../../products/store.js';
 import { looseName } from '../cells.js';
 import { RowProblem, RowSkipped, shown } from '../problems.js';
 import { settleBadge } from './productBadge.js';
 import { idClaimer, nameKey } from './shared.js';
 import { markCorrections, namesBehind } from './staffCorrections.js';
 
-/** A product `row`, as `selectProducts` gives it, under the names of the file's columns. */
+// Reading a column for every row is most of what finding a product costs, and files hold no ratings.
+const LISTING_FIELDS = ['number', 'version', 'searchWords', ...PRODUCT_FIELDS]
+  .filter((name) => !/^(stars|rating|favorite)/.test(name))
+  .map((name) => `products.${name}`);
+
+export const selectListings = (db) =>
+  selectProducts(db)
+    .clearSelect()
+    .select([...LISTING_FIELDS, 'categories.name as categoryName']);
+
+/** A product `row`, as `selectListings` gives it, under the names of the file's columns. */
 export function toRecord(row) {
   const product = presentWholeProduct(row);
   return Object.assign(product, {
@@ -37,7 +47,7 @@ export async function findOwners(db, keys) {
     db.selectFrom('productBarcodes').select(['barcode', 'productNumber']).where('barcode', 'in', some),
   );
   const numbers = new Set(pointers.map(({ productNumber }) => productNumber).filter(Boolean));
-  const rows = await selectInBatches([...numbers], (some) => selectProducts(db).where('number', 'in', some));
+  const rows = await selectInBatches([...numbers], (some) => selectListings(db).where('number', 'in', some));
   const owners = new Map();
   for (const record of rows.map(toRecord)) for (const key of record.barcodes) owners.set(key, record);
   return {
@@ -114,7 +124,9 @@ export async function productMatcher(db, rows, { overwrite }) {
     if (!given.barcode) throw new RowProblem('barcode is empty.');
     const stored = findOwner(given.barcode, given, owners);
     if (stored) assertOwnKey(stored, given);
-    const held = stored?.barcodes ?? keysToStore(given.barcode, (key) => owners.has(key) || isRepeat(key));
+    const held =
+      stored?.barcodes ??
+      keysToStore(given.barcode, (key) => owners.has(key) || (given.barcode.length > 1 && isRepeat(key)));
     if (held.length === 0) return { keys: given.barcode };
     if (!stored && formerNames.get(held[0])?.includes(looseName(given.name ?? ''))) {
       throw new RowSkipped('staff took this barcode off the product. Pass --overwrite to list it again.');
@@ -126,6 +138,7 @@ export async function productMatcher(db, rows, { overwrite }) {
     const values = {
       ...given,
       id: stored?.id ?? claimId(given.id),
+      brand: given.brand ?? (stored ? undefined : ''),
       barcode: barcodes[0],
       otherBarcodes: barcodes.slice(1),
       category: category && (findCategory(category)?.name ?? category),

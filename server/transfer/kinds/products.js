@@ -1,11 +1,10 @@
 import { CHECKS, WITHDRAWAL_REASONS, productFields } from '../../../domain/product.js';
-import { selectProducts } from '../../products/store.js';
 import { insertProducts, updateProducts } from '../../products/writer.js';
 import { barcode, barcodeList } from '../barcodeCell.js';
 import { line, listOf, oneOf, paragraphs, pastMoment, tags, yesOrNo } from '../cells.js';
 import { pictures } from '../mediaCells.js';
 import { addCategories, categoryName } from './categories.js';
-import { categoryFinder, productMatcher, toRecord } from './productMatcher.js';
+import { categoryFinder, productMatcher, selectListings, toRecord } from './productMatcher.js';
 import { ANY_ID_COLUMN, SAMPLE_COLUMN, countUnverified, nameKey } from './shared.js';
 
 // Categories are listed from the broadest to the narrowest. Open Beauty Facts puts a language in front of some.
@@ -44,24 +43,28 @@ async function save(trx, { added, updated, now }) {
   const findCategory = await categoryFinder(trx);
   const categoryIdOf = ({ category }) => category && findCategory(category).id;
 
-  const additions = added.map((values) => ({
-    ...values,
-    barcodes: [values.barcode, ...values.otherBarcodes],
-    brand: values.brand ?? '',
-    categoryId: categoryIdOf(values),
-    isSample: values.sampleContent,
-  }));
+  const additions = added.map((values) =>
+    Object.assign(
+      {
+        barcodes: [values.barcode, ...values.otherBarcodes],
+        categoryId: categoryIdOf(values),
+        isSample: values.sampleContent,
+      },
+      values,
+    ),
+  );
   await insertProducts(trx, additions, now);
 
-  const edits = updated.map(({ stored, values, changes }) => {
-    const derived = {
+  const edits = updated.map(({ stored, values, changes }) => ({
+    id: stored.id,
+    row: stored.row,
+    changes: Object.assign({}, changes, {
       barcodes: changes.otherBarcodes && [stored.barcode, ...changes.otherBarcodes],
       categoryId: categoryIdOf(changes),
       verified: changes.verifiedAt || values.isVerifiedAnew ? true : changes.verified,
       isSample: false,
-    };
-    return { id: stored.id, changes: { ...changes, ...derived } };
-  });
+    }),
+  }));
   await updateProducts(trx, edits, now);
 }
 
@@ -125,7 +128,7 @@ export const products = {
   },
 
   async page(db, { after, limit }) {
-    const rows = await selectProducts(db)
+    const rows = await selectListings(db)
       .where('number', '>', after?.row.number ?? 0)
       .orderBy('number')
       .limit(limit)
