@@ -96,7 +96,8 @@ test('every route answers a guest, another shopper and a moderator as it should'
   const known = [...OPEN_TO_ALL, ...SIGNED_IN, ...Object.keys(OWNER_ONLY), ...STAFF_ONLY];
   assert.deepEqual(routes.toSorted(), known.toSorted(), 'Every route must be listed in this test.');
 
-  for (const route of routes) {
+  // The owner's request has to be there for the other routes.
+  for (const route of routes.toSorted((a, b) => a.startsWith('DELETE') - b.startsWith('DELETE'))) {
     const [method, path] = route.split(' ');
     const call = (person) => person.call(method, addressOf(path), OWNER_ONLY[route]);
     const guest = await call(standIn.guest);
