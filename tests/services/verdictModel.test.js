@@ -93,7 +93,8 @@ async function openCatalog(standIn) {
     record,
     async reset() {
       await restore(empty);
-      for (const key of KEYS.slice(0, 3)) await changes.add(key);
+      for (const key of KEYS.slice(0, 2)) await changes.add(key);
+      await changes.addBarcode(KEYS[0], KEYS[2]);
       [backup, states.length] = [null, 0];
       await record();
     },
