@@ -133,3 +133,31 @@ test('reviews show as typed, page, sort and filter, and stay readable offline', 
   await expect(reviews).toHaveCount(2);
   await screenshot(page, 'review-list-filtered');
 });
+
+test('a double tap on Dismiss leaves the card that slides under it undecided', async ({
+  page,
+  api,
+  signIn,
+}) => {
+  const actions = reviewActions(api);
+  const product = await sampleProduct(api);
+  for (let count = 0; count < 2; count += 1)
+    await actions.reportBy(3, await actions.post(product, { displayName: 'Mara' }));
+  await signIn(page, { isModerator: true });
+  await page.goto('/staff');
+  await page.getByRole('tab', { name: 'Reports, 2' }).click();
+  const dismiss = button(page, 'Dismiss').first();
+  await dismiss.scrollIntoViewIfNeeded();
+
+  // Both taps come from inside the page, so that the second lands at the moment when the first card goes.
+  const tapped = await dismiss.evaluate(async (first) => {
+    const { x, y, width, height } = first.getBoundingClientRect();
+    first.click();
+    while (first.isConnected) await new Promise(requestAnimationFrame);
+    const second = document.elementFromPoint(x + width / 2, y + height / 2);
+    second.click();
+    return second.dataset.testid;
+  });
+  expect(tapped).toBe('settling-row');
+  expect(await actions.rating(product)).toEqual([4, 1]);
+});

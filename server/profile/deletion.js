@@ -4,6 +4,7 @@ import { abandonAppleGrants, revokeAppleGrants } from '../auth/appleGrants.js';
 import { eraseSignInsOf } from '../auth/erasure.js';
 import { Refusal } from '../errors.js';
 import { eraseFavoritesOf } from '../favorites/erasure.js';
+import { eraseMailOf } from '../mail/store.js';
 import { releaseMedia } from '../media/store.js';
 import { removeReleased } from '../media/takeDown.js';
 import { lockCatalog } from '../products/writer.js';
@@ -22,6 +23,7 @@ const ERASERS = [
   eraseReportsOf,
   eraseTicketsOf,
   eraseSkinOf,
+  eraseMailOf,
   eraseSignInsOf,
   leavePerson,
 ];
