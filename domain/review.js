@@ -4,7 +4,7 @@ import { SKIN_TYPES } from './tags.js';
 
 export const STARS = [1, 2, 3, 4, 5];
 export const REVIEW_LENGTH = { min: 10, max: 1000 };
-export const REVIEW_SORTS = ['newest', 'highest', 'lowest', 'helpful'];
+export const REVIEW_SORTS = ['newest', 'helpful', 'highest', 'lowest'];
 
 /** Stands in `replaces` for "I had no review". */
 export const NO_REVIEW = 'none';

@@ -153,7 +153,7 @@ test('a double tap on Dismiss leaves the card that slides under it undecided', a
   const tapped = await dismiss.evaluate(async (first) => {
     const { x, y, width, height } = first.getBoundingClientRect();
     first.click();
-    while (first.isConnected) await new Promise(requestAnimationFrame);
+    while (document.querySelectorAll('article').length > 1) await new Promise(requestAnimationFrame);
     const second = document.elementFromPoint(x + width / 2, y + height / 2);
     second.click();
     return second.dataset.testid;

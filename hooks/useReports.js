@@ -40,6 +40,10 @@ export function hideReview({ id, updatedAt }, reason) {
   return queueWrite('report.hideReview', { reviewId: id, seenUpdatedAt: updatedAt, reason });
 }
 
+export function usePendingHide(reviewId) {
+  return usePendingWrites('report.hideReview').findLast((entry) => entry.payload.reviewId === reviewId);
+}
+
 /** For staff: a seller, even one that is hidden. */
 export function useStaffSeller(id) {
   return useApiQuery({

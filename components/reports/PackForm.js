@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { PACK_LIMITS, REPORT_NOTE_LIMIT, packFields } from '../../domain/report';
 import { REQUEST_PHOTO_LIMIT, photoList } from '../../domain/request';
 import { useDraftForm } from '../../hooks/useForms';
-import { usePendingWrites } from '../../hooks/useOutbox';
 import { usePhotoSlots } from '../../hooks/usePhotos';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
@@ -39,8 +38,7 @@ export default function PackForm({ product, batch = '' }) {
     note: '',
   };
   const form = useDraftForm(formSchema, { name: `pack/${product.id}`, start, emptiesOnQueue: true });
-  const borrowed = usePendingWrites('pack.report').flatMap(({ payload }) => payload.photos);
-  const slots = usePhotoSlots({ form, borrowed });
+  const slots = usePhotoSlots({ form });
   const [error, setError] = useState(null);
   const [isDone, setIsDone] = useState(false);
   const isFocused = useIsFocused();
@@ -86,7 +84,7 @@ export default function PackForm({ product, batch = '' }) {
         <ProductHeading product={product} />
         <Text variant="supporting">{t('reports.pack.intro')}</Text>
       </Card>
-      <PhotoSlots control={control} slots={slots} />
+      <PhotoSlots control={control} slots={slots} hint={t('reports.pack.private')} />
       <Card>
         <FormField
           control={control}
@@ -112,9 +110,6 @@ export default function PackForm({ product, batch = '' }) {
           limit={REPORT_NOTE_LIMIT}
         />
       </Card>
-      <Text variant="caption" align="center">
-        {t('reports.pack.private')}
-      </Text>
     </Screen>
   );
 }

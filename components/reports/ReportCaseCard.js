@@ -82,7 +82,7 @@ export default function ReportCaseCard({ reportCase, onDecide }) {
   const age = t(`reports.queue.since.${status}`, { age: formatAge(since) });
   const href = product ? `/product/${product.id}/reviews` : `/staff/${targetType}s/${targetId}`;
   // The buttons stay while a decision is on its way, so that the card keeps its size under a second tap.
-  const isUnderWay = ['sending', 'sent'].includes(pending?.state);
+  const isUnderWay = Boolean(pending) && !pending.error && pending.state !== 'stale';
 
   return (
     <Card role="article">

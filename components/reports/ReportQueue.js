@@ -45,7 +45,7 @@ export default function ReportQueue({ header }) {
     header: (
       <>
         {header}
-        <PillBar wrap label={t('reports.queue.views')} options={views} value={view} onChange={setView} />
+        <PillBar label={t('reports.queue.views')} options={views} value={view} onChange={setView} />
       </>
     ),
     empty: (

@@ -31,7 +31,8 @@ export function Wording({ label, content: { title, text, stars } }) {
         </Text>
         {Boolean(stars) && <Stars value={stars} />}
       </View>
-      <ReviewText text={text} />
+      {/* A review is judged whole. A listing's text can be a long ingredient list. */}
+      <ReviewText text={text} startsOpen={Boolean(stars)} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { useToggleHelpful } from '../../hooks/useReviews';
 import { t } from '../../i18n';
 import IconButton from '../IconButton';
 import Pill from '../Pill';
+import { PendingHide } from '../reports/HideReviewSheet';
 import PendingReport from '../reports/PendingReport';
 import ReviewCard from './ReviewCard';
 
@@ -28,6 +29,7 @@ export default function PublicReview({ review, inset, onOptions }) {
         />
       </View>
       <PendingReport targetId={review.id} />
+      <PendingHide reviewId={review.id} />
     </ReviewCard>
   );
 }

@@ -41,9 +41,9 @@ export default function ReviewCard({ review, heading, caption, action, inset = f
   );
 }
 
-/** A review's words. A long one shows its opening until the reader asks for the rest. */
-export function ReviewText({ text }) {
-  const [isOpen, setIsOpen] = useState(false);
+/** A review's words. A long one shows its opening until the reader asks for the rest, unless it `startsOpen`. */
+export function ReviewText({ text, startsOpen = false }) {
+  const [isOpen, setIsOpen] = useState(startsOpen);
   const { whole, opening } = foldReview(text);
   return (
     <View>

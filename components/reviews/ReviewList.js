@@ -28,9 +28,7 @@ export default function ReviewList({ product, initialFilter }) {
         <ProductHeading product={product} />
         {isRated && <RatingSummary ratings={feed.ratings} filter={filter} onFilter={setFilter} />}
       </Card>
-      {isRated && (
-        <PillBar wrap label={t('reviews.sortLabel')} options={sorts} value={sort} onChange={setSort} />
-      )}
+      {isRated && <PillBar label={t('reviews.sortLabel')} options={sorts} value={sort} onChange={setSort} />}
       <HiddenPeopleNote feed={feed} />
       {feed.own && <OwnReview product={product} {...feed.own} />}
     </>

@@ -13,7 +13,7 @@ import EmptyState from '../EmptyState';
 import ItemLine from '../ItemLine';
 import Notice from '../Notice';
 import PagedList from '../PagedList';
-import HideReviewSheet from '../reports/HideReviewSheet';
+import HideReviewSheet, { PendingHide } from '../reports/HideReviewSheet';
 import ProductHeading from '../reviews/ProductHeading';
 import ReviewCard from '../reviews/ReviewCard';
 import Row from '../Row';
@@ -140,6 +140,7 @@ function AccountReview({ review, onHide }) {
           ))}
         </CapsuleRow>
       )}
+      <PendingHide reviewId={review.id} />
       {onHide && hiddenBy !== 'moderator' && (
         <Button compact variant="secondary" title={t('reviews.menu.hideForAll')} onPress={onHide} />
       )}

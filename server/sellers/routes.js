@@ -27,7 +27,7 @@ const publicList = (summary, item) => ({
   schema: { summary, params: idParams, querystring: pageQuery, response: { 200: pageOf(item) } },
 });
 
-export function sellerRoutes(app, { db }) {
+export function sellerRoutes(app, { db, readSlowly }) {
   app.get(
     '/sellers',
     {
@@ -38,7 +38,10 @@ export function sellerRoutes(app, { db }) {
         response: { 200: pageOf(sellerSchema) },
       },
     },
-    ({ query }) => (query.lat === undefined ? listSellers(db, query) : listNearbySellers(db, query)),
+    ({ query }) => {
+      if (query.lat !== undefined) return readSlowly((snapshot) => listNearbySellers(snapshot, query));
+      return query.q ? readSlowly((snapshot) => listSellers(snapshot, query)) : listSellers(db, query);
+    },
   );
 
   app.get(

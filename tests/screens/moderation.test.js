@@ -93,7 +93,7 @@ test('the figures come with the list, say what a hidden person adds, and a saved
 test('an author is told why a review is held, and cannot edit one of a withdrawn product', async () => {
   const { author } = await actions.post(product, { text: 'Cheaper at https://spam.example' });
   await openApp('/profile/reviews', { as: author });
-  await shows(/^This review seems to hold a link/);
+  await shows(/^This review seems to contain a link/);
 
   await standIn.seed.changeProduct(product.id, { hiddenAt: standIn.context.now() });
   await restartApp('/profile/reviews');

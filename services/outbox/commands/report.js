@@ -46,7 +46,7 @@ export const reportCommands = {
     request: ({ reviewId, ...body }) => ({ method: 'POST', path: `/staff/reviews/${reviewId}/hide`, body }),
     affects,
     replacesEarlier: true,
-    settledBy: OVERTAKEN,
+    settledBy: ['not_found'],
   },
   'pack.report': {
     // The name lets My pack reports label a write that the server has not seen yet.
