@@ -12,6 +12,7 @@ import {
   unreadRequestsSchema,
 } from '../domain/request';
 import { isListed, listingFor } from '../domain/verdict';
+import { draftKey, saveDraft } from '../services/drafts';
 import { needsUser } from '../services/outbox/entries';
 import { lookUp } from '../services/scanner/products';
 import { createLogger } from '../utils/logger';
@@ -56,8 +57,13 @@ export const isUnneeded = ({ command, state, error }) =>
   state === 'failed' &&
   Boolean(error.details?.product ?? error.details?.request);
 
-export const cancelRequest = ({ id, barcode, symbology }, options) =>
-  queueWrite('request.cancel', { id, barcode, symbology }, options);
+export const editDraftName = (id) => `request/${id}/edit`;
+
+/** Queues a request's cancellation, and drops a half-typed edit that nothing could open afterwards. */
+export async function cancelRequest({ id, barcode, symbology }, options) {
+  const { entry } = await queueWrite('request.cancel', { id, barcode, symbology }, options);
+  await saveDraft(draftKey(entry.ownerId, editDraftName(id)), null);
+}
 
 /** The user's `unsent` submission or open `request` for a code. It works offline, from the saved list. */
 export function useOwnRequestFor({ barcode = '', symbology }) {

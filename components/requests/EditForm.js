@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { listChanges } from '../../domain/request';
 import { useHoldWrite, usePendingWrites } from '../../hooks/useOutbox';
+import { editDraftName } from '../../hooks/useRequests';
 import { submissionOf } from '../../hooks/useSubmissionForm';
 import { t } from '../../i18n';
 import { goBack } from '../../utils/navigation';
@@ -22,7 +23,7 @@ export default function EditForm({ request }) {
 
   const title = t(isAsked ? 'requests.form.editTitle' : 'requests.form.correctTitle');
   const start = unsent?.payload ?? submissionOf(request);
-  const draftName = unsent ? `request/reply/${id}/${unsent.id}` : `request/${id}/edit`;
+  const draftName = unsent ? `request/reply/${id}/${unsent.id}` : editDraftName(id);
   if (status === 'approved') return <NothingToEdit title={title} />;
   if (status === 'rejected') {
     // Rejected before the edit was sent, so what was typed becomes a new request.

@@ -1,23 +1,23 @@
 import { headlineOf, isListed } from '../../domain/verdict';
 import { t } from '../../i18n';
+import CapsuleRow from '../CapsuleRow';
+import Card from '../Card';
+import IconWell from '../IconWell';
+import ItemLine from '../ItemLine';
 import VerdictBadge, { titleOf } from '../product/VerdictBadge';
-import Row from '../Row';
-import RowGroup from '../RowGroup';
 
 /** What a request's barcode finds today, which may differ from what was decided. */
 export default function ListingNow({ listing }) {
   const headline = headlineOf(listing);
   const title = t('requests.detail.listingNow');
-  const opens = isListed(listing) && listing.productId;
+  const opens = isListed(listing) && Boolean(listing.productId);
   return (
-    <RowGroup>
-      <Row
-        icon="pricetag-outline"
-        title={title}
-        label={`${title}, ${titleOf(headline)}`}
-        trailing={<VerdictBadge headline={headline} />}
-        href={opens ? `/product/${listing.productId}` : undefined}
-      />
-    </RowGroup>
+    <Card {...(opens && { href: `/product/${listing.productId}`, label: `${title}, ${titleOf(headline)}` })}>
+      <ItemLine leading={<IconWell icon="pricetag-outline" size={44} />} title={title} opens={opens}>
+        <CapsuleRow>
+          <VerdictBadge headline={headline} />
+        </CapsuleRow>
+      </ItemLine>
+    </Card>
   );
 }

@@ -10,10 +10,9 @@ import PendingWrite from '../PendingWrite';
 import QueryView from '../QueryView';
 import Screen from '../Screen';
 import Text from '../Text';
-import { describeCategory } from './categories';
 import MessageBubble from './MessageBubble';
 import ReplyBox from './ReplyBox';
-import TicketStatus from './TicketStatus';
+import TicketStatus, { describeCategory } from './TicketStatus';
 
 function TicketHeading({ ticket, children }) {
   return (

@@ -6,8 +6,7 @@ import IconWell from '../IconWell';
 import ItemLine from '../ItemLine';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
-import { describeCategory } from './categories';
-import TicketStatus, { describeStatus } from './TicketStatus';
+import TicketStatus, { describeCategory, describeStatus } from './TicketStatus';
 
 /** A ticket in a list. One that is still in the outbox has no status and no `href`. */
 export default function TicketCard({

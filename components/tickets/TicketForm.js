@@ -17,7 +17,7 @@ import OfflineChip from '../OfflineChip';
 import PillBar from '../PillBar';
 import Screen from '../Screen';
 import Text from '../Text';
-import { describeCategory } from './categories';
+import { describeCategory } from './TicketStatus';
 
 function CategoryField({ field, fieldState }) {
   const label = t('tickets.form.category');

@@ -129,7 +129,7 @@ test('a request that was not needed leaves a trace, and never moves the shopper'
 
   await restartApp('/');
   await press(/^1 request wasn't needed/);
-  await screen.findByText(/Staff had already checked this product/);
+  await screen.findByText(/This product already had its badge/);
   await press('View product');
   await arriveAt(`/product/${product.id}`);
   await press('Back');
