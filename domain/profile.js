@@ -19,3 +19,5 @@ export const pointsEntrySchema = z.object({
   delta: z.number(),
   createdAt: timestamp,
 });
+
+export const deletionStateSchema = z.object({ deleted: z.boolean() });

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { SIGN_IN_PATH } from '../domain/signIn';
 import { describeError } from '../i18n';
 import { clearIntent, readIntent, saveIntent } from '../services/intent';
+import { handOverTo } from '../services/personalData';
 import { savePreferences } from '../services/preferences';
 import { saveSession } from '../services/session';
 import { redeemCode, requestCode } from '../services/signIn/codes';
@@ -52,6 +53,7 @@ export const cancelSignIn = async () => goBack((await takeIntent())?.from);
 /** `guestRegion` is what the sign-in screen went by. It fills in for an account that has none. */
 async function completeSignIn(session, guestRegion) {
   await clearProgress();
+  await handOverTo(session.user.id);
   // In this order, a keychain that refuses the session leaves the action for the next try.
   await saveSession(session);
   const intent = await takeIntent();

@@ -55,3 +55,11 @@ export function removeTemporary(uri) {
   const file = new File(uri);
   if (file.exists) file.delete();
 }
+
+/** Deletes folders that libraries keep in the app's cache. */
+export function removeCacheFolders(names) {
+  for (const name of names) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}

@@ -27,3 +27,6 @@ export async function readTemporary(uri) {
 export function removeTemporary(uri) {
   URL.revokeObjectURL(uri);
 }
+
+/** In a browser the libraries hold their pictures in memory, so there is no folder to delete. */
+export function removeCacheFolders() {}

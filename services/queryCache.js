@@ -1,8 +1,9 @@
 import { dehydrate, focusManager, hydrate } from '@tanstack/react-query';
 import { z } from 'zod';
+import { pageOf } from '../domain/fields';
 import { createLogger } from '../utils/logger';
 import { readText, writeFile } from './files';
-import { ownerOfQuery, queryClient, uncheckedReads } from './queries';
+import { queryClient, uncheckedReads } from './queries';
 import { unwrapStored, wrapStored } from './storedFormat';
 
 // React Query's own persister saves after a change to any query, the first time at once. That would put the writing of
@@ -11,7 +12,7 @@ import { unwrapStored, wrapStored } from './storedFormat';
 const FILE = 'queries.json';
 const SAVE_DELAY_MS = 250;
 const KEPT_QUERIES = 400;
-const KEPT_PAGES = 3;
+export const KEPT_PAGES = 3;
 
 const log = createLogger('queryCache');
 const savedSchema = z.object({
@@ -35,13 +36,16 @@ const asRestored = (state) => ({
 });
 
 function saveQueries() {
+  // Reads in use come first, which includes the user's favorites however long ago they were read.
+  const isInUse = ({ queryHash }) =>
+    Number(queryClient.getQueryCache().get(queryHash).getObserversCount() > 0);
   const queries = dehydrate(queryClient, {
     // Whatever has data is kept, even when its last refetch failed: that is when it matters most.
     shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
     shouldDehydrateMutation: () => false,
     serializeData: firstPages,
   })
-    .queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .queries.sort((a, b) => isInUse(b) - isInUse(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .slice(0, KEPT_QUERIES);
   return writeFile(FILE, wrapStored({ queries })).catch((error) =>
     log.error('The cache could not be saved', error),
@@ -86,4 +90,25 @@ export function forgetQueries(isUnwanted) {
   return saveQueries();
 }
 
-export const forgetQueriesOf = (ownerId) => forgetQueries((query) => ownerOfQuery(query) === ownerId);
+/**
+ * Query options that start a read from others on the device, so that it has something to show offline. The newest
+ * read whose path matches, and of whose data `pick` makes something, is used. It is read from the server at once.
+ */
+export function startFromSaved(pathPattern, pick) {
+  const find = () =>
+    queryClient
+      .getQueryCache()
+      .findAll({ predicate: ({ queryKey, state }) => Boolean(state.data) && pathPattern.test(queryKey[1]) })
+      .map(({ state }) => ({ data: pick(state.data), asOf: state.dataUpdatedAt }))
+      .sort((a, b) => b.asOf - a.asOf)
+      .find(({ data }) => data);
+  return { initialData: () => find()?.data, initialDataUpdatedAt: () => find()?.asOf, staleTime: 0 };
+}
+
+/** The same for a list of `item` at `path`, which starts from the first page of that list under other parameters. */
+export const startFromSavedList = (path, item) =>
+  startFromSaved(new RegExp(`^${path}$`), ({ pages }) => {
+    const page = pageOf(item).safeParse(pages?.[0]).data;
+    // Its cursor belongs to the other parameters.
+    return page && { pages: [{ ...page, nextCursor: null }], pageParams: [null] };
+  });

@@ -1,9 +1,9 @@
 import { createLogger } from '../utils/logger';
-import { watchDeletion } from './account';
 import { startCatalogCopy } from './catalogCopy/updates';
 import { watchConnection } from './connection';
 import { eraseCameraPictures } from './face/cameraPictures';
 import { getOutbox, startOutbox } from './outbox';
+import { loadHolder, watchEndedSessions } from './personalData';
 import { removeStrayPhotos } from './photos/kept';
 import { loadPreferences } from './preferences';
 import { queryClient } from './queries';
@@ -23,6 +23,7 @@ export async function startServices() {
   await Promise.all([loadPreferences().then(loadSession), loadQueries(), loadVerdicts()]);
   const stop = stopAll([watchConnection(), startOutbox(), keepQueriesSaved(), () => queryClient.clear()]);
   await getOutbox().loaded;
+  await loadHolder();
   return stop;
 }
 
@@ -34,5 +35,5 @@ async function removeLeftovers() {
 /** Starts the work that can wait until the first screen is up. Returns a function that stops it. */
 export function startBackgroundWork() {
   removeLeftovers().catch((error) => log.error('Leftover pictures could not be removed', error));
-  return stopAll([startScanner(), startCatalogCopy(), watchDeletion()]);
+  return stopAll([startScanner(), startCatalogCopy(), watchEndedSessions()]);
 }

@@ -4,6 +4,7 @@ import { CODE_CHANNELS, PROVIDERS } from '../../domain/signIn';
 import { useOnline } from '../../hooks/useApi';
 import { useConfig } from '../../hooks/useConfig';
 import { describeError, t } from '../../i18n';
+import { useHolder } from '../../stores/session';
 import { space } from '../../utils/theme';
 import Button from '../Button';
 import Divider from '../Divider';
@@ -19,6 +20,7 @@ import ProviderButtons from './ProviderButtons';
 export default function MethodChoice({ sending, providerSignIn, lastAddress }) {
   const { signInMethods, termsUrl } = useConfig();
   const isOnline = useOnline();
+  const [hasEndedSession] = useState(() => Boolean(useHolder.getState().holder));
   const [preferredChannel, setPreferredChannel] = useState(lastAddress?.channel);
   const isOffered = (method) => signInMethods.includes(method);
   const providers = PROVIDERS.filter(isOffered);
@@ -52,6 +54,7 @@ export default function MethodChoice({ sending, providerSignIn, lastAddress }) {
         </Text>
       </View>
       {!isOnline && <Notice tone="waiting" icon="cloud-offline-outline" message={t('auth.offline')} />}
+      {hasEndedSession && <Notice icon="people-outline" message={t('auth.sessionEnded')} />}
       {providerSignIn.error && <Notice tone="failed" message={describeError(providerSignIn.error)} />}
       {providers.length > 0 && (
         <ProviderButtons

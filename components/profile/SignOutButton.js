@@ -1,19 +1,13 @@
 import { useState } from 'react';
 import { usePendingWrites } from '../../hooks/useOutbox';
-import { describeError, t } from '../../i18n';
+import { t } from '../../i18n';
 import { signOut } from '../../services/account';
 import { showToast } from '../../stores/toast';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
+import Notice from '../Notice';
 
-function leave() {
-  signOut().then(
-    () => showToast(t('profile.signOut.done')),
-    (error) => showToast(describeError(error)),
-  );
-}
-
-/** Signs out at once, unless that would erase work that has not been sent. */
+/** Says what signing out erases from this device, and warns when that includes unsent work. */
 export default function SignOutButton() {
   const [isAsking, setIsAsking] = useState(false);
   const count = usePendingWrites().filter(({ state }) => state !== 'sent').length;
@@ -23,18 +17,22 @@ export default function SignOutButton() {
         variant="secondary"
         icon="log-out-outline"
         title={t('profile.signOut.action')}
-        onPress={() => (count > 0 ? setIsAsking(true) : leave())}
+        onPress={() => setIsAsking(true)}
       />
       <ConfirmSheet
         visible={isAsking}
         destructive={count > 0}
-        title={t(count > 0 ? 'profile.signOut.unsentTitle' : 'profile.signOut.title')}
-        message={count > 0 ? t('profile.signOut.unsent', { count }) : t('profile.signOut.allSent')}
-        confirmTitle={t('profile.signOut.confirm')}
+        title={t('profile.signOut.title')}
+        message={t('profile.signOut.clears')}
+        confirmTitle={t(count > 0 ? 'profile.signOut.confirmUnsent' : 'profile.signOut.confirm')}
         cancelTitle={t('profile.signOut.stay')}
-        onConfirm={leave}
+        onConfirm={() => signOut().then(() => showToast(t('profile.signOut.done')))}
         onClose={() => setIsAsking(false)}
-      />
+      >
+        {count > 0 && (
+          <Notice tone="waiting" icon="warning-outline" message={t('profile.signOut.unsent', { count })} />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { pageOf } from '../../domain/fields.js';
-import { pointsEntrySchema, profileChangesSchema } from '../../domain/profile.js';
+import { idParams, pageOf } from '../../domain/fields.js';
+import { deletionStateSchema, pointsEntrySchema, profileChangesSchema } from '../../domain/profile.js';
 import { userSchema } from '../../domain/user.js';
 import { readUser } from '../accounts/users.js';
+import { PUBLIC } from '../http/access.js';
 import { pageQuery } from '../http/paging.js';
 import { write } from '../http/write.js';
 import { listPoints } from '../points/ledger.js';
@@ -40,6 +41,27 @@ export function profileRoutes(app, context) {
     async ({ user, query }, reply) => {
       await deleteAccount(context, { userId: user.id, deleteReviews: query.deleteReviews });
       return reply.code(204).send(null);
+    },
+  );
+
+  // Public, because the device that asks has lost its session.
+  app.get(
+    '/users/:id/deletion',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Whether an account has been deleted, so that its other devices can erase what they hold',
+        params: idParams,
+        response: { 200: deletionStateSchema },
+      },
+    },
+    async ({ params }) => {
+      const user = await db
+        .selectFrom('users')
+        .select('deletedAt')
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      return { deleted: Boolean(user?.deletedAt) };
     },
   );
 

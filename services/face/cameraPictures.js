@@ -1,15 +1,7 @@
-import { Directory, Paths } from 'expo-file-system';
-
-// Where expo-camera saves a picture, and expo-image-manipulator its smaller copy.
-const FOLDERS = ['Camera', 'ImageManipulator'];
+import { removeCacheFolders } from '../files';
 
 /**
- * Removes a face's pictures. Going by folder also catches one whose address never reached us, because the capture
- * failed or the app was killed.
+ * Removes the picture that expo-camera saved of a face, and expo-image-manipulator's smaller copy. Going by folder
+ * also catches one whose address never reached us, because the capture failed or the app was killed.
  */
-export function eraseCameraPictures() {
-  for (const name of FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
-}
+export const eraseCameraPictures = () => removeCacheFolders(['Camera', 'ImageManipulator']);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Image } from 'expo-image';
 import { closeApp } from './app';
 import { resetDevice } from './device/reset';
 import { installPhoneFetch } from './device/network';
@@ -53,6 +54,7 @@ jest.requireActual('react-native-reanimated').configureReanimatedLogger({ strict
 
 configure({ asyncUtilTimeout: 40_000 });
 installPhoneFetch();
+for (const name of ['clearDiskCache', 'clearMemoryCache']) jest.spyOn(Image, name).mockResolvedValue(true);
 
 // Replies come from a real server at their own pace, so updates outside act() are expected.
 const logError = console.error;
