@@ -3,6 +3,7 @@ import { railsSchema } from '../domain/catalog';
 import { pageOf } from '../domain/fields';
 import { categorySchema, productSchema } from '../domain/product';
 import { apiQueryOptions } from '../services/queries';
+import { startFromSaved } from '../services/queryCache';
 import { useApiList, useApiQuery } from './useApi';
 import { useSkinTags } from './useSkinProfile';
 
@@ -46,8 +47,9 @@ export function useRecommendedProducts() {
     isPrivate: true,
     persist: true,
     enabled: tags.length > 0,
+    ...startFromSaved(/^\/recommendations$/, (saved) => productPage.safeParse(saved).data),
   });
-  return data?.items ?? [];
+  return (tags.length > 0 && data?.items) || [];
 }
 
 const schema = pageOf(categorySchema);

@@ -1,8 +1,15 @@
+import { useQueries } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { savedIdsSchema } from '../domain/favorite';
 import { articleSummarySchema } from '../domain/learn';
+import { PAGE_LIMIT } from '../domain/limits';
 import { productSchema } from '../domain/product';
 import { needsUser } from '../services/outbox/entries';
+import { apiQueryOptions } from '../services/queries';
+import { KEPT_PAGES, startFromSavedList } from '../services/queryCache';
+import { findCachedProduct, keepProduct } from '../services/scanner/products';
 import { useApiList, useApiQuery } from './useApi';
+import { articleSpec } from './useLearn';
 import { usePendingWrites } from './useOutbox';
 import { useSignInGate } from './useSignIn';
 
@@ -44,13 +51,58 @@ export function useFavorite(targetType, target) {
     saved.data?.[targetType].includes(target.id) ??
     false;
 
-  const payload = { targetType, targetId: target.id, target, isSaved: !isSaved };
-  return { isSaved, toggle: () => gate({ write: { command: 'favorite.set', payload } }) };
+  function toggle() {
+    // A search's results are not saved, so a product hearted there gets a page of its own.
+    const cached = targetType === 'product' && !isSaved && findCachedProduct(target.id);
+    if (cached) keepProduct(cached.product);
+    const payload = { targetType, targetId: target.id, target, isSaved: !isSaved };
+    return gate({ write: { command: 'favorite.set', payload } });
+  }
+  return { isSaved, toggle };
+}
+
+// Reads on by itself, as far as the device keeps a list.
+function useSavedList(targetType) {
+  const path = `/favorites/${targetType}`;
+  const list = LISTS[targetType];
+  const query = useApiList({
+    ...READ,
+    ...list,
+    ...startFromSavedList(path, list.item),
+    path,
+    query: { limit: PAGE_LIMIT },
+  });
+  const { hasNextPage, isFetching, isError, data, fetchNextPage } = query;
+  const wantsMore = hasNextPage && !isFetching && !isError && data.pages.length < KEPT_PAGES;
+  const pageCount = data?.pages.length;
+  useEffect(() => {
+    if (wantsMore) fetchNextPage({ cancelRefetch: false });
+  }, [wantsMore, pageCount, fetchNextPage]);
+  return query;
+}
+
+const isMissing = ({ state }) => state.data === undefined;
+
+/**
+ * Keeps the user's favorites on the device from any screen: the hearts, both lists and each article's text.
+ * A product's page opens from its list.
+ */
+export function useKeepFavorites() {
+  useSavedIds();
+  useSavedList('product');
+  useQueries({
+    queries: useSavedList('article').items.map(({ id }) => ({
+      ...apiQueryOptions(articleSpec(id)),
+      refetchOnMount: false,
+      refetchOnReconnect: isMissing,
+      refetchOnWindowFocus: isMissing,
+    })),
+  });
 }
 
 /** The user's saved products or articles with queued changes applied, and the changes that could not be sent. */
 export function useFavoriteList(targetType) {
-  const query = useApiList({ ...READ, path: `/favorites/${targetType}`, ...LISTS[targetType] });
+  const query = useSavedList(targetType);
   const { changes, stuck } = usePendingChanges(targetType);
   const added = changes.filter(({ isSaved }) => isSaved).map(({ target }) => target);
   const unchanged = query.items.filter(({ id }) => !changes.some(({ targetId }) => targetId === id));

@@ -1,4 +1,5 @@
 import { articleSchema, articleSummarySchema, videoSchema } from '../domain/learn';
+import { startFromSavedList } from '../services/queryCache';
 import { useApiList, useApiQuery } from './useApi';
 import { useSkinTags } from './useSkinProfile';
 
@@ -15,11 +16,17 @@ export function useLessons(kind) {
     // A key that holds skin data has to be erased with the account's other reads.
     isPrivate: tags.length > 0,
     persist: true,
+    ...startFromSavedList(`/${kind}`, LISTED[kind]),
   });
 }
 
-const useLesson = (kind, id, schema) =>
-  useApiQuery({ resource: 'learn', path: `/${kind}/${encodeURIComponent(id)}`, schema, persist: true });
+const lessonSpec = (kind, id, schema) => ({
+  resource: 'learn',
+  path: `/${kind}/${encodeURIComponent(id)}`,
+  schema,
+  persist: true,
+});
 
-export const useArticle = (id) => useLesson('articles', id, articleSchema);
-export const useVideo = (id) => useLesson('videos', id, videoSchema);
+export const articleSpec = (id) => lessonSpec('articles', id, articleSchema);
+export const useArticle = (id) => useApiQuery(articleSpec(id));
+export const useVideo = (id) => useApiQuery(lessonSpec('videos', id, videoSchema));

@@ -1,11 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
-import { RADII_KM, offeredProductSchema, offeringSellerSchema, sellerSchema } from '../domain/seller';
+import { offeredProductSchema, offeringSellerSchema, sellerSchema } from '../domain/seller';
 import { loadCities } from '../services/map/cities';
 import { loadTiles } from '../services/map/tiles';
-import { findPosition } from '../services/position';
+import { startFromSaved } from '../services/queryCache';
 import { useApiList, useApiQuery } from './useApi';
-import { useConfig, useRegion } from './useConfig';
 
 const resource = 'sellers';
 const SELLERS_OF_A_PRODUCT = 5;
@@ -22,12 +20,20 @@ export function useSellers({ q, near, enabled }) {
   });
 }
 
+// Without the distance, which would tell where the shopper was.
+const listedSellerSchema = sellerSchema.omit({ distanceKm: true });
+
+/** One seller. It opens offline from any list of sellers that the device holds. */
 export function useSeller(id) {
+  const pick = ({ pages = [] }) =>
+    listedSellerSchema.safeParse(pages.flatMap((page) => page.items).find((seller) => seller?.id === id))
+      .data;
   return useApiQuery({
     resource,
     path: `/sellers/${encodeURIComponent(id)}`,
     schema: sellerSchema,
     persist: true,
+    ...startFromSaved(/\/sellers$/, pick),
   });
 }
 
@@ -45,44 +51,6 @@ export function useOfferingSellers(productId) {
     item: offeringSellerSchema,
     persist: true,
   });
-}
-
-/** Where Near me looks: the phone's position or, failing that, a city that the shopper picks. */
-export function useNearby() {
-  const region = useRegion();
-  const isOffered = useConfig().nearbyRegions.includes(region);
-  const [whereabouts, setWhereabouts] = useState({});
-  const [radiusKm, setRadiusKm] = useState(RADII_KM[0]);
-  const [isPicking, setPicking] = useState(false);
-  const latestChoice = useRef(0);
-
-  async function locate() {
-    const choice = (latestChoice.current += 1);
-    setWhereabouts({ isLocating: true });
-    const result = await findPosition();
-    // A city picked while the fix was on its way stands.
-    if (choice !== latestChoice.current) return;
-    setWhereabouts(result);
-    if (result.problem) setPicking(true);
-  }
-
-  function chooseCity(city) {
-    latestChoice.current += 1;
-    setWhereabouts({ city, place: { lat: city.lat, lng: city.lng } });
-    setPicking(false);
-  }
-
-  return {
-    ...whereabouts,
-    isOffered,
-    region,
-    radiusKm,
-    setRadiusKm,
-    isPicking,
-    setPicking,
-    locate,
-    chooseCity,
-  };
 }
 
 /** The bundled cities, read when first needed. */

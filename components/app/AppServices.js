@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useCategories } from '../../hooks/useCatalog';
 import { useConfig } from '../../hooks/useConfig';
+import { useKeepFavorites } from '../../hooks/useFavorites';
 import { useUserQuery } from '../../hooks/useSession';
 import { queryClient } from '../../services/queries';
 import { startBackgroundWork, startServices } from '../../services/startServices';
@@ -11,6 +12,7 @@ function BackgroundWork() {
   useConfig();
   useCategories();
   useUserQuery();
+  useKeepFavorites();
   useEffect(startBackgroundWork, []);
   return null;
 }
