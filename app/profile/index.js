@@ -9,6 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import SignInPrompt from '../../components/SignInPrompt';
 import SkinSummary from '../../components/skin/SkinSummary';
+import StandingNotice from '../../components/staffUsers/StandingNotice';
 import { useConfig } from '../../hooks/useConfig';
 import { useMe } from '../../hooks/useSession';
 import { t } from '../../i18n';
@@ -32,6 +33,7 @@ export default function ProfileScreen() {
   }
   return (
     <Screen title={t('profile.title')} onRefresh={refresh}>
+      <StandingNotice />
       <IdentityCard user={user} />
       {pointsActive && <PointsCard points={user.points} href="/profile/points" />}
       <FollowUpTiles />

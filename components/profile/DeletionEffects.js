@@ -28,6 +28,11 @@ export default function DeletionEffects({ deleteReviews }) {
           />
         )}
         <Row icon="cube-outline" title={t('profile.deletion.keptProducts')} />
+        <Row
+          icon="finger-print-outline"
+          title={t('profile.deletion.keptHash')}
+          subtitle={t('profile.deletion.keptHashHint')}
+        />
       </RowGroup>
     </>
   );

@@ -1,6 +1,7 @@
 import { useRegion } from '../../hooks/useConfig';
 import { t } from '../../i18n';
 import { countryName } from '../../utils/countries';
+import MailSwitch from '../requests/MailSwitch';
 import Row from '../Row';
 import RowGroup from '../RowGroup';
 import LegalLinks from './LegalLinks';
@@ -12,6 +13,7 @@ export default function ProfileLinks({ isSignedIn }) {
       <RowGroup title={t('profile.groups.activity')}>
         {isSignedIn && <Row icon="heart-outline" title={t('common.favorites')} href="/favorites" />}
         {isSignedIn && <Row icon="star-outline" title={t('profile.links.reviews')} href="/profile/reviews" />}
+        {isSignedIn && <Row icon="cube-outline" title={t('reports.pack.mine')} href="/packs" />}
         <Row icon="time-outline" title={t('profile.links.history')} href="/history" />
       </RowGroup>
       <RowGroup title={t('profile.groups.settings')}>
@@ -23,6 +25,7 @@ export default function ProfileLinks({ isSignedIn }) {
         />
         <Row icon="people-outline" title={t('profile.links.standards')} href="/standards" />
       </RowGroup>
+      <MailSwitch />
       <LegalLinks />
     </>
   );

@@ -26,7 +26,9 @@ export default function SellerProfile({ seller }) {
               {seller.name}
             </Text>
             <View style={styles.marks}>
-              <StatusCapsule tone="done" icon="shield-checkmark" label={t('sellers.verified')} />
+              {seller.verified && !seller.hiddenAt && (
+                <StatusCapsule tone="done" icon="shield-checkmark" label={t('sellers.verified')} />
+              )}
               {seller.sample && <StatusCapsule plain label={t('sellers.sample')} />}
             </View>
           </View>
