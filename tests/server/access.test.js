@@ -14,7 +14,7 @@ const OPEN_TO_ALL = list(`
   POST /auth/email/start, POST /auth/email/verify, POST /auth/phone/start, POST /auth/phone/verify,
   GET /auth/google/start, GET /auth/google/callback, GET /auth/apple/start, POST /auth/apple/callback,
   POST /auth/apple/nonce, POST /auth/apple/verify, POST /auth/handoff,
-  GET /mail/unsubscribe/:token, POST /mail/unsubscribe/:token`);
+  GET /mail/unsubscribe/:token, POST /mail/unsubscribe/:token, GET /users/:id/deletion`);
 
 // These act on the caller's own records, whoever the caller is.
 const SIGNED_IN = list(`
