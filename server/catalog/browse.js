@@ -38,7 +38,7 @@ function listed(db, { verified, categoryId, since, isRail, by, cursor }) {
 
 // Null when the walk ran out before it filled a page or reached the end of the list.
 async function walk(db, side, { terms, size }) {
-  const stretch = listed(db, side).select(['searchWords', 'categoryId']).limit(WALK_LENGTH).as('products');
+  const stretch = listed(db, side).select('searchWords').limit(WALK_LENGTH).as('products');
   const matches = matchingTerms(db.selectFrom(stretch).select(Object.keys(side.by)), terms);
   const rows = await afterCursor(matches, { by: side.by }).limit(size).execute();
   if (rows.length === size) return rows;

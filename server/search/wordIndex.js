@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { brandWords, indexWords, joinWords } from '../../domain/search.js';
 import { deleteRows, insertRows } from '../db/batches.js';
 import { signatureOf } from './signature.js';
@@ -5,10 +6,14 @@ import { signatureOf } from './signature.js';
 /** Marks a barcode among a product's words, so that "spf 50" does not find every barcode that starts with 50. */
 export const BARCODE_MARK = '#';
 
+/** The word that a category's products have in the index. It follows from the id, so the category can be renamed. */
+export const categoryWord = (id) => `@${hash('sha1', id).slice(0, 10)}`;
+
 /** The value of a product's `searchWords` column. A change to it needs a migration that rebuilds the index. */
-export function searchWordsOf({ name, brand, barcodes }) {
+export function searchWordsOf({ name, brand, categoryId, barcodes }) {
   const numbers = barcodes.map((key) => BARCODE_MARK + key.replace(/^0+/, ''));
-  return joinWords([...indexWords(name), ...brandWords(brand), ...numbers]);
+  const words = [...indexWords(name), ...brandWords(brand), ...numbers];
+  return joinWords(categoryId ? [...words, categoryWord(categoryId)] : words);
 }
 
 // Barcodes need no rows here, since `productBarcodes` lists them in order already.

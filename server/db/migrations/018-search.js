@@ -15,11 +15,18 @@ async function* pagesOf(query, key) {
 
 async function indexAnew(db) {
   await db.deleteFrom('productWords').execute();
-  const products = db.selectFrom('products').select(['number', 'name', 'brand', 'barcode', 'otherBarcodes']);
+  const products = db
+    .selectFrom('products')
+    .select(['number', 'name', 'brand', 'categoryId', 'barcode', 'otherBarcodes']);
   for await (const page of pagesOf(products, 'number')) {
-    const rows = page.map(({ number, name, brand, barcode, otherBarcodes }) => ({
+    const rows = page.map(({ number, name, brand, categoryId, barcode, otherBarcodes }) => ({
       number,
-      searchWords: searchWordsOf({ name, brand, barcodes: [barcode, ...JSON.parse(otherBarcodes)] }),
+      searchWords: searchWordsOf({
+        name,
+        brand,
+        categoryId,
+        barcodes: [barcode, ...JSON.parse(otherBarcodes)],
+      }),
     }));
     await updateRows(db, 'products', { key: 'number', rows });
     await updateIndex(db, rows);
