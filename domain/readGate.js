@@ -6,6 +6,8 @@ export const AGREEMENT_MS = 2000;
 /** How long the pack that was just scanned must be out of view before it can be scanned again. */
 export const ABSENCE_MS = 2500;
 
+export const TICK_MS = 500;
+
 /** Reads closer together than this came out of one frame. Cameras give a frame every 33 ms. */
 export const ONE_FRAME_MS = 20;
 
@@ -17,6 +19,7 @@ export const ONE_FRAME_MS = 20;
 export function createReadGate() {
   const firstReadAt = new Map();
   let held = null;
+  let tickedAt = null;
 
   function isSecondRead(key, now) {
     for (const [earlierKey, readAt] of firstReadAt) {
@@ -31,6 +34,7 @@ export function createReadGate() {
    * code that names no product, and otherwise `{}`.
    */
   function offer(read, now) {
+    if (tickedAt !== null) tick(now);
     const code = codeOfRead(read, now);
     const isMatrix = MATRIX_TYPES.includes(read.type);
     if (!code) return isMatrix ? { isUnrelated: true } : {};
@@ -49,10 +53,16 @@ export function createReadGate() {
     if (held) held.seenAt = now;
   }
 
+  /** Call every TICK_MS. A tick that comes late shows that the app had stalled and was looking at no frames. */
+  function tick(now) {
+    if (now - (tickedAt ?? now) > 2 * TICK_MS) resume(now);
+    tickedAt = now;
+  }
+
   /** Lets the same pack be scanned again at once. */
   function release() {
     held = null;
   }
 
-  return { offer, resume, release };
+  return { offer, resume, tick, release };
 }

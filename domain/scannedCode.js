@@ -38,9 +38,20 @@ export function isSamePack(one, other) {
   return one.keys[0] === other.keys[0] && (batches.includes(undefined) || batches[0] === batches[1]);
 }
 
-/** One code for a pack that carries two. It keeps the digits of the first, and the batch and date from either. */
+/** One code for a pack that carries two. It is the first, which takes the second's `pack` if it has none. */
 export function mergeCodes(first, second) {
-  return second.pack ? { ...first, pack: { ...second.pack, ...first.pack } } : first;
+  return first.pack || !second.pack ? first : { ...first, pack: second.pack };
+}
+
+/** The codes among one picture's reads, one for each pack. */
+export function codesOfPicture(reads, now) {
+  const codes = [];
+  for (const code of reads.map((read) => codeOfRead(read, now)).filter(Boolean)) {
+    const place = codes.findIndex((earlier) => isSamePack(earlier, code));
+    if (place < 0) codes.push(code);
+    else codes[place] = mergeCodes(codes[place], code);
+  }
+  return codes;
 }
 
 /** The reading of an ambiguous code that leads to `key`. */

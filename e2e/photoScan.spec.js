@@ -1,3 +1,4 @@
+import bwipjs from 'bwip-js';
 import { photoOfBarcodes } from '../tests/support/barcodePhotos.js';
 import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 
@@ -10,11 +11,10 @@ test('a photo of a pack leads to its verdict once the digits are confirmed', asy
   await api.seed.product({ name: 'Dew Serum', barcode: CODE });
   const sheet = page.getByRole('dialog', { name: 'Scan from a photo' });
 
-  async function choosePhotoOf(...codes) {
-    const buffer = await photoOfBarcodes(...codes);
+  async function choose(buffer, type = 'jpeg') {
     const choosing = page.waitForEvent('filechooser');
     await sheet.getByRole('button', { name: /^Choose (a|another) photo$/ }).click();
-    await (await choosing).setFiles({ name: 'pack.jpg', mimeType: 'image/jpeg', buffer });
+    await (await choosing).setFiles({ name: `pack.${type}`, mimeType: `image/${type}`, buffer });
   }
 
   async function expectState(text, name) {
@@ -26,11 +26,12 @@ test('a photo of a pack leads to its verdict once the digits are confirmed', asy
   await page.goto('/scan');
   await page.getByRole('button', { name: 'From a photo' }).click();
   await expectState('Sent for reading, not kept', 'intro');
-  await choosePhotoOf();
+  await choose(await photoOfBarcodes());
   await expectState('No barcode we could read', 'none');
-  await choosePhotoOf(CODE, OTHER_CODE);
+  await choose(await photoOfBarcodes(CODE, OTHER_CODE));
   await expectState('We found 2 barcodes', 'several');
-  await choosePhotoOf(CODE);
+  const blackOnTransparent = await bwipjs.toBuffer({ bcid: 'ean13', text: CODE, scale: 3, padding: 20 });
+  await choose(blackOnTransparent, 'png');
   await expectState('We found a barcode', 'found');
   await expect(sheet.getByText(CODE)).toBeVisible();
 

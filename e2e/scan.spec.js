@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+import { drawBarcode, photoOfBarcodes, photoOfLabels } from '../tests/support/barcodePhotos.js';
 import { drawLabel, launchFakeCamera } from './support/fakeCamera.js';
 import { expect, expectAccessible, routesLoaded, screenshot, test as base } from './support/fixtures.js';
 import { readSharedCsv, sharedPath, withoutSharedData } from '../tests/support/sharedData.js';
@@ -94,10 +96,40 @@ test('photos of real packs scan to their products', async ({ api, camera, phone 
   }
 });
 
+test('light bars on a dark pack, a blurred code and GS1 codes scan, and no link is opened', async ({
+  api,
+  camera,
+  phone,
+}) => {
+  const requested = [];
+  phone.context().on('request', (request) => requested.push(request.url()));
+  const advert = await drawBarcode('https://example.com/offer', { format: 'qrcode' });
+  await camera.show(await photoOfLabels([advert]));
+  await phone.goto('/scan');
+  await expect(phone.getByText(/Look for the barcode/)).toBeVisible();
+  await screenshot(phone, 'scanner-other-qr');
+
+  const altered = (change) => async (key) => change(sharp(await photoOfBarcodes(key))).toBuffer();
+  const square = (format, textOf) => async (key) =>
+    photoOfLabels([await drawBarcode(textOf(key), { format })]);
+  for (const draw of [
+    altered((image) => image.negate({ alpha: false })),
+    altered((image) => image.gamma(2, 1).blur(3.2)),
+    square('gs1datamatrix', (key) => `(01)0${key}(17)281130(10)B7K21`),
+    square('qrcode', (key) => `https://example.com/01/0${key}/10/B7K21`),
+    async (key) => photoOfLabels([advert, await drawBarcode(key)]),
+  ]) {
+    const { barcode, name } = await api.seed.product();
+    await camera.show(await draw(barcode));
+    await phone.goto('/scan');
+    await expect(heading(phone, name)).toBeVisible();
+  }
+  expect(requested.filter((url) => url.includes('example.com'))).toEqual([]);
+});
+
 test('a scan with no signal is kept, and opens its product on reconnect', async ({ api, camera, phone }) => {
   await phone.goto('/');
   await routesLoaded(phone);
-  await phone.waitForLoadState('networkidle');
   await phone.context().setOffline(true);
   const { barcode, name } = await api.seed.product();
   await camera.show(await drawLabel(barcode, 'ean13'));

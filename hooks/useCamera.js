@@ -1,16 +1,12 @@
 import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { READING_SIDE_PIXELS, photoScanSchema } from '../domain/photoScan';
-import { ABSENCE_MS, createReadGate } from '../domain/readGate';
-import { callApi } from '../services/api';
-import { bytesForm } from '../services/photos/form';
-import { pickPhotos } from '../services/photos/picker';
-import { shrinkPhoto } from '../services/photos/shrink';
-import { currentScan, startScan } from '../services/scanner/currentScan';
-import { createLogger } from '../utils/logger';
+import { ABSENCE_MS, createReadGate, TICK_MS } from '../domain/readGate';
+import { codeOfRead, isSamePack } from '../domain/scannedCode';
+import { addPackToScan, currentScan, startScan } from '../services/scanner/currentScan';
 
 const STARTING = { state: 'starting' };
+const UNRELATED_HINT_MS = 3000;
 
 // iOS is `inactive` under its permission dialog and Control Centre, where the camera can stay on.
 function useIsInForeground() {
@@ -34,7 +30,11 @@ export function useScanCamera({ isPaused }) {
   const [status, setStatus] = useState(STARTING);
   const [attempt, setAttempt] = useState(0);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isZoomed, setIsZoomed] = useState(false);
+  const [chosenZoomStep, setChosenZoomStep] = useState(null);
+  // A lens that cannot focus up close starts zoomed, so that the shopper holds the pack further away.
+  const [focusesFar, setFocusesFar] = useState(false);
+  const zoomStep = chosenZoomStep ?? (focusesFar ? 1 : 0);
+  const view = useRef(null);
 
   if (!isActive && status.state === 'ready') setStatus({ ...status, ...STARTING });
   if (!isActive && isTorchOn) setIsTorchOn(false);
@@ -44,9 +44,17 @@ export function useScanCamera({ isPaused }) {
     attempt,
     isReady: status.state === 'ready',
     hasProblem: status.state === 'denied' || status.state === 'unavailable',
-    viewProps: { isActive, isTorchOn, isZoomed, onStatus: setStatus },
+    viewProps: {
+      ref: view,
+      isActive,
+      isTorchOn,
+      zoomStep,
+      onStatus: setStatus,
+      onFocusesFar: () => setFocusesFar(true),
+    },
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    toggleZoom: () => setIsZoomed(!isZoomed),
+    stepZoom: () => setChosenZoomStep((zoomStep + 1) % (status.zoomSteps + 1)),
+    takePicture: () => view.current.takePicture(),
     retry() {
       setStatus(STARTING);
       setAttempt(attempt + 1);
@@ -56,15 +64,23 @@ export function useScanCamera({ isPaused }) {
 
 /**
  * Starts scans from a camera's reads while `isListening`. The pack that was just scanned is not opened again while
- * it stays in view: it is offered as `repeated`, until the shopper comes to the Scanner afresh.
+ * it stays in view: it is offered as `repeated`, until the shopper comes to the Scanner afresh. `seesUnrelated`
+ * says that a 2D code which names no product was in view just now.
  */
 export function useScanReads({ isListening, isCameraReady }) {
   const navigation = useNavigation();
   const [gate] = useState(createReadGate);
   const [repeated, setRepeated] = useState(null);
+  const [seesUnrelated, setSeesUnrelated] = useState(false);
+  const unrelatedTimer = useRef(null);
+  useEffect(() => () => clearTimeout(unrelatedTimer.current), []);
 
   useEffect(() => {
-    if (isListening) gate.resume(Date.now());
+    if (!isListening || !isCameraReady) return undefined;
+    gate.resume(Date.now());
+    gate.tick(Date.now());
+    const timer = setInterval(() => gate.tick(Date.now()), TICK_MS);
+    return () => clearInterval(timer);
   }, [gate, isListening, isCameraReady]);
 
   useEffect(() => navigation.addListener('tabPress', gate.release), [gate, navigation]);
@@ -82,74 +98,30 @@ export function useScanReads({ isListening, isCameraReady }) {
     return () => clearTimeout(timer);
   }, [repeated]);
 
+  function noteUnrelated() {
+    setSeesUnrelated(true);
+    clearTimeout(unrelatedTimer.current);
+    unrelatedTimer.current = setTimeout(() => setSeesUnrelated(false), UNRELATED_HINT_MS);
+  }
+
+  // A phone may report a pack's 2D code a few frames after its bars have started the scan.
+  function addLateBatch(scan, read) {
+    const code = codeOfRead(read, Date.now());
+    if (!code?.pack || scan.code.pack || !isSamePack(scan.code, code)) return;
+    gate.offer(read, Date.now());
+    addPackToScan(code.pack);
+  }
+
   function onRead(read) {
-    // One label can fire several events before React draws again, so the store is the latch.
-    if (!isListening || currentScan()) return;
-    const { code, repeated: again } = gate.offer(read, Date.now());
+    // One label can fire several events before React draws again, so this asks the store and not a prop.
+    const scan = currentScan();
+    if (scan) addLateBatch(scan, read);
+    if (scan || !isListening) return;
+    const { code, repeated: again, isUnrelated } = gate.offer(read, Date.now());
+    if (isUnrelated) noteUnrelated();
     if (code) startScan(code);
-    if (code || again) setRepeated((shown) => (again ? (shown ?? again) : null));
+    if (code || again) setRepeated(again ?? null);
   }
 
-  return { onRead, repeated };
-}
-
-const log = createLogger('photoScan');
-
-const IDLE = { status: 'idle' };
-const READING = { status: 'reading' };
-
-async function readPhoto(bytes, signal) {
-  try {
-    const { barcodes } = await callApi('/barcodes/read', {
-      method: 'POST',
-      body: bytesForm(bytes),
-      schema: photoScanSchema,
-      signal,
-    });
-    return barcodes.length > 0 ? { status: 'found', barcodes } : { status: 'noneFound' };
-  } catch (error) {
-    // The photo stays in memory only, and only for a retry.
-    return { status: 'failed', error, bytes };
-  }
-}
-
-/**
- * Picks a photo and has the server read it. `status` is `idle`, `reading`, `found` (with `barcodes`),
- * `noneFound`, `unopenable` or `failed` (with `error`). `abandon` stops whatever is under way.
- */
-export function usePhotoScan() {
-  const [{ bytes, ...state }, setState] = useState(IDLE);
-  const attempt = useRef(null);
-  useEffect(() => () => attempt.current?.abort(), []);
-
-  function beginAttempt() {
-    attempt.current?.abort();
-    attempt.current = new AbortController();
-    const { signal } = attempt.current;
-    return { signal, show: (next) => signal.aborted || setState(next) };
-  }
-
-  async function choosePhoto() {
-    const { signal, show } = beginAttempt();
-    try {
-      const { assets } = await pickPhotos({ source: 'library' });
-      if (assets.length === 0) return;
-      show(READING);
-      const shrunk = await shrinkPhoto(assets[0], READING_SIDE_PIXELS);
-      if (!signal.aborted) show(await readPhoto(shrunk, signal));
-    } catch (error) {
-      log.warn('The photo could not be opened', error);
-      show({ status: 'unopenable' });
-    }
-  }
-
-  async function retry() {
-    const { signal, show } = beginAttempt();
-    show(READING);
-    show(await readPhoto(bytes, signal));
-  }
-
-  const abandon = () => attempt.current?.abort();
-
-  return { ...state, choosePhoto, retry, abandon, reset: () => setState(IDLE) };
+  return { onRead, repeated, seesUnrelated };
 }

@@ -8,6 +8,13 @@ import { compressFolder } from './web/compress.js';
 import { fingerprintSources } from './web/sources.js';
 
 const STAMP = '.build.json';
+const ZBAR_WASM = resolveInstalled('@undecaf/zbar-wasm/dist/zbar.wasm');
+// What services/scanner/decoderWorker.js fetches from the site's root.
+const DECODER_FILES = {
+  'zxing_reader.wasm': resolveInstalled('zxing-wasm/reader/zxing_reader.wasm'),
+  'zbar.wasm': ZBAR_WASM,
+  'zbar.js': path.join(path.dirname(ZBAR_WASM), 'index.js'),
+};
 // A second build waits up to half an hour for the first. A lock that a killed build left is taken over once stale.
 const LOCK = { realpath: false, stale: 30_000, retries: { retries: 1800, factor: 1, minTimeout: 1000 } };
 
@@ -35,10 +42,7 @@ async function build() {
     env,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  await copyFile(
-    resolveInstalled('zxing-wasm/reader/zxing_reader.wasm'),
-    path.join(next, 'zxing_reader.wasm'),
-  );
+  for (const [name, source] of Object.entries(DECODER_FILES)) await copyFile(source, path.join(next, name));
   await writeServiceWorker(next);
   await compressFolder(next);
   await writeFile(path.join(next, STAMP), JSON.stringify(stamp));

@@ -1,6 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
-import PhotoScanButton from '../../components/photoScan/PhotoScanButton';
+import { useCallback } from 'react';
+import Button from '../../components/Button';
+import PhotoScanSheet from '../../components/photoScan/PhotoScanSheet';
 import BarcodeCamera from '../../components/scanner/BarcodeCamera';
 import BarcodeForm from '../../components/scanner/BarcodeForm';
 import CameraControls from '../../components/scanner/CameraControls';
@@ -12,39 +13,43 @@ import Viewfinder from '../../components/scanner/Viewfinder';
 import { describeCode } from '../../domain/scannedCode';
 import { useScanCamera, useScanReads } from '../../hooks/useCamera';
 import { useKeyboardOpen } from '../../hooks/useLayout';
+import { usePhotoScan } from '../../hooks/usePhotoScan';
 import { useScanFlow } from '../../hooks/useScanFlow';
 import { describeError, t } from '../../i18n';
 import { endScan, startScan } from '../../services/scanner/currentScan';
 import { showToast } from '../../stores/toast';
 
-function check(text, symbology) {
-  const code = describeCode(String(text), symbology);
-  if (code) startScan(code);
-  else showToast(describeError({ code: 'invalid_barcode' }));
-}
-
 export default function ScanScreen() {
   const { scan, result, isWaiting, sheet } = useScanFlow();
-  const [isPickingPhoto, setIsPickingPhoto] = useState(false);
-  const camera = useScanCamera({ isPaused: isPickingPhoto });
+  const photo = usePhotoScan();
+  const camera = useScanCamera({ isPaused: photo.isOnScreen });
   const isTyping = useKeyboardOpen();
   const isListening = !scan && !isTyping;
-  const { onRead, repeated } = useScanReads({ isListening, isCameraReady: camera.isReady });
+  const { onRead, ...sightings } = useScanReads({ isListening, isCameraReady: camera.isReady });
 
-  // History links here to check a code again. The link is used up, so that it works a second time.
+  // A link can name a code to check. The link is used up, so that it works a second time.
   const { barcode, symbology } = useLocalSearchParams();
   useFocusEffect(
     useCallback(() => {
       if (!barcode) return;
       router.setParams({ barcode: undefined, symbology: undefined });
-      check(barcode, symbology);
+      const code = describeCode(String(barcode), symbology);
+      if (code) startScan(code);
+      else showToast(describeError({ code: 'invalid_barcode' }));
     }, [barcode, symbology]),
   );
 
   function renderStage() {
     if (isWaiting) return <CheckingCard code={scan.code} listing={result.listings[0]} onCancel={endScan} />;
     if (camera.hasProblem) return <CameraProblem status={camera.status} onRetry={camera.retry} />;
-    return <Viewfinder isLooking={isListening && camera.isReady} repeated={repeated} onRepeat={startScan} />;
+    return (
+      <Viewfinder
+        isLooking={isListening && camera.isReady}
+        {...sightings}
+        onRepeat={startScan}
+        onTakePicture={camera.status.hasShutter && (() => photo.readStill(camera.takePicture))}
+      />
+    );
   }
 
   return (
@@ -61,13 +66,20 @@ export default function ScanScreen() {
         controls={
           <>
             <CameraControls camera={camera} />
-            <PhotoScanButton onCode={check} onActiveChange={setIsPickingPhoto} />
+            <Button
+              grow
+              variant="onDark"
+              icon="image-outline"
+              title={t('photoScan.open')}
+              onPress={photo.open}
+            />
           </>
         }
         manualEntry={<BarcodeForm label={t('scan.manual.label')} onCode={startScan} />}
       >
         {renderStage()}
       </ScannerFrame>
+      <PhotoScanSheet photo={photo} />
       <ResultSheet scan={scan} result={result} {...sheet} />
     </>
   );

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { printedBarcode } from '../../domain/barcode';
 import { useAnnouncement } from '../../hooks/useScreen';
 import { t } from '../../i18n';
 import { space } from '../../utils/theme';
@@ -8,18 +7,15 @@ import Icon from '../Icon';
 import IconWell from '../IconWell';
 import Text from '../Text';
 
-function BarcodeCard({ barcode, onPress }) {
-  const digits = printedBarcode(barcode);
-  // A key does not say whether the pack printed it in full or as UPC-E.
-  const shortDigits = printedBarcode(barcode, 'upc_e');
+function CodeCard({ code: { digits, pack }, onPress }) {
+  const batch = pack?.batch && t('photoScan.batch', pack);
+  const label = [t('photoScan.check', { digits }), batch].filter(Boolean).join(', ');
   return (
-    <Card row {...(onPress && { onPress, label: t('photoScan.check', { digits }) })}>
-      <IconWell icon="barcode-outline" size={40} />
+    <Card row {...(onPress && { onPress, label })}>
+      <IconWell icon={pack ? 'qr-code-outline' : 'barcode-outline'} size={40} />
       <View style={styles.digits}>
         <Text variant="code">{digits}</Text>
-        {shortDigits !== digits && (
-          <Text variant="caption">{t('photoScan.shortForm', { digits: shortDigits })}</Text>
-        )}
+        {batch && <Text variant="caption">{batch}</Text>}
       </View>
       {onPress && <Icon name="chevron-forward" size={18} color="chevron" />}
     </Card>
@@ -27,8 +23,8 @@ function BarcodeCard({ barcode, onPress }) {
 }
 
 /** The digits to compare with the pack. When there are several codes, each is a button. */
-export default function FoundBarcodes({ barcodes, onChoose }) {
-  const count = barcodes.length;
+export default function FoundBarcodes({ codes, onChoose }) {
+  const count = codes.length;
   useAnnouncement(t('photoScan.found', { count }));
   return (
     <View style={styles.found}>
@@ -36,11 +32,11 @@ export default function FoundBarcodes({ barcodes, onChoose }) {
         <Text variant="strong">{t('photoScan.found', { count })}</Text>
         <Text variant="supporting">{t('photoScan.compare', { count })}</Text>
       </View>
-      {barcodes.map((barcode) => (
-        <BarcodeCard
-          key={barcode}
-          barcode={barcode}
-          onPress={count > 1 ? () => onChoose(barcode) : undefined}
+      {codes.map((code) => (
+        <CodeCard
+          key={`${code.digits} ${code.pack?.batch}`}
+          code={code}
+          onPress={count > 1 ? () => onChoose(code) : undefined}
         />
       ))}
     </View>

@@ -42,25 +42,25 @@ function Setback({ icon, title, message }) {
 const VIEWS = {
   idle: Introduction,
   reading: Reading,
-  found: ({ scan, onConfirm }) => <FoundBarcodes barcodes={scan.barcodes} onChoose={onConfirm} />,
+  found: ({ photo }) => <FoundBarcodes codes={photo.codes} onChoose={photo.confirm} />,
   noneFound: () => (
     <Setback icon="barcode-outline" title={t('photoScan.noneFound')} message={t('photoScan.noneFoundHint')} />
   ),
   unopenable: () => (
     <Setback icon="image-outline" title={t('photoScan.unopenable')} message={t('photoScan.unopenableHint')} />
   ),
-  failed: ({ scan }) => (
-    <Setback icon="alert-circle-outline" title={t('photoScan.failed')} message={describeError(scan.error)} />
+  failed: ({ photo }) => (
+    <Setback icon="alert-circle-outline" title={t('photoScan.failed')} message={describeError(photo.error)} />
   ),
 };
 
-export default function PhotoScanStatus({ scan, onConfirm }) {
+export default function PhotoScanStatus({ photo }) {
   const isOnline = useOnline();
-  const Current = VIEWS[scan.status];
+  const Current = VIEWS[photo.status];
   return (
     <View role="status" style={styles.status}>
-      <Current scan={scan} onConfirm={onConfirm} />
-      {!isOnline && scan.status !== 'found' && (
+      <Current photo={photo} />
+      {!isOnline && photo.status !== 'found' && (
         <Notice
           tone="waiting"
           icon="cloud-offline-outline"

@@ -10,7 +10,7 @@ export default function BarcodeCamera({ isActive, ...props }) {
   return isActive ? <LiveCamera {...props} /> : null;
 }
 
-function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
+function LiveCamera({ isListening, isTorchOn, zoomStep, onRead, onStatus }) {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const reportRead = useEffectEvent(onRead);
@@ -39,7 +39,11 @@ function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
     const stopping = new AbortController();
     readFrames(video.current, { onRead: (read) => reportRead(read), signal: stopping.signal }).catch(
       (error) => {
+        if (stopping.signal.aborted) return;
         log.error(error);
+        // The page that says so needs its dark ground, and a camera that reads nothing should not stay on.
+        track.stop();
+        video.current.srcObject = null;
         onStatus({ state: 'unavailable' });
       },
     );
@@ -47,8 +51,8 @@ function LiveCamera({ isListening, isTorchOn, isZoomed, onRead, onStatus }) {
   }, [track, isListening, onStatus]);
 
   useEffect(() => {
-    if (track) adjustCamera(track, { isTorchOn, isZoomed }).catch(log.warn);
-  }, [track, isTorchOn, isZoomed]);
+    if (track) adjustCamera(track, { isTorchOn, zoomStep }).catch(log.warn);
+  }, [track, isTorchOn, zoomStep]);
 
   return <video ref={video} muted playsInline aria-hidden style={videoStyle} />;
 }

@@ -1,29 +1,38 @@
 import { t } from '../../i18n';
 import IconButton from '../IconButton';
 
-function Toggle({ label, icon, isOn, onPress }) {
+function Control({ icon, isOn, ...props }) {
   return (
     <IconButton
-      role="switch"
-      label={label}
-      checked={isOn}
       icon={isOn ? icon : `${icon}-outline`}
       variant={isOn ? 'card' : 'onDark'}
       size={44}
-      onPress={onPress}
+      {...props}
     />
   );
 }
 
-/** The torch and the zoom, where the camera has them. */
-export default function CameraControls({ camera: { status, viewProps, toggleTorch, toggleZoom } }) {
+/** The torch and the zoom, where the camera has them. A zoom of one step is a switch. */
+export default function CameraControls({ camera: { status, viewProps, toggleTorch, stepZoom } }) {
+  const { isTorchOn, zoomStep } = viewProps;
+  const zoomProps =
+    status.zoomSteps === 1
+      ? { role: 'switch', label: t('scan.zoom'), checked: zoomStep > 0 }
+      : { label: t('photoScan.camera.zoomStep', { step: zoomStep, steps: status.zoomSteps }) };
   return (
     <>
       {status.hasTorch && (
-        <Toggle label={t('scan.torch')} icon="flashlight" isOn={viewProps.isTorchOn} onPress={toggleTorch} />
+        <Control
+          role="switch"
+          label={t('scan.torch')}
+          checked={isTorchOn}
+          icon="flashlight"
+          isOn={isTorchOn}
+          onPress={toggleTorch}
+        />
       )}
-      {status.hasZoom && (
-        <Toggle label={t('scan.zoom')} icon="search" isOn={viewProps.isZoomed} onPress={toggleZoom} />
+      {status.zoomSteps > 0 && (
+        <Control {...zoomProps} icon="search" isOn={zoomStep > 0} onPress={stepZoom} />
       )}
     </>
   );

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOnline } from '../../hooks/useApi';
 import { useAnnouncement } from '../../hooks/useScreen';
 import { useHasLasted } from '../../hooks/useTimers';
 import { t } from '../../i18n';
@@ -6,13 +8,43 @@ import { colors, radii, space } from '../../utils/theme';
 import Button from '../Button';
 import Text from '../Text';
 
-const STRUGGLE_MS = 5000;
+const STRUGGLE_MS = 3500;
 const CORNER_WIDTH = 4;
 
-/** The guide frame and its hint. Many cameras cannot focus up close, so a long wait brings advice to move back. */
-export default function Viewfinder({ isLooking, repeated, onRepeat }) {
-  const advice = useHasLasted(isLooking, STRUGGLE_MS) ? 'moveBack' : 'aim';
-  const hint = t(`scan.hints.${repeated ? 'repeated' : advice}`);
+function hintKey({ repeated, seesUnrelated, isStruggling }) {
+  if (repeated) return 'scan.hints.repeated';
+  if (seesUnrelated) return 'photoScan.camera.unrelated';
+  return isStruggling ? 'photoScan.camera.advice' : 'scan.hints.aim';
+}
+
+function TakePicture({ onPress }) {
+  const [isTaking, setIsTaking] = useState(false);
+  function take() {
+    setIsTaking(true);
+    onPress().finally(() => setIsTaking(false));
+  }
+  return (
+    <View style={styles.picture}>
+      <Button
+        compact
+        variant="secondary"
+        icon="camera-outline"
+        title={t('photoScan.camera.take')}
+        busy={isTaking}
+        onPress={take}
+      />
+      <Text variant="caption" color="onDark" align="center">
+        {t('photoScan.camera.takeNote')}
+      </Text>
+    </View>
+  );
+}
+
+/** The guide frame and its hint. A wait with no read brings advice and, given `onTakePicture`, an offer of that. */
+export default function Viewfinder({ isLooking, repeated, seesUnrelated, onRepeat, onTakePicture }) {
+  const isStruggling = useHasLasted(isLooking && !repeated, STRUGGLE_MS);
+  const isOnline = useOnline();
+  const hint = t(hintKey({ repeated, seesUnrelated, isStruggling }));
   useAnnouncement(isLooking ? hint : null);
 
   return (
@@ -35,6 +67,7 @@ export default function Viewfinder({ isLooking, repeated, onRepeat }) {
           {hint}
         </Text>
       </View>
+      {isStruggling && isOnline && onTakePicture && <TakePicture onPress={onTakePicture} />}
     </View>
   );
 }
@@ -46,7 +79,7 @@ const left = { left: 0, borderLeftWidth: CORNER_WIDTH };
 const right = { right: 0, borderRightWidth: CORNER_WIDTH };
 
 const styles = StyleSheet.create({
-  viewfinder: { alignItems: 'center', gap: space.xl },
+  viewfinder: { alignItems: 'center', gap: space.lg },
   guide: {
     width: '86%',
     maxWidth: 360,
@@ -63,4 +96,5 @@ const styles = StyleSheet.create({
   bottomLeft: { ...bottom, ...left, borderBottomLeftRadius: radii.lg },
   bottomRight: { ...bottom, ...right, borderBottomRightRadius: radii.lg },
   hint: { maxWidth: 320 },
+  picture: { maxWidth: 320, alignItems: 'center', gap: space.sm },
 });

@@ -30,9 +30,9 @@ export const fakeCameraArguments = (film, { isDenied = false } = {}) => [
   `--use-file-for-fake-video-capture=${film}`,
 ];
 
-/** Resolves once the page has drawn the app, whose one script holds every screen, after which it can be taken offline. */
+/** Resolves once the page has fetched all that its screens and the Scanner need, so that it can be taken offline. */
 export async function routesLoaded(page) {
-  await page.locator('#root [role="button"]').first().waitFor({ state: 'attached' });
+  await page.waitForFunction(() => performance.getEntriesByName('decoders-loaded').length > 0);
 }
 
 /** Saves a picture of the page, once its fonts and fades have settled, and answers its path. */

@@ -1,4 +1,8 @@
+import { codesOfPicture } from '../../domain/scannedCode.js';
 import { Refusal } from '../errors.js';
+
+// Sampling between pixels needs a few of them.
+const MIN_SIDE_PIXELS = 8;
 
 const POOL_OPTIONS = {
   filename: new URL('./worker.js', import.meta.url).href,
@@ -11,7 +15,7 @@ const POOL_OPTIONS = {
 
 /**
  * Reads barcodes from photos on a worker thread, which starts with the first photo and stops when idle.
- * `read(bytes)` resolves to 13-digit keys. It refuses with the media errors, or with `busy` when more than
+ * `read(bytes)` resolves to the photo's codes, one for each pack. It refuses with the media errors, or with `busy` when more than
  * `queueLimit` photos are waiting or this one has waited past `waitLimitMs`.
  */
 export function createBarcodeReader({ queueLimit = 6, waitLimitMs = 20_000, readingLimitMs = 8_000 } = {}) {
@@ -26,14 +30,14 @@ export function createBarcodeReader({ queueLimit = 6, waitLimitMs = 20_000, read
       try {
         const startBy = Date.now() + waitLimitMs;
         // Loaded here so that commands which read no photo start without sharp.
-        const { toPlane } = await import('./photoPlane.js');
-        const plane = await toPlane(bytes);
-        if (!plane) return [];
+        const { decodePhoto } = await import('../media/images.js');
+        const plane = await decodePhoto(bytes, 'grey');
+        if (Math.min(plane.width, plane.height) < MIN_SIDE_PIXELS) return [];
         if (isClosed) throw new Refusal('busy');
         starting ??= import('piscina').then(({ Piscina }) => new Piscina(POOL_OPTIONS));
-        const keys = await (await starting).run({ plane, startBy, readingLimitMs });
-        if (!keys) throw new Refusal('busy');
-        return keys;
+        const reads = await (await starting).run({ plane, startBy, readingLimitMs });
+        if (!reads) throw new Refusal('busy');
+        return codesOfPicture(reads, Date.now());
       } finally {
         inProgress -= 1;
       }

@@ -14,6 +14,9 @@ export function barcodeRoutes(app, context) {
         response: { 200: photoScanSchema },
       },
     },
-    withUpload(async (bytes) => ({ barcodes: await context.barcodeReader.read(bytes) })),
+    withUpload(async (bytes) => {
+      const codes = await context.barcodeReader.read(bytes);
+      return { barcodes: [...new Set(codes.flatMap(({ keys }) => keys))], codes };
+    }),
   );
 }

@@ -1,5 +1,5 @@
-import { loadDecoders } from './decoders.js';
-import { findBarcodes } from './findBarcodes.js';
+import { findCodes } from '../../reader/findCodes.js';
+import { loadDecoders } from './loadDecoders.js';
 
 const decoders = await loadDecoders();
 
@@ -7,5 +7,5 @@ const decoders = await loadDecoders();
 export default async function readPlane({ plane, startBy, readingLimitMs }) {
   if (Date.now() > startBy) return null;
   const stopAt = performance.now() + readingLimitMs;
-  return findBarcodes(plane, { decoders, hasTime: () => performance.now() < stopAt });
+  return findCodes(plane, { decoders, hasTime: () => performance.now() < stopAt });
 }

@@ -1,7 +1,13 @@
-import { loadDecoder } from './decoder.web';
+import { transfer } from 'comlink';
+import { loadDecoders } from './decoder.web';
 
 const ZOOM_FACTOR = 2;
 const REAR_CAMERA = { video: { facingMode: 'environment', width: { ideal: 1280 }, height: { ideal: 720 } } };
+
+const LONGEST_SIDE_PIXELS = 1280;
+// Frames are read at these sizes in turn. Even when the pack is quite still, a second read then comes from other
+// pixels than the first, and shrinking firms up blurred bars.
+const SIZES = [1, 0.8, 0.64];
 
 const pause = (duration) => new Promise((resolve) => setTimeout(resolve, duration));
 
@@ -25,31 +31,51 @@ export async function openCamera(video, signal) {
 
 export function featuresOf(track) {
   const { torch, zoom } = track.getCapabilities?.() ?? {};
-  return { hasTorch: Boolean(torch), hasZoom: zoom?.max > 1 };
+  return { hasTorch: Boolean(torch), zoomSteps: zoom?.max > 1 ? 1 : 0 };
 }
 
-export async function adjustCamera(track, { isTorchOn, isZoomed }) {
-  const { hasTorch, hasZoom } = featuresOf(track);
+export async function adjustCamera(track, { isTorchOn, zoomStep }) {
+  const { hasTorch, zoomSteps } = featuresOf(track);
+  const hasZoom = zoomSteps > 0;
   if (!hasTorch && !hasZoom) return;
-  const zoom = hasZoom && Math.min(isZoomed ? ZOOM_FACTOR : 1, track.getCapabilities().zoom.max);
+  const zoom = hasZoom && Math.min(zoomStep > 0 ? ZOOM_FACTOR : 1, track.getCapabilities().zoom.max);
   await track.applyConstraints({
     advanced: [hasTorch && { torch: isTorchOn }, hasZoom && { zoom }].filter(Boolean),
   });
 }
 
-/** Decodes the frames of `video` as they arrive, until `signal` aborts. */
+/**
+ * Reads the frames of `video` as they arrive, until `signal` aborts. Each gets a quick look, and when that finds no
+ * product the full reader takes the frame, unless it is still busy with an earlier one.
+ */
 export async function readFrames(video, { onRead, signal }) {
-  const { decode, views } = await loadDecoder();
-  let previous = null;
+  const { quick, thorough } = await loadDecoders();
+
+  async function readFrame(worker, { turn, isQuick }) {
+    if (video.videoWidth === 0) return false;
+    const frame = await createImageBitmap(video);
+    const fit = Math.min(1, LONGEST_SIDE_PIXELS / Math.max(frame.width, frame.height));
+    const scale = fit * SIZES[turn % SIZES.length];
+    const { reads, hasProduct } = await worker.read(transfer(frame, [frame]), { scale, isQuick });
+    if (!signal.aborted) reads.forEach(onRead);
+    return hasProduct;
+  }
+
+  const slow = { turn: 0, isBusy: false, error: null };
+  async function readThoroughly() {
+    slow.isBusy = true;
+    await readFrame(thorough, { turn: slow.turn++, isQuick: false }).catch((error) => (slow.error = error));
+    slow.isBusy = false;
+  }
+
   for (let turn = 0; !signal.aborted; turn += 1) {
     const startedAt = performance.now();
-    const frame = { source: video, width: video.videoWidth, height: video.videoHeight };
-    const read = frame.width > 0 && (await decode(frame, views[turn % views.length]));
-    if (read && !signal.aborted) onRead(read);
-    // Decoding shares its thread with taps and typing, and leaves them half of it unless a scan is a frame away.
-    const isConfirming = read && read.data !== previous?.data;
-    if (!isConfirming) await pause(performance.now() - startedAt);
-    previous = read;
+    const hasProduct = await readFrame(quick, { turn, isQuick: true });
+    if (signal.aborted) return;
+    if (slow.error) throw slow.error;
+    if (!hasProduct && !slow.isBusy) readThoroughly();
+    // With nothing in view, rest half the time to spare the battery.
+    if (!hasProduct) await pause(performance.now() - startedAt);
     await nextFrame(video);
   }
 }

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { checkDigit } from '../../domain/barcode.js';
 import { hasExpired, parseGs1 } from '../../domain/gs1.js';
-import { createReadGate } from '../../domain/readGate.js';
+import { ABSENCE_MS, createReadGate, TICK_MS } from '../../domain/readGate.js';
 
 const GS = '\u001d';
 const KEY = '9520000000011';
@@ -143,6 +143,15 @@ describe('the read gate', () => {
     const gate = createReadGate();
     gate.offer(matrix('A1'), NOW);
     assert.deepEqual(gate.offer(matrix('A2'), NOW + 500).code.pack, { batch: 'A2' });
+  });
+
+  test('does not take a stall of the app for the absence of the pack', () => {
+    const gate = createReadGate();
+    gate.tick(NOW);
+    gate.offer(matrix('A1'), NOW);
+    assert.ok(gate.offer(matrix('A1'), NOW + 10_000).repeated);
+    for (let later = 0; later <= ABSENCE_MS; later += TICK_MS) gate.tick(NOW + 10_000 + later);
+    assert.ok(gate.offer(matrix('A1'), NOW + 10_000 + ABSENCE_MS).code);
   });
 
   test('says that a QR code names no product', () => {

@@ -1,27 +1,28 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import PhotoScanButton from '../../components/photoScan/PhotoScanButton';
-import { press } from '../support/app';
-import { disk } from '../support/device/fileSystem';
+import { currentScan } from '../../services/scanner/currentScan';
+import { openApp, press } from '../support/app';
+import { camera } from '../support/device/camera';
+import { disk, writeTemporary } from '../support/device/fileSystem';
 import { picker } from '../support/device/pictures';
 
 const CODE = '4005900136107';
 const OTHER_CODE = '3337875597197';
 
-const onCode = jest.fn();
-const onActiveChange = jest.fn();
-
+const pictures = () => global.host.importModule(require.resolve('../support/barcodePhotos'));
+const lookedUp = () => standIn.calls.flatMap(({ url }) => /barcode=(\d+)/.exec(url)?.[1] ?? []);
+const temporaryFiles = () => [...disk.keys()].filter((uri) => uri.includes('/cache/'));
 const uploads = () => standIn.calls.filter(({ url }) => url.endsWith('/barcodes/read'));
 
 async function openSheet() {
-  render(<PhotoScanButton onCode={onCode} onActiveChange={onActiveChange} />);
+  await openApp('/scan');
   await press('From a photo');
   await screen.findByText('Sent for reading, not kept');
 }
 
 async function pickPhotoOf(...codes) {
-  const { photoOfBarcodes } = await global.host.importModule(require.resolve('../support/barcodePhotos'));
+  const { photoOfBarcodes } = await pictures();
   picker.assets = [await photoOfBarcodes(...codes)];
   await press(/^Choose (a|another) photo$/);
 }
@@ -31,16 +32,16 @@ afterEach(() => act(() => onlineManager.setOnline(true)));
 test('the shopper is told first, compares the digits and confirms, and no file is left', async () => {
   await openSheet();
   expect(launchImageLibraryAsync).not.toHaveBeenCalled();
-  expect(onActiveChange).toHaveBeenLastCalledWith(true);
+  expect(camera.props).toBeNull();
 
   await pickPhotoOf(CODE);
   await screen.findByText(CODE);
-  expect(onCode).not.toHaveBeenCalled();
-  expect(disk.size).toBe(0);
+  expect(lookedUp()).toEqual([]);
+  expect(temporaryFiles()).toEqual([]);
 
   await press('They match, check it');
-  await waitFor(() => expect(onCode.mock.calls).toEqual([[CODE]]));
-  expect(onActiveChange).toHaveBeenLastCalledWith(false);
+  await waitFor(() => expect(lookedUp()).toEqual([CODE]));
+  expect(camera.props).not.toBeNull();
 });
 
 test('after a busy server, the same photo is sent again and one of its two codes is chosen', async () => {
@@ -52,7 +53,7 @@ test('after a busy server, the same photo is sent again and one of its two codes
   await press('Try again');
   await screen.findByText('We found 2 barcodes');
   await press(`Check ${OTHER_CODE}`);
-  await waitFor(() => expect(onCode.mock.calls).toEqual([[OTHER_CODE]]));
+  await waitFor(() => expect(lookedUp()).toEqual([OTHER_CODE]));
   expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
 });
 
@@ -66,7 +67,7 @@ test('a photo with no barcode and a file that will not open each say what to do 
   await press('Choose another photo');
   await screen.findByText("We couldn't open that photo");
   expect(uploads()).toHaveLength(1);
-  expect(disk.size).toBe(0);
+  expect(temporaryFiles()).toEqual([]);
   warn.mockRestore();
 });
 
@@ -76,17 +77,17 @@ test('cancelling while a photo is read gives no code, and the sheet opens afresh
   await pickPhotoOf(CODE);
   await screen.findByText('Reading the photo…');
   await press('Cancel');
-  await waitFor(() => expect(onActiveChange).toHaveBeenLastCalledWith(false));
+  await waitFor(() => expect(camera.props).not.toBeNull());
 
   await press('From a photo');
   await screen.findByText('Sent for reading, not kept');
-  expect(onCode).not.toHaveBeenCalled();
+  expect(lookedUp()).toEqual([]);
 });
 
 test('offline, the sheet says that it needs a connection, and the photo can be sent once it is back', async () => {
-  onlineManager.setOnline(false);
-  standIn.faults.add({ kind: 'offline' });
   await openSheet();
+  act(() => onlineManager.setOnline(false));
+  standIn.faults.add({ kind: 'offline' });
   expect(screen.getByText(/Reading a photo needs a connection/)).toBeTruthy();
   await pickPhotoOf(CODE);
   await screen.findByText("The photo wasn't read");
@@ -94,4 +95,40 @@ test('offline, the sheet says that it needs a connection, and the photo can be s
   standIn.faults.clear();
   await press('Try again');
   await screen.findByText(CODE);
+});
+
+test('a UPC-E on a transparent ground is read, and keeps its eight digits', async () => {
+  const { drawBarcode } = await pictures();
+  await openSheet();
+  picker.assets = [await drawBarcode('04252614', { format: 'upce', isTransparent: true })];
+  await press('Choose a photo');
+  await screen.findByText('04252614');
+  await press('They match, check it');
+  await waitFor(() => expect(currentScan()?.code).toMatchObject({ digits: '04252614', symbology: 'upc_e' }));
+});
+
+test('after a wait with no read there is advice, and one tap sends a silent still', async () => {
+  const { drawBarcode, photoOfLabels } = await pictures();
+  const label = await drawBarcode(`(01)0${CODE}(10)B7K21`, { format: 'gs1datamatrix' });
+  const still = await photoOfLabels([label]);
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  camera.takePicture = jest
+    .fn(async () => ({ uri: writeTemporary(still) }))
+    .mockRejectedValueOnce(new Error('Image could not be captured'));
+  await openApp('/scan');
+  await screen.findByText(/Move back to about 20 cm, add light/);
+  expect(screen.getByText(/It goes to our server to be read/)).toBeOnTheScreen();
+  expect(camera.takePicture).not.toHaveBeenCalled();
+
+  await press('Take a picture');
+  await screen.findByText("The picture wasn't taken. Try again.");
+  await press('Take a picture');
+  await screen.findByText('Batch B7K21');
+  expect(camera.takePicture).toHaveBeenLastCalledWith(expect.objectContaining({ shutterSound: false }));
+  expect(uploads()).toHaveLength(1);
+  expect(temporaryFiles()).toEqual([]);
+
+  await press('They match, check it');
+  await waitFor(() => expect(currentScan()?.code).toMatchObject({ keys: [CODE], pack: { batch: 'B7K21' } }));
+  warn.mockRestore();
 });

@@ -1,16 +1,15 @@
 import bwipjs from 'bwip-js';
 import sharp from 'sharp';
 
-/** A printed barcode as a PNG. `format` is BWIPP's name: ean13, ean8, upca, upce, code128 and so on. */
-export function drawBarcode(text, { format = 'ean13', modulePixels = 3 } = {}) {
+/** A printed barcode as a PNG. `format` is BWIPP's name: ean13, ean8, upca, upce, gs1datamatrix and so on. */
+export function drawBarcode(text, { format = 'ean13', modulePixels = 3, isTransparent = false } = {}) {
   return bwipjs.toBuffer({
     bcid: format,
     text,
     scale: modulePixels,
-    height: 18,
-    includetext: true,
+    ...(!/matrix|qr/.test(format) && { height: 18, includetext: true }),
     padding: 14,
-    backgroundcolor: 'FFFFFF',
+    ...(!isTransparent && { backgroundcolor: 'FFFFFF' }),
   });
 }
 

@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
 import { disk, writeTemporary } from './fileSystem';
 import { onReset } from './reset';
 
@@ -6,8 +7,15 @@ import { onReset } from './reset';
 export const picker = {};
 onReset(() => Object.assign(picker, { assets: [], pending: [], isCameraAllowed: true }));
 
+const PNG_FIRST_BYTE = 0x89;
+// What each system's JPEG encoder puts in place of transparency.
+const JPEG_BACKGROUND = Platform.OS === 'android' ? 'black' : 'white';
+
 function take(list) {
-  const assets = picker[list].map((bytes) => ({ uri: writeTemporary(bytes) }));
+  const assets = picker[list].map((bytes) => ({
+    uri: writeTemporary(bytes),
+    mimeType: bytes[0] === PNG_FIRST_BYTE ? 'image/png' : 'image/jpeg',
+  }));
   picker[list] = [];
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
@@ -45,19 +53,22 @@ function manipulate(uri) {
       const upright = sharp(Buffer.from(disk.get(uri))).autoOrient();
       const { data, info } = await upright
         .resize(size?.width, size?.height)
-        .jpeg()
+        .raw()
         .toBuffer({ resolveWithObject: true });
-      const { width, height } = info;
-      const saveAsync = async ({ base64 } = {}) => ({
-        uri: writeTemporary(data, 'ImageManipulator'),
-        width,
-        height,
-        base64: base64 ? data.toString('base64') : undefined,
-      });
+      const { width, height, channels } = info;
+      async function saveAsync({ format }) {
+        const pixels = sharp(data, { raw: { width, height, channels } });
+        const encoded =
+          format === 'webp' ? pixels.webp() : pixels.flatten({ background: JPEG_BACKGROUND }).jpeg();
+        return { uri: writeTemporary(await encoded.toBuffer(), 'ImageManipulator'), width, height };
+      }
       return sharedObject({ width, height, saveAsync });
     },
   });
   return context;
 }
 
-export const manipulatorModule = { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+export const manipulatorModule = {
+  ImageManipulator: { manipulate },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
+};

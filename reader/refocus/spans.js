@@ -21,17 +21,17 @@ function findOpenings(profile) {
     .slice(0, EDGES_TRIED);
 }
 
-/** Where a symbol may start and end, as `{ profile, from, to }`, both upright and upside down. */
+/** Where a symbol may start and end, clearest first. Each is a pair of `{ profile, from, to }`: upright, upside down. */
 export function findSpans(profile) {
   const mirrored = profile.toReversed();
   const closings = findOpenings(mirrored);
   const last = profile.length - 1;
   return findOpenings(profile)
     .flatMap((opening) =>
-      closings.flatMap((closing) => [
+      closings.map((closing) => [
         { profile, from: opening, to: last - closing },
         { profile: mirrored, from: closing, to: last - opening },
       ]),
     )
-    .filter(({ from, to }) => to - from >= MIN_SYMBOL_SAMPLES);
+    .filter(([{ from, to }]) => to - from >= MIN_SYMBOL_SAMPLES);
 }

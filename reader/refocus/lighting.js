@@ -31,10 +31,15 @@ export function guessLighting(seen) {
 
 /** The lighting under which a drawing looks most like what was seen, by least squares. */
 export function fitLighting(seen, drawing) {
-  const equations = Array.from({ length: TERMS }, () => [0, 0, 0, 0, 0, 0]);
+  const equations = Array.from({ length: TERMS }, () => new Float64Array(TERMS + 1));
+  const terms = new Float64Array(TERMS + 1).fill(1);
   for (let sample = 0; sample < MODEL_SAMPLES; sample++) {
     const x = fromCentre(sample);
-    const terms = [1, x, x * x, -drawing[sample], -drawing[sample] * x, seen[sample]];
+    terms[1] = x;
+    terms[2] = x * x;
+    terms[3] = -drawing[sample];
+    terms[4] = -drawing[sample] * x;
+    terms[5] = seen[sample];
     for (let row = 0; row < TERMS; row++) {
       const equation = equations[row];
       for (let term = 0; term <= TERMS; term++) equation[term] += terms[row] * terms[term];

@@ -15,71 +15,86 @@ const MIN_SHARE_OF_SEED = 0.2;
 const MAX_TURN_RAD = 0.3;
 const MIN_LENGTH_PX = 45;
 const MIN_CELLS = 14;
-const MAX_REGIONS = 8;
+export const MAX_REGIONS = 8;
+
+export const byScore = (a, b) => b.score - a.score;
+
+// A cell is judged by every second pixel of every second row.
+const SAMPLES_PER_CELL_SIDE = CELL_PX / 2;
 
 /** Sums the gradient's structure tensor in each cell. Angles are doubled so that both edges of a bar agree. */
 function measureCells({ data, width, height }) {
-  const columns = Math.floor(width / CELL_PX);
-  const rows = Math.floor(height / CELL_PX);
+  const columns = Math.floor((width - 2) / CELL_PX);
+  const rows = Math.floor((height - 2) / CELL_PX);
   const [cos, sin, energy] = [0, 0, 0].map(() => new Float32Array(columns * rows));
-  for (let y = 1; y < rows * CELL_PX - 1; y++) {
+  for (let y = 1; y < rows * CELL_PX; y += 2) {
+    // Rows start in turn on an odd and an even pixel, or bars two pixels wide could fall between the samples.
+    let at = y * width + 1 + ((y >> 1) & 1);
     const firstCell = Math.floor(y / CELL_PX) * columns;
-    for (let x = 1; x < columns * CELL_PX - 1; x++) {
-      const at = y * width + x;
-      const falling = data[at + width + 1] - data[at - width - 1];
-      const rising = data[at - width + 1] - data[at + width - 1];
-      const dx = 3 * (falling + rising) + 10 * (data[at + 1] - data[at - 1]);
-      const dy = 3 * (falling - rising) + 10 * (data[at + width] - data[at - width]);
-      const cell = firstCell + Math.floor(x / CELL_PX);
-      cos[cell] += dx * dx - dy * dy;
-      sin[cell] += 2 * dx * dy;
-      energy[cell] += dx * dx + dy * dy;
+    for (let cell = firstCell; cell < firstCell + columns; cell++) {
+      let xx = 0;
+      let yy = 0;
+      let xy = 0;
+      for (const end = at + CELL_PX; at < end; at += 2) {
+        const falling = data[at + width + 1] - data[at - width - 1];
+        const rising = data[at - width + 1] - data[at + width - 1];
+        const dx = 3 * (falling + rising) + 10 * (data[at + 1] - data[at - 1]);
+        const dy = 3 * (falling - rising) + 10 * (data[at + width] - data[at - width]);
+        xx += dx * dx;
+        yy += dy * dy;
+        xy += dx * dy;
+      }
+      cos[cell] += xx - yy;
+      sin[cell] += 2 * xy;
+      energy[cell] += xx + yy;
     }
   }
   return { columns, rows, cos, sin, energy };
 }
 
-function neighbours({ columns, rows }, cell, reach) {
-  const column = cell % columns;
-  const row = (cell - column) / columns;
-  const cells = [];
-  for (let y = Math.max(row - reach, 0); y <= Math.min(row + reach, rows - 1); y++) {
-    for (let x = Math.max(column - reach, 0); x <= Math.min(column + reach, columns - 1); x++) {
-      cells.push(y * columns + x);
-    }
-  }
-  return cells;
-}
-
 /** Each cell's direction and strength. The strength is 0 unless its surroundings all run one way. */
 function findStripes(grid) {
-  const angles = new Float32Array(grid.energy.length);
-  const strengths = new Float32Array(grid.energy.length);
-  for (let cell = 0; cell < angles.length; cell++) {
-    const own = Math.sqrt(grid.energy[cell]) / (32 * CELL_PX);
-    if (own < MIN_GRADIENT) continue;
-    let [cos, sin, energy] = [0, 0, 0];
-    for (const near of neighbours(grid, cell, 1)) {
-      cos += grid.cos[near];
-      sin += grid.sin[near];
-      energy += grid.energy[near];
+  const { columns, rows } = grid;
+  const angles = new Float32Array(columns * rows);
+  const strengths = new Float32Array(columns * rows);
+  for (let row = 0, cell = 0; row < rows; row++) {
+    for (let column = 0; column < columns; column++, cell++) {
+      const own = Math.sqrt(grid.energy[cell]) / (32 * SAMPLES_PER_CELL_SIDE);
+      if (own < MIN_GRADIENT) continue;
+      let cos = 0;
+      let sin = 0;
+      let energy = 0;
+      for (let y = Math.max(row - 1, 0); y <= Math.min(row + 1, rows - 1); y++) {
+        for (let x = Math.max(column - 1, 0); x <= Math.min(column + 1, columns - 1); x++) {
+          cos += grid.cos[y * columns + x];
+          sin += grid.sin[y * columns + x];
+          energy += grid.energy[y * columns + x];
+        }
+      }
+      const coherence = Math.sqrt(cos * cos + sin * sin) / energy;
+      if (coherence < MIN_COHERENCE) continue;
+      angles[cell] = Math.atan2(sin, cos) / 2;
+      strengths[cell] = own * (coherence * coherence) ** 2;
     }
-    const coherence = Math.hypot(cos, sin) / energy;
-    if (coherence < MIN_COHERENCE) continue;
-    angles[cell] = Math.atan2(sin, cos) / 2;
-    strengths[cell] = own * coherence ** 4;
   }
   return { angles, strengths };
 }
 
-function growPatch({ grid, stripes: { angles, strengths }, taken, seed }) {
+const TOUCHING = [-1, 0, 1].flatMap((dy) => [-1, 0, 1].map((dx) => ({ dx, dy })));
+
+/** The cells that connect to `seed` and run its way. It marks them as `taken`. */
+function growPatch({ grid: { columns, rows }, stripes: { angles, strengths }, taken, seed }) {
   const patch = [seed];
   taken[seed] = 1;
   // A wide bar or space can fill a cell and leave it blank, so a patch may step over one cell across its bars.
-  const leap = Math.round(2 * Math.sin(angles[seed])) * grid.columns + Math.round(2 * Math.cos(angles[seed]));
+  const leap = { dx: Math.round(2 * Math.cos(angles[seed])), dy: Math.round(2 * Math.sin(angles[seed])) };
+  const steps = [...TOUCHING, leap, { dx: -leap.dx, dy: -leap.dy }];
   for (const cell of patch) {
-    const leaps = neighbours(grid, cell, 2).filter((near) => Math.abs(near - cell) === Math.abs(leap));
-    for (const near of [...neighbours(grid, cell, 1), ...leaps]) {
+    const column = cell % columns;
+    const row = (cell - column) / columns;
+    for (const { dx, dy } of steps) {
+      if (column + dx < 0 || column + dx >= columns || row + dy < 0 || row + dy >= rows) continue;
+      const near = cell + dy * columns + dx;
       if (taken[near] || strengths[near] < strengths[seed] * MIN_SHARE_OF_SEED) continue;
       if (Math.abs(Math.sin(angles[near] - angles[seed])) > MAX_TURN_RAD) continue;
       taken[near] = 1;
@@ -89,8 +104,8 @@ function growPatch({ grid, stripes: { angles, strengths }, taken, seed }) {
   return patch;
 }
 
-function extent(values) {
-  values.sort((a, b) => a - b);
+function extent(positions) {
+  const values = Float32Array.from(positions).sort();
   const stray = Math.floor(values.length * 0.02);
   const [low, high] = [values[stray], values.at(-1 - stray)];
   return { middle: (low + high) / 2, size: high - low + CELL_PX };
@@ -123,9 +138,9 @@ function findInLevel(plane, scale) {
   const grid = measureCells(plane);
   const stripes = findStripes(grid);
   const taken = new Uint8Array(stripes.strengths.length);
-  const seeds = [...stripes.strengths.keys()]
-    .filter((cell) => stripes.strengths[cell] > 0)
-    .sort((a, b) => stripes.strengths[b] - stripes.strengths[a]);
+  const seeds = [];
+  for (let cell = 0; cell < taken.length; cell++) if (stripes.strengths[cell] > 0) seeds.push(cell);
+  seeds.sort((a, b) => stripes.strengths[b] - stripes.strengths[a]);
   const regions = [];
   for (const seed of seeds) {
     if (taken[seed]) continue;
@@ -135,16 +150,16 @@ function findInLevel(plane, scale) {
   return regions.filter((region) => region.length >= MIN_LENGTH_PX * scale);
 }
 
-/** Finds the places that may hold a barcode, at any angle and size, likeliest first. */
-export function locateRegions(pyramid) {
-  return pyramid
-    .flatMap((plane, level) => findInLevel(plane, 2 ** level))
-    .sort((a, b) => b.score - a.score)
+/** The places that may hold a barcode, at any angle, in these `levels` of the pyramid. The likeliest come first. */
+export function locateRegions(pyramid, levels) {
+  return levels
+    .flatMap((level) => findInLevel(pyramid[level], 2 ** level))
+    .sort(byScore)
     .slice(0, MAX_REGIONS);
 }
 
-/** Whether a point lies in the part of a region from `top` to `bottom` (0 to 1 along its bars). */
-export function regionHolds({ region, top, bottom }, point) {
+/** Whether a point lies in one band of a region. */
+export function regionHolds(region, { top, bottom }, point) {
   const [dx, dy] = [point.x - region.x, point.y - region.y];
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
   const along = (dy * cos - dx * sin) / region.height + 0.5;

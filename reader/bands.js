@@ -3,7 +3,7 @@ import { sampleSignal } from './signal.js';
 
 /**
  * @typedef {object} Band A strip across a region's bars.
- * @property {Float32Array} profile Its brightness from one side to the other, 0 to 255.
+ * @property {() => Float32Array} profile Its brightness from one side to the other, 0 to 255.
  * @property {number} top Where it starts along the bars, from 0 to 1.
  * @property {number} bottom Where it ends.
  */
@@ -16,25 +16,24 @@ const MARGIN_SAMPLES = 170;
 const WIDTH = REGION_SAMPLES + 2 * MARGIN_SAMPLES;
 const ROWS = 72;
 // Wide bands average noise away; narrow ones slip between glare, creases and print.
-const BAND_COUNTS = [3, 9];
+export const WIDE_BANDS = 3;
+const BAND_COUNTS = [WIDE_BANDS, 9];
 
-/** Resamples a region so that its bars stand upright. */
-function straighten(pyramid, region) {
+/** One row of a region, resampled so that its bars stand upright. */
+function straightenRow(pyramid, region, row) {
   const step = region.length / REGION_SAMPLES;
   const level = Math.min(Math.max(Math.floor(Math.log2(step)), 0), pyramid.length - 1);
   const scale = 2 ** level;
   const [cos, sin] = [Math.cos(region.angle), Math.sin(region.angle)];
-  return Array.from({ length: ROWS }, (_, row) => {
-    const along = ((row + 0.5) / ROWS - 0.5) * region.height;
-    const samples = new Float32Array(WIDTH);
-    for (let column = 0; column < WIDTH; column++) {
-      const across = (column - WIDTH / 2) * step;
-      const x = (region.x + across * cos - along * sin) / scale - 0.5;
-      const y = (region.y + across * sin + along * cos) / scale - 0.5;
-      samples[column] = samplePlane(pyramid[level], x, y);
-    }
-    return samples;
-  });
+  const along = ((row + 0.5) / ROWS - 0.5) * region.height;
+  const samples = new Float32Array(WIDTH);
+  for (let column = 0; column < WIDTH; column++) {
+    const across = (column - WIDTH / 2) * step;
+    const x = (region.x + across * cos - along * sin) / scale - 0.5;
+    const y = (region.y + across * sin + along * cos) / scale - 0.5;
+    samples[column] = samplePlane(pyramid[level], x, y);
+  }
+  return samples;
 }
 
 /** Under perspective, bars fan out. Fits their sideways drift per row as a line in the column, by least squares. */
@@ -70,14 +69,20 @@ function averageAlongBars(rows) {
   return profile;
 }
 
-/** Cuts a region into bands, the wide ones first. */
+/** Cuts a region into bands, the wide ones first. Most are never looked at, so each profile is made on first use. */
 export function cutBands(pyramid, region) {
-  const rows = straighten(pyramid, region);
+  const rows = [];
+  const rowAt = (row) => (rows[row] ??= straightenRow(pyramid, region, row));
   return BAND_COUNTS.flatMap((count) =>
-    Array.from({ length: count }, (_, band) => ({
-      profile: averageAlongBars(rows.slice((band * ROWS) / count, ((band + 1) * ROWS) / count)),
-      top: band / count,
-      bottom: (band + 1) / count,
-    })),
+    Array.from({ length: count }, (_, band) => {
+      const length = ROWS / count;
+      let profile;
+      return {
+        profile: () =>
+          (profile ??= averageAlongBars(Array.from({ length }, (_, row) => rowAt(band * length + row)))),
+        top: band / count,
+        bottom: (band + 1) / count,
+      };
+    }),
   );
 }

@@ -45,6 +45,12 @@ function castInk(modules, { from, count, blur, spread }) {
   return ink;
 }
 
+function dot(short, long, offset = 0) {
+  let sum = 0;
+  for (let sample = 0; sample < short.length; sample++) sum += short[sample] * long[offset + sample];
+  return sum;
+}
+
 /**
  * Draws every choice as the lens would see it. A joint runs from the middle of one slot to the middle of the next,
  * so its ink depends on those two choices alone.
@@ -55,45 +61,48 @@ export function drawJoints({ blur, spread }) {
     const before = joint === 0 ? earlier[0].length : earlier[0].length / 2;
     const after = joint === SLOTS.length - 2 ? choices[0].length : choices[0].length / 2;
     const lens = { count: (before + after) * SAMPLES_PER_MODULE, blur, spread };
-    return {
-      count: lens.count,
-      tails: earlier.map((modules) => castInk(modules, { ...lens, from: modules.length - before })),
-      heads: choices.map((modules) => castInk(modules, { ...lens, from: -before })),
-    };
+    const tails = earlier.map((modules) => castInk(modules, { ...lens, from: modules.length - before }));
+    const heads = choices.map((modules) => castInk(modules, { ...lens, from: -before }));
+    const squares = heads.flatMap((head) =>
+      tails.map((tail) => dot(tail, tail) + 2 * dot(tail, head) + dot(head, head)),
+    );
+    return { count: lens.count, tails, heads, squares: Float64Array.from(squares) };
   });
 }
 
+// One photo needs thousands of matches, so they share their working arrays.
+const MOST_CHOICES = ODD_DIGITS.length + EVEN_DIGITS.length;
+const errors = new Float64Array(MOST_CHOICES);
+const viaTail = new Float64Array(MOST_CHOICES);
+const origins = new Uint8Array(SLOTS.length * MOST_CHOICES);
+
 /** The sequence of choices whose drawing is nearest to the ink seen (Viterbi): its modules and that drawing. */
 export function matchPattern(ink, joints) {
-  let errors = [0];
+  errors[0] = 0;
   let offset = 0;
-  const origins = joints.map(({ count, tails, heads }) => {
-    const next = heads.map(() => Infinity);
-    const origin = heads.map(() => 0);
-    for (let head = 0; head < heads.length; head++) {
-      for (let tail = 0; tail < tails.length; tail++) {
-        const [tailInk, headInk] = [tails[tail], heads[head]];
-        let error = errors[tail];
-        for (let sample = 0; sample < count && error < next[head]; sample++) {
-          const miss = ink[offset + sample] - tailInk[sample] - headInk[sample];
-          error += miss * miss;
-        }
-        if (error < next[head]) {
-          next[head] = error;
-          origin[head] = tail;
-        }
+  // The squared distance from the ink to tail + head is ink² - 2 ink·tail - 2 ink·head + (tail + head)². The first
+  // term is the same for every choice and the last is in `squares`, so a pair of choices costs one addition.
+  for (let joint = 0; joint < joints.length; joint++) {
+    const { count, tails, heads, squares } = joints[joint];
+    for (let tail = 0; tail < tails.length; tail++)
+      viaTail[tail] = errors[tail] - 2 * dot(tails[tail], ink, offset);
+    for (let head = 0, pair = 0; head < heads.length; head++) {
+      let least = Infinity;
+      for (let tail = 0; tail < tails.length; tail++, pair++) {
+        if (viaTail[tail] + squares[pair] >= least) continue;
+        least = viaTail[tail] + squares[pair];
+        origins[joint * MOST_CHOICES + head] = tail;
       }
+      errors[head] = least - 2 * dot(heads[head], ink, offset);
     }
-    errors = next;
     offset += count;
-    return origin;
-  });
+  }
 
   const drawing = new Float32Array(MODEL_SAMPLES);
   let modules = SLOTS.at(-1)[0];
   for (let joint = joints.length - 1, head = 0; joint >= 0; joint--) {
     const { count, tails, heads } = joints[joint];
-    const tail = origins[joint][head];
+    const tail = origins[joint * MOST_CHOICES + head];
     offset -= count;
     for (let sample = 0; sample < count; sample++)
       drawing[offset + sample] = tails[tail][sample] + heads[head][sample];

@@ -28,6 +28,7 @@ const SPREADS = { low: -0.3, high: 0.3, step: 0.05 };
 const STARTS_REFINED = 4;
 const STEPS = { start: 0.5, end: 0.5, bow: 0.5, twist: 0.4, blur: 0.2, spread: 0.1 };
 const STEP_SCALES = [1, 1, 1, 0.5, 0.5, 0.5, 0.25];
+const CLOSE_SHARE_OF_LIMIT = 0.75;
 const MAX_ERROR = 0.15;
 const MAX_ERROR_AT_UNIT_BLUR = 0.1;
 
@@ -101,9 +102,7 @@ function refine(rough) {
 }
 
 // The more blur, the more alike all patterns look, so the closer a fit has to be.
-function isConvincing({ error, shape }) {
-  return error < Math.min(MAX_ERROR, MAX_ERROR_AT_UNIT_BLUR / snap(shape.blur, BLURS) ** 2);
-}
+const errorLimit = ({ shape }) => Math.min(MAX_ERROR, MAX_ERROR_AT_UNIT_BLUR / snap(shape.blur, BLURS) ** 2);
 
 /**
  * Recovers bars that blur has run together, by finding the EAN-13 pattern that looks most like the
@@ -113,11 +112,14 @@ function isConvincing({ error, shape }) {
 export function refocus(profile) {
   // Blur mixes light, and a photo stores roughly its square root.
   const light = profile.map((value) => (Math.max(value, 0) / 255) ** 2);
-  const [best] = findSpans(light)
-    .flatMap((span) => FIRST_BOWS.map((bow) => roughFit(span, bow)))
-    .sort(byError)
-    .slice(0, STARTS_REFINED)
-    .map(refine)
-    .sort(byError);
-  return best && isConvincing(best) ? best.modules : null;
+  const rough = [];
+  for (const bothWaysUp of findSpans(light)) {
+    const fits = bothWaysUp.flatMap((span) => FIRST_BOWS.map((bow) => roughFit(span, bow))).sort(byError);
+    // One of the clearest spans is usually right, and a close fit there saves trying the rest.
+    const early = rough.every(({ error }) => error > fits[0].error) && refine(fits[0]);
+    if (early && early.error < errorLimit(early) * CLOSE_SHARE_OF_LIMIT) return early.modules;
+    rough.push(...fits);
+  }
+  const [best] = rough.sort(byError).slice(0, STARTS_REFINED).map(refine).sort(byError);
+  return best && best.error < errorLimit(best) ? best.modules : null;
 }
