@@ -32,7 +32,9 @@ test("a phone's format 1 storage opens whole, and its queued writes arrive", asy
   await openApp('/profile', { onboarded: false });
   expect(await screen.findByText('Sample Shopper')).toBeOnTheScreen();
   await restartApp('/history');
-  expect(await screen.findByText('Sample Serum')).toBeOnTheScreen();
+  await press(/^Sample Serum, Verified, Scanned/);
+  expect(await screen.findByRole('heading', { name: 'Verified' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Ingredients' })).toBeOnTheScreen();
   await restartApp('/product/serum/review');
   expect(await screen.findByDisplayValue('A draft, half written')).toBeOnTheScreen();
   await restartApp('/scan');
