@@ -160,15 +160,24 @@ async function* readSheet(zip, { strings, options }) {
   throw missingHeader(firstRows, options);
 }
 
-async function* headerAndRows(chunks, options) {
-  // A zip archive lists its contents at its end, so it is read from a file, also when it comes from a pipe.
+// A zip archive lists its contents at its end, so it is read from a file, also when it comes from a pipe.
+// An open file stays readable once removed, so an interrupted import leaves no copy behind.
+async function openZip(chunks) {
   const folder = await mkdtemp(path.join(tmpdir(), 'skincare-workbook-'));
+  const file = path.join(folder, 'workbook.xlsx');
+  try {
+    await pipeline(chunks, createWriteStream(file));
+    return await yauzl.openPromise(file, { autoClose: false });
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function* headerAndRows(chunks, options) {
   const strings = openScratchMap();
   let zip;
   try {
-    const file = path.join(folder, 'workbook.xlsx');
-    await pipeline(chunks, createWriteStream(file));
-    zip = await yauzl.openPromise(file, { autoClose: false });
+    zip = await openZip(chunks);
     yield* readSheet(zip, { strings, options });
   } catch (error) {
     if (error instanceof OperatorError || error.syscall) throw error;
@@ -176,7 +185,6 @@ async function* headerAndRows(chunks, options) {
   } finally {
     zip?.close();
     strings.close();
-    await rm(folder, { recursive: true, force: true });
   }
 }
 

@@ -43,6 +43,7 @@ async function save(trx, { added, updated, now }) {
   const findCategory = await categoryFinder(trx);
   const categoryIdOf = ({ category }) => category && findCategory(category).id;
 
+  // Object.assign copies these wide rows several times quicker than a spread does.
   const additions = added.map((values) =>
     Object.assign(
       {
