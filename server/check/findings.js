@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { createTransport } from 'nodemailer';
 import pg from 'pg';
 import { offeredMethods } from '../config/signInMethods.js';
 import { readConfig } from '../config/store.js';
 import { chooseFiles } from '../context.js';
+import { withTransport } from '../mail/smtp.js';
 import { countBorrowedMedia } from '../media/ownership.js';
 import { holdsSamples } from '../samples/state.js';
 
@@ -62,19 +62,11 @@ function* address({ settings: { PUBLIC_URL, TRUST_PROXY, HOST } }) {
 async function* mail({ settings: { SMTP_URL, MAIL_FROM } }) {
   if (!SMTP_URL) return yield blocks('There is no mail server.', 'Set SMTP_URL.');
   if (/@localhost\b/.test(MAIL_FROM)) yield blocks('Mail would come from localhost.', 'Set MAIL_FROM.');
-  const transport = createTransport({
-    url: SMTP_URL,
-    connectionTimeout: ANSWER_TIMEOUT_MS,
-    greetingTimeout: ANSWER_TIMEOUT_MS,
-    socketTimeout: ANSWER_TIMEOUT_MS,
-  });
   try {
     // This connects and signs in, and sends nothing.
-    await transport.verify();
+    await withTransport({ SMTP_URL }, (transport) => transport.verify());
   } catch (error) {
     yield blocks(`The mail server does not accept us (${error.message}).`, 'Check SMTP_URL.');
-  } finally {
-    transport.close();
   }
 }
 
@@ -130,6 +122,8 @@ async function isOpenToAll(S3_URL, name) {
 }
 
 async function* mediaStore({ db, settings }) {
+  // Trying a folder would create it, and with no database DATA_DIR may be mistyped.
+  if (!db && !settings.S3_URL) return;
   const files = await chooseFiles(settings);
   const trial = `${randomUUID()}.partial`;
   await files.put(trial, Buffer.from('A trial by skincare-verify check.\n'));

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { Client } from 'minio';
 import { DAY_MS } from '../../domain/limits.js';
 import { mediaName } from '../../domain/media.js';
 import { startSeaweed } from '../../scripts/services/seaweed.js';
@@ -112,5 +113,32 @@ test('a database that replaces a lost one takes its files over, and can then era
   assert.deepEqual(report.match(/^\w+ Media: \w+ \w+/gm), ['ADVICE Media: Another database']);
   assert.doesNotMatch(await run('restore', file, '--overwrite', '--take-over'), /never delete/);
   await deleteAccount(await successor.open(), { userId: user.id, deleteReviews: false });
+  assert.deepEqual(await filesOf(context), []);
+});
+
+test('check blocks on a bucket that is public or absent, and leaves no file behind', async (t) => {
+  const settings = await seaweed.createBucket();
+  const { environment, open } = await installationFor(t, { settings });
+  const context = await open();
+  const mediaLines = async (changes) =>
+    (await runCli(['check'], { ...environment, ...changes })).stdout.match(/^\w+ Media: .*/gm)?.join();
+  const { hostname: endPoint, port, pathname } = new URL(settings.S3_URL);
+  const keys = { accessKey: settings.S3_ACCESS_KEY, secretKey: settings.S3_SECRET_KEY };
+  const rule = {
+    Effect: 'Allow',
+    Principal: '*',
+    Action: ['s3:GetObject'],
+    Resource: [`arn:aws:s3:::${pathname.slice(1)}/*`],
+  };
+  await new Client({
+    endPoint,
+    port: Number(port),
+    useSSL: false,
+    region: 'us-east-1',
+    ...keys,
+  }).setBucketPolicy(pathname.slice(1), JSON.stringify({ Version: '2012-10-17', Statement: [rule] }));
+
+  assert.match(await mediaLines(), /^BLOCKS Media: Anyone can read/);
+  assert.match(await mediaLines({ S3_URL: new URL('absent', settings.S3_URL).href }), /^BLOCKS .*no bucket/);
   assert.deepEqual(await filesOf(context), []);
 });
