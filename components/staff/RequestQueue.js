@@ -16,6 +16,8 @@ import Text from '../Text';
 import QueueFilters from './QueueFilters';
 import UnsentStaffWrites from './UnsentStaffWrites';
 
+const keepInView = (card) => void card?.scrollIntoView({ block: 'nearest' });
+
 // Each step of a queued decision redraws the list, and only a card or two of it change.
 const QueueCard = memo(function QueueCard({ request, filters, isBeside, isCurrent }) {
   const { id, name, brand, barcode, symbology, photoUrls, peopleCount, createdAt } = request;
@@ -25,7 +27,12 @@ const QueueCard = memo(function QueueCard({ request, filters, isBeside, isCurren
     ? { onPress: () => router.setParams({ id }), style: [styles.beside, isCurrent && styles.current] }
     : { href: { pathname: '/staff/requests/[id]', params: { ...filters, id } } };
   return (
-    <Card {...opening} aria-current={isCurrent} label={[name, brand, people, age].join(', ')}>
+    <Card
+      {...opening}
+      ref={isCurrent ? keepInView : undefined}
+      aria-current={isCurrent}
+      label={[name, brand, people, age].join(', ')}
+    >
       <RequestHeading
         photo={photoUrls[0]}
         name={name}
