@@ -52,6 +52,7 @@ export default function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { sizes, space } from '../utils/theme';
+
+// A browser does not scroll to what the keyboard reaches if a sliver of it already shows.
+function showFocused({ target }) {
+  if (target.matches(':focus-visible')) target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+}
 
 /** A short row that scrolls sideways and runs out to the page's edges. */
 export default function Rail({ gap = space.md, style, ...props }) {
@@ -8,6 +13,7 @@ export default function Rail({ gap = space.md, style, ...props }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onFocus={Platform.OS === 'web' ? showFocused : undefined}
       style={[styles.rail, style]}
       contentContainerStyle={[styles.content, { gap }]}
       {...props}

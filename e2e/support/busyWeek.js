@@ -9,7 +9,7 @@ const LONG_NAME =
 const LONG_BRAND = 'Laboratoires Dermatologiques de la Vallée Fleurie';
 const LONG_TEXT =
   'I have used this every evening for six weeks. It sinks in quickly, does not pill under sunscreen, and the ' +
-  'tightness after washing is gone. The pump clogs: https://example.com/a/very/long/address/with/no/spaces/in/it';
+  'tightness after washing is gone. The pump clogs: Methylchloroisothiazolinone/Methylisothiazolinone/Phenoxyethanol';
 
 async function bodyOf(replying) {
   const { status, body } = await replying;
@@ -47,7 +47,7 @@ async function addReviews(api, { shopper, product }) {
     await post(product, { stars: [5, 4, 5, 2][n % 4], skinType: ['dry', 'combination', null][n % 3] });
   }
   const review = await post(product, { displayName: 'Wolfeschlegelsteinhausenbergerdorff', text: LONG_TEXT });
-  await reportBy(2, review, { reason: 'other', note: 'This links to a shop.' });
+  await reportBy(2, review, { reason: 'other', note: 'This reads like an advert.' });
   await bodyOf(save(shopper, product, { stars: 5, text: LONG_TEXT, skinType: 'combination' }));
 }
 
