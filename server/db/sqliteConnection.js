@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
+import { rowMaker } from './rows.js';
 
 export const BUSY_TIMEOUT_MS = 5000;
 const CHANGES_TABLES = /^\s*(alter|drop) /im;
@@ -30,17 +31,9 @@ function prepare(database, sql) {
       return { rows: [], numAffectedRows: BigInt(changes), insertId: BigInt(lastInsertRowid) };
     };
   }
-  // Making rows from arrays here takes half the time that better-sqlite3 needs for them.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values) {
-    const row = { ...blank };
-    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
-    return row;
-  }
+  // better-sqlite3 is slower at making row objects than `rowMaker` is.
+  const columns = statement.raw().columns();
+  const toRow = rowMaker(columns.map(({ name }) => name));
   return (parameters) => ({ rows: statement.all(parameters).map(toRow) });
 }
 
