@@ -1,17 +1,11 @@
 import DataLoader from 'dataloader';
 import { formatStamp } from '../../domain/verdict.js';
+import { rowMaker } from '../db/rows.js';
 import { PRODUCT_FIELDS, presentProduct } from './store.js';
 
 const FIELDS = [...PRODUCT_FIELDS, 'matchedBarcode', 'categoryName'];
 const KEYS_PER_QUERY = 32;
-// Rows that all start from one shape are much quicker to fill and to read.
-const BLANK_ROW = Object.fromEntries(FIELDS.map((field) => [field, null]));
-
-function toRow(values) {
-  const row = { ...BLANK_ROW };
-  for (let column = 0; column < FIELDS.length; column += 1) row[FIELDS[column]] = values[column];
-  return row;
-}
+const toRow = rowMaker(FIELDS);
 
 /**
  * The scan's look-up: a function from keys to `{ products, stamp }`, each product under the key that found it.
