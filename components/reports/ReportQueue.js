@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { likelyReason } from '../../domain/report';
+import { refreshAll } from '../../hooks/useApi';
 import { useWriteDone } from '../../hooks/useOutbox';
 import { usePackGroups } from '../../hooks/usePackReports';
 import { decideCase, undoDecision, useReportCases, useReportCounts } from '../../hooks/useReports';
@@ -42,6 +43,8 @@ export default function ReportQueue({ header }) {
   useWriteDone(announce);
 
   const list = {
+    // The counts on the tabs are read again with the list.
+    onRefresh: refreshAll,
     header: (
       <>
         {header}

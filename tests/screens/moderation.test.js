@@ -101,6 +101,36 @@ test('an author is told why a review is held, and cannot edit one of a withdrawn
   expect(screen.queryByRole('button', { name: /^Edit/ })).not.toBeOnTheScreen();
 });
 
+test('a report names the wording on screen, and two notes written offline both reach staff', async () => {
+  const { author } = await actions.post(product, { displayName: 'Mara' });
+  await openApp(`/product/${product.id}/reviews`, { as: await standIn.signIn() });
+  await shows(REVIEW_TEXT);
+  await setOnline(false);
+  await actions.save(author, product, { text: REWRITE });
+  for (const note of ['First note', 'Second note']) {
+    await press('Options for the review by Mara');
+    await press(/^Report review/);
+    await press('Spam', 'radio');
+    await type(/^Note for moderators/, note);
+    await press('Send report');
+    await gone('Send report');
+  }
+
+  await setOnline(true);
+  await gone(/^Your report/);
+  const [{ reported, notes }] = await actions.queue((await asModerator()).as);
+  expect(reported).toMatchObject([{ text: REVIEW_TEXT, isCurrent: false }]);
+  expect(notes.map(({ note }) => note)).toEqual(['First note', 'Second note']);
+});
+
+test('Contact support on a hidden review opens a ticket about that review', async () => {
+  const { id, author } = await actions.post(product);
+  await (await asModerator()).as.post(`/staff/reviews/${id}/hide`, { reason: 'spam' });
+  await openApp('/profile/reviews', { as: author });
+  await press('Contact support');
+  expect(await screen.findByDisplayValue(`My review of ${product.name}`)).toBeOnTheScreen();
+});
+
 test('the card that slides up after a decision is covered for a moment, and the decision can be undone', async () => {
   await actions.reportBy(3, await actions.post(product, { text: 'The first in the queue.' }));
   await actions.reportBy(3, await actions.post(product));

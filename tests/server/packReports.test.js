@@ -34,7 +34,7 @@ test('pack reports reach staff grouped by product, and no number of them changes
 });
 
 test('a decision covers only the reports that the moderator saw, and their senders see it', async (t) => {
-  const { moderator, context, staffPath, signIn, send, decide } = await setUp(t);
+  const { product, moderator, context, staffPath, signIn, send, decide } = await setUp(t);
   const shopper = await signIn();
   const [seen, later] = [await send(shopper), await send(await signIn())];
   assert.equal(await decide([seen], { outcome: 'warned' }), 'invalid_transition', 'there is no warning');
@@ -48,6 +48,12 @@ test('a decision covers only the reports that the moderator saw, and their sende
   ]);
   assert.deepEqual((await moderator.get(staffPath)).body.items, [later]);
   assert.equal(await decide([await send(moderator)], { outcome: 'genuine' }), 'own_case');
+
+  await moderator.post(`/staff/products/${product.id}/warnings`, {
+    kind: 'counterfeit',
+    text: 'Fakes of batch L24 are on sale.',
+  });
+  assert.equal(await decide([later], { outcome: 'warned' }), undefined);
 });
 
 test('pack photos are private to the sender and staff, and go with the account', async (t) => {
