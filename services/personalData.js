@@ -54,7 +54,8 @@ async function finishAll(erasures) {
 
 async function eraseWork(userId) {
   await getOutbox().forget(userId);
-  await Promise.all([removeStoredOf(userId), removePhotosOf(userId)]);
+  // Version 0.1 kept the id of an account under the last key while it was being deleted.
+  await Promise.all([removeStoredOf(userId), removePhotosOf(userId), removeStored('unansweredDeletion')]);
 }
 
 function eraseTraces() {

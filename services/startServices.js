@@ -19,7 +19,7 @@ const stopAll = (stops) => () => stops.forEach((stop) => stop());
 
 /** Loads what the first screen needs from the device. Resolves to a function that stops it all. */
 export async function startServices() {
-  await upgradeStorage().catch((error) => log.error('Saved verdicts could not be upgraded', error));
+  await upgradeStorage().catch((error) => log.error("The device's storage could not be upgraded", error));
   await Promise.all([loadPreferences().then(loadSession), loadQueries(), loadVerdicts()]);
   const stop = stopAll([watchConnection(), startOutbox(), keepQueriesSaved(), () => queryClient.clear()]);
   await getOutbox().loaded;

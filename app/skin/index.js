@@ -1,19 +1,37 @@
 import Button from '../../components/Button';
 import ForYouRail from '../../components/catalog/ForYouRail';
+import EmptyState from '../../components/EmptyState';
 import FaceTraitsCard from '../../components/face/FaceTraitsCard';
 import MedicalDisclaimer from '../../components/MedicalDisclaimer';
 import PendingWrite from '../../components/PendingWrite';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SkinAnswers from '../../components/skin/SkinAnswers';
-import SkinIntro from '../../components/skin/SkinIntro';
 import SkinSignIn from '../../components/skin/SkinSignIn';
+import StatusCapsule from '../../components/StatusCapsule';
+import { POINTS } from '../../domain/points';
 import { countAnswers, isComplete } from '../../domain/skinProfile';
+import { useConfig } from '../../hooks/useConfig';
 import { useWriteDone } from '../../hooks/useOutbox';
 import { useSession } from '../../hooks/useSession';
 import { useSkinProfile } from '../../hooks/useSkinProfile';
 import { t } from '../../i18n';
 import { showToast } from '../../stores/toast';
+
+function SkinIntro() {
+  const { pointsActive } = useConfig();
+  return (
+    <EmptyState icon="sparkles-outline" title={t('skin.intro.title')} message={t('skin.intro.message')}>
+      {pointsActive && (
+        <StatusCapsule
+          tone="accent"
+          icon="ribbon-outline"
+          label={t('skin.intro.points', { points: POINTS.profile_complete })}
+        />
+      )}
+    </EmptyState>
+  );
+}
 
 export default function SkinProfileScreen() {
   const { user } = useSession();
