@@ -9,7 +9,8 @@ async function readPhoto({ db, files, barcodeReader }, name) {
     .executeTakeFirst();
   if (known) return JSON.parse(known.barcodes);
 
-  const barcodes = await barcodeReader.read(await buffer(await files.read(name)));
+  const codes = await barcodeReader.read(await buffer(await files.read(name)));
+  const barcodes = codes.flatMap(({ keys }) => keys);
   await db
     .insertInto('photoChecks')
     .values({ mediaName: name, barcodes: JSON.stringify(barcodes) })

@@ -102,7 +102,7 @@ test('a stale decision fails visibly, at once or when it leaves the outbox', asy
 });
 
 test('digits valid both ways need a choice, and a photo of another barcode is pointed out', async () => {
-  standIn.context.barcodeReader.read.mockResolvedValue(['4005900136107']);
+  standIn.context.barcodeReader.read.mockResolvedValue([{ keys: ['4005900136107'] }]);
   const request = await actions.open(shopper, { barcode: TWO_WAY.digits });
   await openApp(`/staff/requests/${request.id}`, { as: moderator });
   await screen.findByText('Photo 1 shows a different barcode: 4005900136107');
