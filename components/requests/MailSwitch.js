@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useMailSettings } from '../../hooks/useMail';
 import { queueWrite } from '../../hooks/useOutbox';
 import { describeError, t } from '../../i18n';
@@ -21,7 +21,8 @@ export default function MailSwitch() {
 
   const control = (
     <Switch
-      aria-label={t('requests.mail.title')}
+      // Unlike a View, a native Switch ignores `aria-label`.
+      accessibilityLabel={t('requests.mail.title')}
       value={isOn}
       onValueChange={setMail}
       trackColor={{ true: colors.primary, false: colors.chevron }}
@@ -30,6 +31,7 @@ export default function MailSwitch() {
       // The web's name for the thumb's colour while the switch is on.
       activeThumbColor={colors.card}
       hitSlop={12}
+      style={styles.control}
     />
   );
   return (
@@ -46,3 +48,7 @@ export default function MailSwitch() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  control: { alignSelf: 'center' },
+});

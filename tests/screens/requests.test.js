@@ -236,10 +236,13 @@ test("version 0.1's drafts of a submission and of a reply open", async () => {
 
 test("Profile's switch turns news by email off, with no signal too", async () => {
   await openApp('/profile', { as: shopper });
-  const control = await screen.findByRole('switch', { name: 'News by email', checked: true });
+  const control = await screen.findByLabelText('News by email');
+  // Android's native switch calls its value `on`.
+  const isOn = () => control.props.value ?? control.props.on;
+  expect(isOn()).toBe(true);
   await setOnline(false);
   fireEvent(control, 'valueChange', false);
-  await screen.findByRole('switch', { name: 'News by email', checked: false });
+  await waitFor(() => expect(isOn()).toBe(false));
   await setOnline(true);
   await waitFor(async () => expect((await shopper.get('/me/mail')).body.isOn).toBe(false));
 });
