@@ -14,7 +14,8 @@ export const ONE_FRAME_MS = 20;
 /**
  * Turns a camera's stream of reads into scans. A misread can pass the check digit, so bars need reads in two frames.
  * They need not be consecutive, since a camera alternates between two codes in view. A 2D code corrects its own
- * errors, so one read is enough. Times are milliseconds.
+ * errors, and a read that `isCertain` has been confirmed by a second decoder, so for those one frame is enough.
+ * Times are milliseconds.
  */
 export function createReadGate() {
   const firstReadAt = new Map();
@@ -42,7 +43,7 @@ export function createReadGate() {
       held = { code: mergeCodes(held.code, code), seenAt: now };
       return { repeated: held.code };
     }
-    if (!isMatrix && !isSecondRead(code.keys[0], now)) return {};
+    if (!isMatrix && !read.isCertain && !isSecondRead(code.keys[0], now)) return {};
     firstReadAt.clear();
     held = { code, seenAt: now };
     return { code };

@@ -70,7 +70,8 @@ function planeForMatrices([full, half], [read]) {
 
 /**
  * The codes in a grey picture: retail barcodes, most prominent first, and then every QR code and DataMatrix. Each is
- * `{ type, data }` as in a camera's event, with its `centre` as shares of the picture's width and height.
+ * `{ type, data }` as in a camera's event, with its `centre` as shares of the picture's width and height. A barcode
+ * `isCertain` when it is so sharp that a second frame would add nothing.
  * @param {import('./plane.js').Plane} plane
  * @param {object} options
  * @param {object} options.decoders From createDecoders.
@@ -100,9 +101,10 @@ export async function findCodes(plane, { decoders, hasTime = () => true, isQuick
 
   const barcodes = reads
     .filter(({ key }, place) => reads.findIndex((read) => read.key === key) === place)
-    .map(({ key, symbology, region: { x, y } }) => ({
+    .map(({ key, symbology, isCertain, region: { x, y } }) => ({
       type: symbology,
       data: key,
+      isCertain,
       centre: { x: x / plane.width, y: y / plane.height },
     }));
   return [...barcodes, ...matrices];

@@ -5,6 +5,8 @@ import { renderModules, renderScanLines } from './scanLines.js';
 // The three wide bands, then narrow ones, from the middle outwards.
 const BANDS_REFOCUSED = [1, 0, 2, 7, 5, 9];
 const BANDS_BEFORE_GIVING_UP = 2;
+// Of 18: nine scan lines for each of two decoders.
+const CERTAIN_READS_PER_BAND = 12;
 
 /** Whether ZXing reads anything in these bands. Most regions are print or the pack's edge, and end here. */
 export async function hasAnyRead(bands, { decoders }) {
@@ -16,16 +18,22 @@ export async function hasAnyRead(bands, { decoders }) {
   return false;
 }
 
-/** Gives band after band to both decoders, and answers the reads that agree. It stops early if they have no rival. */
+/**
+ * Gives band after band to both decoders, and answers the reads that agree. It stops early if they have no rival, and
+ * marks them `isCertain` if most attempts gave that read.
+ */
 export async function decodeBands(bands, { decoders }) {
   const reads = [];
-  for (const band of bands) {
+  for (const [index, band] of bands.entries()) {
     for (const line of renderScanLines(band.profile())) {
       for (const [decoder, decode] of Object.entries(decoders.lines)) {
         reads.push(...(await decode(line)).map((read) => ({ ...read, decoder, band })));
       }
     }
-    if (reads.length > 0 && agreeingReads(reads).length === reads.length) break;
+    if (reads.length > 0 && agreeingReads(reads).length === reads.length) {
+      const isCertain = reads.length >= CERTAIN_READS_PER_BAND * (index + 1);
+      return reads.map((read) => ({ ...read, isCertain }));
+    }
   }
   return agreeingReads(reads);
 }

@@ -127,6 +127,10 @@ describe('the read gate', () => {
     assert.equal(gate.offer(BARS, NOW + 33).code.digits, KEY);
   });
 
+  test('takes one frame when two decoders are certain of it', () => {
+    assert.equal(createReadGate().offer({ ...BARS, isCertain: true }, NOW).code.digits, KEY);
+  });
+
   test('gives one scan for a pack with both kinds of code, and keeps its batch', () => {
     for (const reads of [
       [BARS, matrix('A1'), BARS, BARS],
