@@ -92,10 +92,10 @@ export function createOutbox({
     dropSuperseded();
     const { token, user } = getSession();
     const now = clock.now();
-    const inLine = list.all().filter(({ record }) => !(record.refusal && commands[record.command].stepsAsideIfRefused));
-    const waiting = frontOfEachSubject(inLine, user?.id).filter(
-      (entry) => stateOf(entry, now) === 'waiting',
-    );
+    const inLine = list
+      .all()
+      .filter(({ record }) => !(record.refusal && commands[record.command].stepsAsideIfRefused));
+    const waiting = frontOfEachSubject(inLine, user?.id).filter((entry) => stateOf(entry, now) === 'waiting');
     const freeSlots = SENDS_AT_ONCE - list.all().filter((entry) => entry.isSending).length;
     const [due, later] = [
       waiting.filter(({ dueAt = 0 }) => dueAt <= now),
