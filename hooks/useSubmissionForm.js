@@ -5,14 +5,11 @@ import { REQUEST_PHOTO_LIMIT, optionalNote, photoList, submissionFields } from '
 import { describeError } from '../i18n';
 import { haptics } from '../utils/haptics';
 import { useDraftForm } from './useForms';
-import { usePhotoSlots } from './usePhotos';
+import { filledSlots, usePhotoSlots } from './usePhotos';
 
 const formSchema = z.object({
   ...submissionFields,
-  photos: z
-    .array(z.string().nullable())
-    .transform((photos) => photos.filter(Boolean))
-    .pipe(photoList(z.string())),
+  photos: filledSlots.pipe(photoList(z.string())),
   reply: optionalNote,
 });
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { PACK_LIMITS, REPORT_NOTE_LIMIT, packFields } from '../../domain/report';
 import { REQUEST_PHOTO_LIMIT, photoList } from '../../domain/request';
 import { useDraftForm } from '../../hooks/useForms';
-import { usePhotoSlots } from '../../hooks/usePhotos';
+import { filledSlots, usePhotoSlots } from '../../hooks/usePhotos';
 import { describeError, t } from '../../i18n';
 import { showToast } from '../../stores/toast';
 import { haptics } from '../../utils/haptics';
@@ -21,10 +21,7 @@ import StandingNotice from '../staffUsers/StandingNotice';
 import Text from '../Text';
 
 const formSchema = z.object({
-  photos: z
-    .array(z.string().nullable())
-    .transform((slots) => slots.filter(Boolean))
-    .pipe(photoList(z.string())),
+  photos: filledSlots.pipe(photoList(z.string())),
   ...packFields,
 });
 

@@ -42,8 +42,8 @@ test('a photo check confirms, or reports a mismatch only when every photo was re
       readings.map((barcodes) => ({ barcodes })),
       ['key'],
     );
-  assert.deepEqual(judge(['other'], ['key'], null), { verdict: 'confirmed', number: 2, barcode: 'key' });
-  assert.deepEqual(judge([], ['other']), { verdict: 'mismatch', number: 2, barcode: 'other' });
-  assert.deepEqual(judge(['other'], null), { verdict: 'unchecked' });
-  assert.deepEqual(judge([], []), { verdict: 'unreadable' });
+  assert.deepEqual(judge(['other'], ['key'], null), { finding: 'confirmed', number: 2, barcode: 'key' });
+  assert.deepEqual(judge([], ['other']), { finding: 'mismatch', number: 2, barcode: 'other' });
+  assert.deepEqual(judge(['other'], null), { finding: 'unchecked' });
+  assert.deepEqual(judge([], []), { finding: 'unreadable' });
 });

@@ -9,7 +9,7 @@ import { standInFor } from '../support/standIn.js';
 const names = (items) => items.map((item) => item.name ?? item.title);
 const daysAgo = ({ now }, days) => shiftTime(now(), -days * DAY_MS);
 const review = (person, { id }, stars) =>
-  person.put(`/products/${id}/review`, { stars, text: 'Long enough to count.' });
+  person.put(`/products/${id}/review`, { stars, text: `Worth ${stars} stars to me.` });
 
 test('New holds the verified products of the last 30 days', async (t) => {
   const { seed, guest, context } = await standInFor(t);
