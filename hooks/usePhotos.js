@@ -51,6 +51,9 @@ export function usePickerReturn() {
   }, [ownerId]);
 }
 
+/** The schema of a form's `photos`: the slots that hold one. */
+export const filledSlots = z.array(z.string().nullable()).transform((slots) => slots.filter(Boolean));
+
 /**
  * Fills and empties the form's `photos`: a list of slots, null where empty. `problem` is 'denied', 'unreadable'
  * or null. The file of a photo that a queued write holds is never deleted here.

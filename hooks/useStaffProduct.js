@@ -13,6 +13,7 @@ import { haptics } from '../utils/haptics';
 import { useApiList, useApiQuery } from './useApi';
 import { useDraftForm } from './useForms';
 import { queueWrite, usePendingWrites } from './useOutbox';
+import { filledSlots } from './usePhotos';
 
 const READS = { resource: 'staffProducts', isPrivate: true, refreshOnFocus: true };
 
@@ -44,7 +45,7 @@ const listingSchema = z.object({
     .transform((lines) => lines.filter((line) => line.trim()))
     .refine((lines) => lines.length > 0 && lines.every(hasOneKey), failsAs('invalid_barcode')),
   imageUrls: z.array(z.string()),
-  photos: z.array(z.string().nullable()).transform((slots) => slots.filter(Boolean)),
+  photos: filledSlots,
   checks: z.array(z.string()),
 });
 const NEW_PRODUCT = { id: 'new', name: '', brand: '', barcodes: [], imageUrls: [] };
