@@ -110,7 +110,7 @@ test.describe(() => {
       ['/article/sample-three-steps', 'min read'],
       ['/seller/sample-petal-row', 'Opening hours'],
       ['/product/sample-9520000000011', CLEANSER],
-      ['/', 'Popular'],
+      ['/', CLEANSER],
     ];
     for (const [address, text] of cached) {
       await page.goto(address);

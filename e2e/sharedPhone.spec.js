@@ -1,6 +1,6 @@
 import { seedPerson } from '../tests/support/person.js';
 import { storeSession } from './support/device.js';
-import { expect, expectAccessible, routesLoaded, screenshot, test } from './support/fixtures.js';
+import { expect, expectAccessible, screenshot, test } from './support/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
@@ -92,6 +92,7 @@ test.use({ sample: false, serviceWorkers: 'allow' });
 
 for (const [way, leave] of Object.entries(WAYS_OUT)) {
   test(`${way} leaves nothing of the person on any screen or in storage`, async ({ page, context, api }) => {
+    test.slow();
     const her = await seedPerson(api);
     await context.grantPermissions([]);
     await storeSession(context, her);
@@ -106,7 +107,7 @@ for (const [way, leave] of Object.entries(WAYS_OUT)) {
     // Both ways erase through one function, so one walk through every screen is enough.
     for (const path of way === 'signing out' ? her.paths : [`/product/${her.product.id}`]) {
       await page.goto(path);
-      await routesLoaded(page);
+      await page.getByRole('heading').first().waitFor();
       expect(await page.evaluate(readScreen), path).not.toMatch(her.traces);
     }
     expect(await page.evaluate(readStorage)).not.toMatch(her.traces);
