@@ -22,6 +22,16 @@ const SCREEN_OPTIONS = {
   contentStyle: { backgroundColor: colors.page },
 };
 
+const SETTLE_MS = 300;
+
+function prepareAhead() {
+  // The router runs a screen's modules when it first opens. Running these now takes that wait out of the first scan.
+  require('./(tabs)/scan');
+  require('./product/[id]/index');
+  // In a browser, the service worker keeps the app so that it opens offline. A phone has none.
+  navigator.serviceWorker?.register('/sw.js').catch(log.warn);
+}
+
 export default function RootLayout() {
   const areFontsReady = useAppFonts();
   return (
@@ -38,8 +48,7 @@ function Screens() {
   const disclaimerAck = usePreferences((preferences) => preferences.disclaimerAck);
   useEffect(() => {
     SplashScreen.hide();
-    // In a browser, the service worker keeps the app so that it opens offline. A phone has none.
-    if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(log.warn);
+    if (!__DEV__) setTimeout(prepareAhead, SETTLE_MS);
   }, []);
   if (!disclaimerAck) return <Onboarding />;
   return (
