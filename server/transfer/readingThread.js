@@ -14,7 +14,7 @@ export async function readTableOnThread(file, { singular, needs, columns }, { en
   const worker = new Worker(new URL(import.meta.url), {
     workerData: { reading: { file, kind, options: { encoding, barcodeColumn } } },
     stdin: file === '-',
-    resourceLimits: { maxYoungGenerationSizeMb: 8 },
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
   });
   if (file === '-') process.stdin.pipe(worker.stdin);
   function close() {

@@ -8,7 +8,7 @@ export function openScratchMap() {
   const database = new Database('');
   database.exec(`
     pragma journal_mode = off;
-    pragma cache_size = -8000;
+    pragma cache_size = -4000;
     create table entries (key primary key, value not null) without rowid;
     begin;
   `);
