@@ -33,7 +33,7 @@ export default function appConfig() {
     name: 'Skincare Verify',
     slug: 'skincare-verify',
     scheme: 'skincareverify',
-    version: '0.1.0',
+    version: '0.2.0',
     platforms: ['ios', 'android', 'web'],
     orientation: 'portrait',
     userInterfaceStyle: 'light',

@@ -113,3 +113,18 @@ for (const [way, leave] of Object.entries(WAYS_OUT)) {
     expect(await page.evaluate(readStorage)).not.toMatch(her.traces);
   });
 }
+
+test('signing out in one tab of a browser clears the others', async ({ page, context, api }) => {
+  const her = await seedPerson(api);
+  await storeSession(context, her);
+  const other = await context.newPage();
+  await other.goto('/requests');
+  await other.getByRole('button', { name: /Words by Wilhelmina/ }).waitFor();
+
+  await page.goto('/profile');
+  await WAYS_OUT['signing out'](page);
+
+  await expect(other.getByRole('button', { name: /^Sign in/ })).toBeVisible();
+  expect(await other.evaluate(readScreen)).not.toMatch(her.traces);
+  await expect.poll(() => other.evaluate(readStorage)).not.toMatch(her.traces);
+});
