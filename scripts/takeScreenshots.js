@@ -1,4 +1,4 @@
-// Makes docs/images/screens.png, the README's strip of five screens, from the sample catalog.
+// Makes docs/images/screens.png, the README's strip of six screens, from the sample catalog.
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,6 +15,7 @@ const WIDTH = PHONE.viewport.width * PIXEL_RATIO;
 const HEIGHT = PHONE.viewport.height * PIXEL_RATIO;
 const GAP = 30;
 const FADE_MS = 800;
+const RECALLED = '9520000000257';
 
 async function photograph(page, address, text) {
   await page.goto(address);
@@ -60,7 +61,7 @@ try {
   await skipOnboarding(context);
   await storeSession(context, shopper);
   // The decoder never arrives, so the Scanner stays on the moment before it reads the pack.
-  await context.route('**/zxing_reader.wasm', () => {});
+  await context.route('**/*.wasm', () => {});
   const page = await context.newPage();
 
   // The request comes first, which marks it read before Home is drawn.
@@ -69,7 +70,9 @@ try {
   const scanner = await photograph(page, '/scan', 'Hold the barcode');
   const verdict = await photograph(page, `/product/${product.id}`, BARCODE);
   const reviews = await photograph(page, `/product/${product.id}/reviews`, 'Sample reviewer');
-  const strip = await joinAsStrip([home, scanner, verdict, timeline, reviews]);
+  const [recalled] = (await api.guest.get(`/products?barcode=${RECALLED}`)).body.items;
+  const warning = await photograph(page, `/product/${recalled.id}`, RECALLED);
+  const strip = await joinAsStrip([home, scanner, verdict, warning, timeline, reviews]);
   await strip.toFile(path.join(ROOT, 'docs/images/screens.png'));
 } finally {
   await browser.close();
