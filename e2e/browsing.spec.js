@@ -1,4 +1,4 @@
-import { expect, expectAccessible, routesLoaded, screenshot, test } from './support/fixtures.js';
+import { expect, expectAccessible, decodersLoaded, screenshot, test } from './support/fixtures.js';
 import { signInThroughScreen } from './support/signIn.js';
 
 const CLEANSER = 'Dewy Morning Gel Cleanser';
@@ -115,7 +115,7 @@ test.describe(() => {
     for (const [address, text] of cached) {
       await page.goto(address);
       await expect(page.getByText(text).first()).toBeVisible();
-      await routesLoaded(page);
+      await decodersLoaded(page);
       await screenshot(page, address.split('/')[1] || 'home');
     }
     await page.evaluate(() => navigator.serviceWorker.ready);

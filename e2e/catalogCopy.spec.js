@@ -1,6 +1,6 @@
 import { seedBulkyCatalog } from '../tests/support/content.js';
 import { drawLabel, launchFakeCamera } from './support/fakeCamera.js';
-import { expect, expectAccessible, routesLoaded, screenshot, test } from './support/fixtures.js';
+import { expect, expectAccessible, decodersLoaded, screenshot, test } from './support/fixtures.js';
 
 test.use({ sample: false });
 
@@ -18,7 +18,7 @@ test('offline after one update, a product never opened scans to its verdict', as
   await page.goto('/history');
   await expect(page.getByText('Ready to scan with no signal')).toBeVisible();
   await screenshot(page, 'copy-ready');
-  await routesLoaded(page);
+  await decodersLoaded(page);
   await page.evaluate(() => navigator.serviceWorker.ready);
   await api.close();
   await page.context().setOffline(true);

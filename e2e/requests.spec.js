@@ -1,7 +1,7 @@
 import { photoOfBarcodes } from '../tests/support/barcodePhotos.js';
 import { requestActions } from '../tests/support/requestActions.js';
 import { testBarcode, testPhoto } from '../tests/support/seed.js';
-import { expect, expectAccessible, routesLoaded, screenshot, test } from './support/fixtures.js';
+import { expect, expectAccessible, decodersLoaded, screenshot, test } from './support/fixtures.js';
 
 const BARCODE = testBarcode(4242);
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -131,7 +131,7 @@ test('a request made offline with four photos survives a reload and arrives exac
   const shopper = await signIn(page);
   await page.goto(`/requests/new?barcode=${BARCODE}`);
   await expect(page.getByRole('radio').first()).toBeVisible();
-  await routesLoaded(page);
+  await decodersLoaded(page);
   await context.setOffline(true);
   await fillForm(page, 4);
   await button(page, 'Submit').click();

@@ -1,5 +1,5 @@
 import { REVIEW_TEXT, reviewActions } from '../tests/support/reviews.js';
-import { expect, expectAccessible, routesLoaded, screenshot, test } from './support/fixtures.js';
+import { expect, expectAccessible, decodersLoaded, screenshot, test } from './support/fixtures.js';
 import { signInThroughScreen } from './support/signIn.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -112,7 +112,7 @@ test('reviews show as typed, page, sort and filter, and stay readable offline', 
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await screenshot(page, 'product-reviews');
 
-  await routesLoaded(page);
+  await decodersLoaded(page);
   await page.context().setOffline(true);
   await button(page, 'See all reviews').click();
   await expect(shown(page, 'Offline')).toBeVisible();

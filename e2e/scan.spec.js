@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { drawBarcode, photoOfBarcodes, photoOfLabels } from '../tests/support/barcodePhotos.js';
 import { drawLabel, launchFakeCamera } from './support/fakeCamera.js';
-import { expect, expectAccessible, routesLoaded, screenshot, test as base } from './support/fixtures.js';
+import { expect, expectAccessible, decodersLoaded, screenshot, test as base } from './support/fixtures.js';
 import { readSharedCsv, sharedPath, withoutSharedData } from '../tests/support/sharedData.js';
 
 const test = base.extend({
@@ -129,7 +129,7 @@ test('light bars on a dark pack, a blurred code and GS1 codes scan, and no link 
 
 test('a scan with no signal is kept, and opens its product on reconnect', async ({ api, camera, phone }) => {
   await phone.goto('/');
-  await routesLoaded(phone);
+  await decodersLoaded(phone);
   await phone.context().setOffline(true);
   const { barcode, name } = await api.seed.product();
   await camera.show(await drawLabel(barcode, 'ean13'));

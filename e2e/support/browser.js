@@ -30,8 +30,8 @@ export const fakeCameraArguments = (film, { isDenied = false } = {}) => [
   `--use-file-for-fake-video-capture=${film}`,
 ];
 
-/** Resolves once the page has fetched all that its screens and the Scanner need, so that it can be taken offline. */
-export async function routesLoaded(page) {
+/** Resolves once the page has fetched the Scanner's decoders, which come last, so that it can be taken offline. */
+export async function decodersLoaded(page) {
   await page.waitForFunction(() => performance.getEntriesByName('decoders-loaded').length > 0);
 }
 

@@ -7,7 +7,7 @@ import { skipOnboarding, storeSession } from './device.js';
 
 export { expect };
 export { expectAccessible } from './axe.js';
-export { routesLoaded, screenshot } from './browser.js';
+export { decodersLoaded, screenshot } from './browser.js';
 
 export const test = base.extend({
   sample: [true, { option: true }],
