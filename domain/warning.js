@@ -8,11 +8,22 @@ export const BATCH_LENGTH_LIMIT = 40;
 export const BATCHES_LIMIT = 500;
 export const WARNINGS_PER_PRODUCT = 20;
 
+// Read as a batch's name, these words would tell every shopper that their own pack is not listed.
+export const EVERY_BATCH =
+  /^(\*|-|n\/?a|none|unknown|not (known|given|specified|available)|(all|any|every|tous|toutes|alle|todos)(\s.*)?)\.?$/i;
+
+/** Batch names as a warning stores them: each once, and none when one of them stands for every batch. */
+export const settleBatches = (names) =>
+  names.some((name) => EVERY_BATCH.test(name)) ? [] : [...new Set(names)];
+
 /** What staff and imports write on a warning. */
 export const warningFields = {
   kind: z.enum(WARNING_KINDS),
   text: text({ max: WARNING_TEXT_LIMIT }),
-  batches: z.array(text({ max: BATCH_LENGTH_LIMIT })).max(BATCHES_LIMIT),
+  batches: z
+    .array(text({ max: BATCH_LENGTH_LIMIT }))
+    .max(BATCHES_LIMIT)
+    .overwrite(settleBatches),
   sourceUrl: z
     .url({ protocol: /^https?$/ })
     .max(2000)

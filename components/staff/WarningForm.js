@@ -6,6 +6,7 @@ import {
   WARNING_KINDS,
   WARNING_TEXT_LIMIT,
   isFullRecall,
+  settleBatches,
   warningFields,
 } from '../../domain/warning';
 import { useDraftForm } from '../../hooks/useForms';
@@ -25,10 +26,12 @@ import FormProblems from './FormProblems';
 import StaffWriteState from './StaffWriteState';
 
 const listBatches = (lines) =>
-  lines
-    .split(/[\n,]/)
-    .map((batch) => batch.trim())
-    .filter(Boolean);
+  settleBatches(
+    lines
+      .split(/[\n,;|]/)
+      .map((batch) => batch.trim())
+      .filter(Boolean),
+  );
 
 const formSchema = z.object({
   ...warningFields,

@@ -103,7 +103,7 @@ test('a warning is issued from an address that fills it in, then corrected and l
 
   await press('Correct');
   await press('Recall', 'radio');
-  await type('Batches', '');
+  await type('Batches', 'All batches');
   await screen.findByText('A recall of every batch also withdraws the badge.');
   await press('Publish correction');
   await screen.findByText('Changed: Kind, Batches');

@@ -57,6 +57,14 @@ test('staff issue, correct and lift a warning, and the product leaves the rails 
   ]);
 });
 
+test('words that stand for every batch are never stored as the name of one', async (t) => {
+  const { scan, warn } = await setUp(t);
+  for (const batches of [['All'], ['all batches'], ['A1', 'any other'], ['Unknown']])
+    assert.deepEqual((await warn({ ...RECALL, batches })).body.batches, [], String(batches));
+  assert.deepEqual((await warn({ ...RECALL, batches: ['ALL7', 'A1', 'A1'] })).body.batches, ['ALL7', 'A1']);
+  assert.equal((await scan()).verified, false);
+});
+
 test('a recall of every batch takes the badge, and only staff give it back', async (t) => {
   const standIn = await setUp(t);
   const { staff, product, scan, warn, edit } = standIn;

@@ -3,9 +3,11 @@ import { keysToStore } from '../../../domain/barcode.js';
 import { productFields } from '../../../domain/product.js';
 import {
   BATCHES_LIMIT,
+  EVERY_BATCH,
   WARNINGS_PER_PRODUCT,
   WARNING_KINDS,
   isFullRecall,
+  settleBatches,
   warningFields,
 } from '../../../domain/warning.js';
 import { selectInBatches } from '../../db/batches.js';
@@ -16,10 +18,6 @@ import { code, line, listOf, looseName, oneOf, paragraphs, pastMoment } from '..
 import { RowProblem, RowSkipped, shown } from '../problems.js';
 import { findOwner, findOwners } from './productMatcher.js';
 import { ANY_ID_COLUMN, idClaimer } from './shared.js';
-
-// Read as a batch's name, these words would tell every shopper that their own pack is not listed.
-const EVERY_BATCH =
-  /^(\*|-|n\/?a|none|unknown|not (known|given|specified|available)|(all|any|every|tous|toutes|alle|todos)(\s.*)?)\.?$/i;
 
 const batchName = line(warningFields.batches.element);
 const batchNames = listOf(
@@ -38,7 +36,7 @@ const batchList = {
   hasEntities: true,
   read(cell) {
     const names = EVERY_BATCH.test(cell) ? [] : batchNames.read(cell);
-    return names && [...new Set(names)];
+    return names && settleBatches(names);
   },
   write: batchNames.write,
 };
