@@ -1,8 +1,13 @@
-// Draws the three barcodes that the README offers for a first scan.
+// Draws the barcodes that the README offers for a first scan.
 import { writeFile } from 'node:fs/promises';
 import bwipjs from 'bwip-js/node';
 
-const BARCODES = { verified: '9520000000011', unverified: '9520000000028', unknown: '9529999999993' };
+const BARCODES = {
+  verified: '9520000000011',
+  unverified: '9520000000028',
+  warning: '9520000000257',
+  unknown: '9529999999993',
+};
 
 for (const [outcome, text] of Object.entries(BARCODES)) {
   const picture = await bwipjs.toBuffer({
