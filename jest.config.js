@@ -20,6 +20,7 @@ const project = ({ watchPlugins, snapshotResolver, ...preset }, displayName) => 
 
 export default {
   projects: [project(ios, 'ios'), project(android, 'android')],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
 };

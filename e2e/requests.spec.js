@@ -143,9 +143,11 @@ test('a request made offline with four photos survives a reload and arrives exac
   await context.setOffline(false);
   await page.reload();
   await expect(shown(page, 'Calm Cream')).toBeVisible();
+  // Closed first, since an upload that a reload cuts short is rightly sent again.
+  await page.goto('about:blank');
   api.faults.clear();
   api.faults.add({ kind: 'loseReply', method: 'POST', path: '/requests', times: 1 });
-  await page.reload();
+  await page.goto('/requests');
 
   await expect(button(page, /^Calm Cream.*Pending/)).toBeVisible();
   await expect(button(page, 'Discard')).toHaveCount(0);

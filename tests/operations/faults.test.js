@@ -9,7 +9,7 @@ import { createSmallDisk } from '../support/operations/smallDisk.js';
 import { seeder } from '../support/seed.js';
 
 const CLIENTS = 200;
-const KILLS = 50;
+const KILLS = Number(process.env.KILLS ?? 50);
 const WRITES_BETWEEN_KILLS = 15;
 const LIMITS = { timeout: 10 * 60_000 };
 
@@ -90,17 +90,21 @@ async function assertNothingLostOrDoubled(t, { installation, servers, load, disk
   t.diagnostic(`${JSON.stringify(load.counts)}, full disk by ${disk.kind}`);
 }
 
-test('on SQLite, 50 kills and a full disk lose no acknowledged write and double none', LIMITS, async (t) => {
-  const disk = await createSmallDisk();
-  const scene = await startScene(t, { engine: 'sqlite', disk, instances: 1, afterwards: disk.remove });
+test(
+  `on SQLite, ${KILLS} kills and a full disk lose no acknowledged write and double none`,
+  LIMITS,
+  async (t) => {
+    const disk = await createSmallDisk();
+    const scene = await startScene(t, { engine: 'sqlite', disk, instances: 1, afterwards: disk.remove });
 
-  await killRepeatedly(scene);
-  await fillDisk(scene);
-  await assertNothingLostOrDoubled(t, scene);
-});
+    await killRepeatedly(scene);
+    await fillDisk(scene);
+    await assertNothingLostOrDoubled(t, scene);
+  },
+);
 
 test(
-  'on PostgreSQL, nor do 50 kills of two instances, database restarts and a full disk',
+  `on PostgreSQL, nor do ${KILLS} kills of two instances, database restarts and a full disk`,
   LIMITS,
   async (t) => {
     const disk = await createSmallDisk();
