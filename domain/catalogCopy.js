@@ -1,13 +1,10 @@
 import { z } from 'zod';
-import { MINUTE_MS } from './limits.js';
+import { QUARTER_HOUR_MS } from './limits.js';
 import { isWholeDay } from './time.js';
 import { warningSchema } from './warning.js';
 
 /** A larger download waits for the shopper's yes. */
 export const AUTOMATIC_DOWNLOAD_BYTES = 5_000_000;
-
-// Every time zone is a whole number of these from UTC, so a badge shows the same day as on the server.
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
 // A withdrawn badge has a letter for each reason. An app that does not know a letter reads it as unverified.
 const LETTERS = { verified: 'v', unverified: 'u', badgeWithdrawn: 'b', withdrawn: 'w', removed: 'r' };
@@ -44,6 +41,7 @@ export const changePageSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
+// Every time zone is a whole number of these from UTC, so a badge shows the same day as on the server.
 function toQuarterHours(time) {
   if (!time) return 0;
   const quarters = Math.floor(Date.parse(time) / QUARTER_HOUR_MS);

@@ -7,6 +7,7 @@ export const PAGE_LIMIT = 100;
 export const OPEN_REQUEST_LIMIT = 50;
 
 export const MINUTE_MS = 60_000;
+export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 

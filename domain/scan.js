@@ -25,3 +25,6 @@ export function resultOfEntry({ name, isWaiting }, believed) {
   if (isWaiting) return resultOf(believed, 'unreachable');
   return resultOf(believed, isAbsent ? 'notFound' : 'unknown');
 }
+
+/** A result's listing, when it has exactly one. */
+export const soleListing = ({ listings }) => (listings.length === 1 ? listings[0] : undefined);

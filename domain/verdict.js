@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { QUARTER_HOUR_MS } from './limits.js';
 import { byGravity, kindOf, warningSchema } from './warning.js';
 
 /** What the catalog can say of a product that it lists. `withdrawn` is a listing that staff hid. */
@@ -88,7 +89,7 @@ export function newestOf(listings) {
 // The offline copy rounds a badge's date down to a quarter of an hour.
 const isSameBadge = (one, other) =>
   one.verdict === other.verdict &&
-  Math.abs(Date.parse(one.decidedAt) - Date.parse(other.decidedAt)) < 15 * 60_000;
+  Math.abs(Date.parse(one.decidedAt) - Date.parse(other.decidedAt)) < QUARTER_HOUR_MS;
 
 // What an older reply still adds to the copy's newer record.
 function withDetails(newest, heard) {

@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams, usePathname } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useId, useLayoutEffect, useRef, useState } from 'react';
 import { hasExpired } from '../domain/gs1';
-import { resultOfScan } from '../domain/scan';
+import { resultOfScan, soleListing } from '../domain/scan';
 import { describeCode } from '../domain/scannedCode';
 import { headlineOf } from '../domain/verdict';
 import { t } from '../i18n';
@@ -20,7 +20,7 @@ const INSTANT_MS = 100;
 
 // What to say of a result, and how it should feel in the hand.
 function feedbackOf({ code }, { outcome, listings }) {
-  const [listing] = listings.length === 1 ? listings : [];
+  const listing = soleListing({ listings });
   const headline = listing ? headlineOf(listing) : outcome;
   const isExpired = Boolean(code.pack) && hasExpired(code.pack, today());
   const sentences = [
@@ -64,7 +64,7 @@ export function useScanFlow() {
   const pathname = usePathname();
   useFeedback(scan, result);
 
-  const [listing] = result?.listings.length === 1 ? result.listings : [];
+  const listing = result ? soleListing(result) : undefined;
   const href = listing?.productId && listingHref(listing);
   const needsSheet = Boolean(scan) && !href && !scan.isChecking && result.outcome !== 'loading';
 

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams, useNavigation, usePathname, useRoute } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { SIGN_IN_PATH } from '../domain/signIn';
-import { describeError } from '../i18n';
 import { clearIntent, readIntent, saveIntent } from '../services/intent';
 import { handOverTo } from '../services/personalData';
 import { savePreferences } from '../services/preferences';
@@ -12,7 +11,7 @@ import { beginProviderSignIn, redeemHandoff } from '../services/signIn/providers
 import { usePreferences } from '../stores/preferences';
 import { useWantedReport } from '../stores/report';
 import { useSessionStore } from '../stores/session';
-import { showToast } from '../stores/toast';
+import { toastError } from '../stores/toast';
 import { haptics } from '../utils/haptics';
 import { goBack } from '../utils/navigation';
 import { useAction } from './useApi';
@@ -21,7 +20,7 @@ import { queueWrite } from './useOutbox';
 import { useSession } from './useSession';
 
 async function act({ from, href, write, report }) {
-  if (write) await queueWrite(write.command, write.payload).catch((error) => showToast(describeError(error)));
+  if (write) await queueWrite(write.command, write.payload).catch(toastError);
   if (href) router.push(href);
   if (report) useWantedReport.setState({ wanted: { ...report, from } });
 }

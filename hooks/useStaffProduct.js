@@ -6,9 +6,9 @@ import { failsAs } from '../domain/fields';
 import { auditEntrySchema, staffProductSchema } from '../domain/moderation';
 import { productFields } from '../domain/product';
 import { REQUEST_PHOTO_LIMIT } from '../domain/request';
-import { describeError, t } from '../i18n';
+import { t } from '../i18n';
 import { returnDraft } from '../services/drafts';
-import { showToast } from '../stores/toast';
+import { showToast, toastError } from '../stores/toast';
 import { haptics } from '../utils/haptics';
 import { useApiList, useApiQuery } from './useApi';
 import { useDraftForm } from './useForms';
@@ -94,7 +94,7 @@ export function useStaffWrite(command, { id, name, warningId }, form) {
       if (isTaken) showToast(status === 'sent' ? message : t('staff.decision.queued', payload));
       if (isInFront.current) (isTaken ? onTaken : onRefused)?.(reply);
     } catch (error) {
-      showToast(describeError(error));
+      toastError(error);
     }
   }
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { describeError } from '../i18n';
 
 export const useToast = create(() => ({ toast: null }));
 
@@ -10,3 +11,5 @@ export function showToast(message, { action } = {}) {
 export function hideToast() {
   useToast.setState({ toast: null });
 }
+
+export const toastError = (error) => showToast(describeError(error));

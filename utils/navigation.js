@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { soleListing } from '../domain/scan';
 
 /** Goes back, or to `fallback` when a link opened this screen and there is nothing behind it. */
 export function goBack(fallback = '/') {
@@ -10,7 +11,7 @@ export function goBack(fallback = '/') {
 export const listingHref = ({ productId, barcode }) => `/product/${productId}?barcode=${barcode}`;
 
 /** Where a scanned code leads: its product, or else the Scanner, which checks the code again. */
-export function resultHref({ digits, symbology = '' }, { listings }) {
-  const hasPage = listings.length === 1 && listings[0].productId;
-  return hasPage ? listingHref(listings[0]) : `/scan?revisit=${digits}&symbology=${symbology}`;
+export function resultHref({ digits, symbology = '' }, result) {
+  const listing = soleListing(result);
+  return listing?.productId ? listingHref(listing) : `/scan?revisit=${digits}&symbology=${symbology}`;
 }

@@ -15,9 +15,9 @@ import { useScanCamera, useScanReads } from '../../hooks/useCamera';
 import { useKeyboardOpen } from '../../hooks/useLayout';
 import { usePhotoScan } from '../../hooks/usePhotoScan';
 import { useScanFlow } from '../../hooks/useScanFlow';
-import { describeError, t } from '../../i18n';
+import { t } from '../../i18n';
 import { endScan, startScan } from '../../services/scanner/currentScan';
-import { showToast } from '../../stores/toast';
+import { toastError } from '../../stores/toast';
 
 export default function ScanScreen() {
   const { scan, result, isWaiting, sheet } = useScanFlow();
@@ -35,7 +35,7 @@ export default function ScanScreen() {
       router.setParams({ barcode: undefined, symbology: undefined });
       const code = describeCode(String(barcode), symbology);
       if (code) startScan(code);
-      else showToast(describeError({ code: 'invalid_barcode' }));
+      else toastError({ code: 'invalid_barcode' });
     }, [barcode, symbology]),
   );
 

@@ -3,8 +3,8 @@ import Screen from '../../components/Screen';
 import { useAction } from '../../hooks/useApi';
 import { useRegion } from '../../hooks/useConfig';
 import { saveRegion } from '../../hooks/useProfile';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import { goBack } from '../../utils/navigation';
 
 export default function RegionScreen() {
@@ -14,7 +14,7 @@ export default function RegionScreen() {
   function choose(code) {
     saving.mutate(code, {
       onSuccess: () => goBack('/profile'),
-      onError: (error) => showToast(describeError(error)),
+      onError: toastError,
     });
   }
 

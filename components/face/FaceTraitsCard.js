@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { FACE_TRAITS, TRAIT_LEVELS } from '../../domain/skinProfile';
 import { useIsFaceAnalysisOffered } from '../../hooks/useFaceAnalysis';
 import { queueWrite } from '../../hooks/useOutbox';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import { space } from '../../utils/theme';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -13,7 +13,7 @@ import Section from '../Section';
 import StatusCapsule from '../StatusCapsule';
 import Text from '../Text';
 
-const erase = () => queueWrite('skin.eraseFaceTraits', {}).catch((error) => showToast(describeError(error)));
+const erase = () => queueWrite('skin.eraseFaceTraits', {}).catch(toastError);
 
 /** The way into face analysis, where it is offered. Saved traits show, and can be erased, in any region. */
 export default function FaceTraitsCard({ faceTraits }) {

@@ -5,8 +5,8 @@ import { useWriteDone } from '../../hooks/useOutbox';
 import { usePackGroups } from '../../hooks/usePackReports';
 import { decideCase, undoDecision, useReportCases, useReportCounts } from '../../hooks/useReports';
 import { useSelection } from '../../hooks/useScreen';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { showToast, toastError } from '../../stores/toast';
 import { formatAge } from '../../utils/dates';
 import Card from '../Card';
 import EmptyState from '../EmptyState';
@@ -19,14 +19,13 @@ import ReportCaseCard from './ReportCaseCard';
 
 const VIEWS = ['open', 'packs', 'actioned', 'dismissed'];
 
-const showError = (error) => showToast(describeError(error));
-const decide = (choice) => decideCase(choice).catch(showError);
+const decide = (choice) => decideCase(choice).catch(toastError);
 
 function announce({ entry: { command, payload }, error }) {
   if (command !== 'report.decide') return;
-  if (error) return showError(error);
+  if (error) return toastError(error);
   const { decision, isDeleted } = payload;
-  const undo = { label: t('reports.queue.undo'), onPress: () => undoDecision(payload).catch(showError) };
+  const undo = { label: t('reports.queue.undo'), onPress: () => undoDecision(payload).catch(toastError) };
   const done = decision === 'restore' && isDeleted ? 'restoreDeleted' : decision;
   showToast(t(`reports.queue.done.${done}`), { action: decision === 'undo' ? undefined : undo });
 }

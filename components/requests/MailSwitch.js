@@ -1,8 +1,8 @@
 import { StyleSheet, Switch } from 'react-native';
 import { useMailSettings } from '../../hooks/useMail';
 import { queueWrite } from '../../hooks/useOutbox';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import { haptics } from '../../utils/haptics';
 import { colors } from '../../utils/theme';
 import PendingWrite from '../PendingWrite';
@@ -11,7 +11,7 @@ import RowGroup from '../RowGroup';
 
 function setMail(isOn) {
   haptics.tick();
-  queueWrite('mail.set', { isOn }).catch((error) => showToast(describeError(error)));
+  queueWrite('mail.set', { isOn }).catch(toastError);
 }
 
 /** Profile's switch for news by email. Nothing for a guest, or for an account that cannot be mailed. */

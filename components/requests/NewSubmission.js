@@ -5,8 +5,8 @@ import { keysOfSubmission } from '../../domain/request';
 import { discardWrite, useHoldWrite, usePendingWrites } from '../../hooks/useOutbox';
 import { requestIdOf, useOwnRequestFor } from '../../hooks/useRequests';
 import { submissionOf } from '../../hooks/useSubmissionForm';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import Screen from '../Screen';
 import NothingToEdit from './NothingToEdit';
 import RequestPage from './RequestPage';
@@ -20,7 +20,7 @@ function leave({ entry, status, error }) {
     return router.dismissTo('/requests');
 
   const { product, request } = error.details;
-  showToast(describeError(error));
+  toastError(error);
   router.replace(product ? `/product/${product.id}` : `/requests/${request.id}`);
   return discardWrite(entry.id);
 }

@@ -3,8 +3,8 @@ import { REQUEST_PHOTO_LIMIT, isOpen } from '../../domain/request';
 import { isListed } from '../../domain/verdict';
 import { queueWrite, usePendingWrites } from '../../hooks/useOutbox';
 import { cancelRequest, useMarkSeen, useRequestListing } from '../../hooks/useRequests';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import { goBack } from '../../utils/navigation';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
@@ -22,8 +22,6 @@ import StepTracker from './StepTracker';
 import Timeline from './Timeline';
 import UnsentRequestCard from './UnsentRequestCard';
 
-const showFailure = (error) => showToast(describeError(error));
-
 function Outcome({ request: { status, moderatorNote }, canFinish }) {
   if (status === 'approved')
     return <Notice tone="accent" icon="heart-outline" message={t('requests.detail.approved')} />;
@@ -37,7 +35,7 @@ function Outcome({ request: { status, moderatorNote }, canFinish }) {
 
 function nextStep({ id, status, productId }, { canFinish, mayAskAgain }) {
   if (canFinish) {
-    const finish = () => queueWrite('request.finish', { id }).catch(showFailure);
+    const finish = () => queueWrite('request.finish', { id }).catch(toastError);
     return <Button icon="checkmark" title={t('requests.detail.finish')} onPress={finish} />;
   }
   if (status === 'pending') {
@@ -55,7 +53,7 @@ function nextStep({ id, status, productId }, { canFinish, mayAskAgain }) {
 
 function CancelButton({ request }) {
   const [isAsking, setIsAsking] = useState(false);
-  const cancel = () => cancelRequest(request).then(() => goBack('/requests'), showFailure);
+  const cancel = () => cancelRequest(request).then(() => goBack('/requests'), toastError);
   return (
     <>
       <Button variant="quiet" title={t('requests.cancel.action')} onPress={() => setIsAsking(true)} />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { discardWrite } from '../../hooks/useOutbox';
 import { conflictOf, deleteReview, overrideConflict, useOwnReview } from '../../hooks/useOwnReviews';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import ConfirmSheet from '../ConfirmSheet';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
@@ -10,8 +10,6 @@ import PendingWrite from '../PendingWrite';
 import Text from '../Text';
 import ReviewCard from './ReviewCard';
 import ReviewConflict from './ReviewConflict';
-
-const showError = (error) => showToast(describeError(error));
 
 /** The user's review of a `product` as they last left it, with why it is hidden and how its `pending` write stands. */
 export default function OwnReview({ product, review, pending, editLabel = t('reviews.edit'), ...card }) {
@@ -59,7 +57,7 @@ function Choice({ pending, theirs }) {
         },
         {
           title: t(isDelete ? 'reviews.conflict.deleteAnyway' : 'reviews.conflict.keepMine'),
-          onPress: () => overrideConflict(pending).catch(showError),
+          onPress: () => overrideConflict(pending).catch(toastError),
         },
       ]}
     />
@@ -90,7 +88,7 @@ function WithdrawnNotice({ product }) {
       />
       <DeleteReviewSheet
         visible={isAsking}
-        onConfirm={() => deleteReview(product, replaces).catch(showError)}
+        onConfirm={() => deleteReview(product, replaces).catch(toastError)}
         onClose={() => setIsAsking(false)}
       />
     </>

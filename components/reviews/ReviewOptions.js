@@ -5,8 +5,8 @@ import { useWriteDone } from '../../hooks/useOutbox';
 import { useSetReviewerHidden } from '../../hooks/useReviews';
 import { useSelection } from '../../hooks/useScreen';
 import { useSession } from '../../hooks/useSession';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { showToast, toastError } from '../../stores/toast';
 import HideReviewSheet from '../reports/HideReviewSheet';
 import ReportSheet from '../reports/ReportSheet';
 import Row from '../Row';
@@ -18,9 +18,7 @@ export default function ReviewOptions({ review, ...menu }) {
   const sheet = useReportSheet('review');
   const hiding = useSelection();
   // A refused mark just springs back, so this says why.
-  useWriteDone(
-    ({ entry, error }) => entry.command === 'helpful.set' && error && showToast(describeError(error)),
-  );
+  useWriteDone(({ entry, error }) => entry.command === 'helpful.set' && error && toastError(error));
   return (
     <>
       {review && (

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { resultOfEntry } from '../../domain/scan';
+import { resultOfEntry, soleListing } from '../../domain/scan';
 import { codeOfEntry, isNewResult } from '../../domain/scanHistory';
 import { headlineOf } from '../../domain/verdict';
 import { useListings } from '../../hooks/useVerdicts';
@@ -20,7 +20,7 @@ export default function HistoryRow({ entry }) {
   const believed = useListings(codeOfEntry(entry).keys);
   const result = believed ? resultOfEntry(entry, believed) : { listings: [] };
   const { outcome, listings } = result;
-  const [listing] = listings.length === 1 ? listings : [];
+  const listing = soleListing(result);
   const leading = listing ?? listings.find(({ warnings }) => warnings.length > 0);
   const headline = leading ? headlineOf(leading) : outcome;
 

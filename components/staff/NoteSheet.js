@@ -7,8 +7,8 @@ import { useKeys } from '../../hooks/useKeys';
 import { useIsDesk } from '../../hooks/useLayout';
 import { queueWrite } from '../../hooks/useOutbox';
 import { useSavedReasons } from '../../hooks/useStaffRequests';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { toastError } from '../../stores/toast';
 import Button from '../Button';
 import Checkbox from '../Checkbox';
 import IconButton from '../IconButton';
@@ -24,8 +24,7 @@ const BUILT_IN_REASONS = {
   ask: ['barcode', 'front', 'ingredients'],
 };
 
-const changeReasons = (command, payload) =>
-  queueWrite(command, payload).catch((error) => showToast(describeError(error)));
+const changeReasons = (command, payload) => queueWrite(command, payload).catch(toastError);
 
 function Reason({ id, text, shortcut, onChoose }) {
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { queueWrite, useWriteDone } from '../../hooks/useOutbox';
 import { useStaffTicket, useTicketWrites } from '../../hooks/useTickets';
-import { describeError, t } from '../../i18n';
-import { showToast } from '../../stores/toast';
+import { t } from '../../i18n';
+import { showToast, toastError } from '../../stores/toast';
 import Button from '../Button';
 import ConfirmSheet from '../ConfirmSheet';
 import Notice from '../Notice';
@@ -31,7 +31,7 @@ function CloseTicket({ ticket }) {
 
   const close = () =>
     queueWrite('ticket.close', { ticketId: ticket.id, version: seenVersion }).catch((error) =>
-      showToast(describeError(error)),
+      toastError(error),
     );
 
   if (ticket.isOwnCase) return <Notice icon="people-outline" message={t('errors.own_case')} />;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { soleListing } from '../../domain/scan';
 import { isSameCode, scanHistorySchema, withEntry } from '../../domain/scanHistory';
 import { useScanHistory } from '../../stores/scan';
 import { createLogger } from '../../utils/logger';
@@ -37,7 +38,8 @@ export const reviseEntry = (code, fields) =>
 
 /** Puts a scan first. One that was opened from the history keeps its place and its time. */
 export function recordScan({ code, scannedAt, isAnswered, isRevisit }, { outcome, listings }) {
-  const seen = { outcome, ...(listings.length === 1 && { name: listings[0].name }) };
+  const listing = soleListing({ listings });
+  const seen = { outcome, ...(listing && { name: listing.name }) };
   if (isRevisit) return reviseEntry(code, { ...seen, ...(isAnswered && { isWaiting: false }) });
   const { digits, symbology, pack } = code;
   const entry = { digits, symbology, pack, scannedAt, isWaiting: !isAnswered, ...seen };

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import pLimit from 'p-limit';
-import { resultOfScan } from '../../domain/scan';
+import { resultOfScan, soleListing } from '../../domain/scan';
 import { codeOfEntry, isNewResult } from '../../domain/scanHistory';
 import { headlineOf } from '../../domain/verdict';
 import { t } from '../../i18n';
@@ -22,7 +22,7 @@ const waitingEntries = () => useScanHistory.getState().entries.filter(({ isWaiti
 
 function tellShopper(changed) {
   const [{ entry, result }] = changed;
-  const [listing] = result.listings.length === 1 ? result.listings : [];
+  const listing = soleListing(result);
   const message = t('scan.rechecked', {
     count: changed.length,
     subject: listing?.name ?? entry.digits,
